@@ -1,0 +1,4 @@
+import { Stack } from 'expo-router';
+
+// PLACEHOLDER
+export default Stack;

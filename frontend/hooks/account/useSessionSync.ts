@@ -1,0 +1,89 @@
+import type { Profile } from '@onetwo/domain/account/profile';
+import { useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { onAuthStateChanged, signOut } from 'firebase/auth';
+import { useEffect, useState } from 'react';
+import { logError } from '../../lib/logError';
+import type { Services } from '../../lib/ports';
+import { storedSessionProfile, watchProfile } from '../../services/account/profiles';
+import { readSettings } from '../../services/account/settings';
+import { clearAccountData } from '../../services/moderation/clearAccountData';
+import { useSessionStore } from '../../store/sessionStore';
+import { useSettingsStore } from '../../store/settingsStore';
+import { useServices } from '../common/useServices';
+import { getProfileQueryKey } from './useProfile';
+
+async function restoreSession(services: Services): Promise<void> {
+  const profile = await storedSessionProfile.read(services.databases, null);
+  useSessionStore.setState({ profile });
+  useSettingsStore.setState(await readSettings(services, profile?.id ?? null));
+}
+
+function setSessionProfile(
+  { databases }: Services,
+  queryClient: QueryClient,
+  profile: Profile | null,
+): void {
+  useSessionStore.setState({ profile, needsSignUp: false });
+  if (profile) queryClient.setQueryData(getProfileQueryKey(profile.id), profile);
+  const storing = profile
+    ? storedSessionProfile.write(databases, null, profile)
+    : storedSessionProfile.delete(databases, null);
+  storing.catch((error) => logError('Storing the session profile failed', error));
+}
+
+function watchSession(services: Services, queryClient: QueryClient): () => void {
+  let stopProfileListener: (() => void) | undefined;
+
+  async function handleMissingProfile(uid: string): Promise<void> {
+    const isDeletedAccount = useSessionStore.getState().profile?.id === uid;
+    if (!isDeletedAccount) {
+      useSessionStore.setState({ needsSignUp: true });
+      return;
+    }
+    await signOut(services.auth);
+    await clearAccountData(services, uid);
+  }
+
+  const stopAuthListener = onAuthStateChanged(services.auth, (user) => {
+    stopProfileListener?.();
+    if (user === null || user.uid !== useSessionStore.getState().profile?.id) {
+      setSessionProfile(services, queryClient, null);
+    }
+    if (user === null) return;
+    stopProfileListener = watchProfile(services, user.uid)(
+      (profile) => {
+        if (profile) setSessionProfile(services, queryClient, profile);
+        else handleMissingProfile(user.uid).catch((error) => logError('Sign-out failed', error));
+      },
+      (error) => logError('The profile listener failed', error),
+    );
+  });
+
+  return () => {
+    stopAuthListener();
+    stopProfileListener?.();
+  };
+}
+
+/**
+ * Restores the last session from SQLite, then follows Firebase Authentication, which needs the
+ * network to start. Returns whether the session has been restored.
+ */
+export function useSessionSync(): boolean {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const [isRestored, setIsRestored] = useState(false);
+
+  useEffect(() => {
+    void restoreSession(services)
+      .catch((error) => logError('Restoring the session failed', error))
+      .then(() => setIsRestored(true));
+  }, [services]);
+
+  useEffect(
+    () => (isRestored ? watchSession(services, queryClient) : undefined),
+    [isRestored, services, queryClient],
+  );
+
+  return isRestored;
+}

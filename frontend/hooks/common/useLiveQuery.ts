@@ -1,0 +1,62 @@
+import { useIsFocused } from '@react-navigation/native';
+import {
+  hashKey,
+  skipToken,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { fetchFirstValue, type Subscribe } from '../../services/common/documents';
+import { useUid } from '../account/useSession';
+import { useQueryPersister } from './useQueryPersister';
+
+interface LiveQueryOptions<T> {
+  queryKey: QueryKey;
+  /** Null disables the query. */
+  subscribe: Subscribe<T> | null;
+  /** Whether to cache the data in SQLite, for a launch without a network. */
+  isPersisted?: boolean;
+}
+
+/** A query that a Firestore listener keeps current while its screen is focused. */
+export function useLiveQuery<T>({
+  queryKey,
+  subscribe,
+  isPersisted = false,
+}: LiveQueryOptions<T>): UseQueryResult<T> {
+  const queryClient = useQueryClient();
+  const persister = useQueryPersister();
+  const uid = useUid();
+  const isFocused = useIsFocused();
+  const query = useQuery<T>({
+    queryKey,
+    queryFn: subscribe ? () => fetchFirstValue(subscribe) : skipToken,
+    persister: isPersisted ? persister.persisterFn : undefined,
+    staleTime: Infinity,
+  });
+
+  const startListener = useEffectEvent(() =>
+    subscribe?.(
+      async (data) => {
+        // A slower read from SQLite must not overwrite this newer data.
+        await queryClient.cancelQueries({ queryKey, exact: true });
+        queryClient.setQueryData(queryKey, data);
+        if (isPersisted) await persister.persistQueryByKey(queryKey, queryClient);
+      },
+      // The refetch meets the same error and puts the query in its error state.
+      () => void queryClient.invalidateQueries({ queryKey, exact: true }),
+    ),
+  );
+
+  // Firestore ends a listener that fails, so a successful retry must start a new one.
+  const isListening = isFocused && subscribe !== null;
+  const queryHash = hashKey(queryKey);
+  useEffect(
+    () => (isListening ? startListener() : undefined),
+    [isListening, queryHash, uid, query.isError],
+  );
+
+  return query;
+}

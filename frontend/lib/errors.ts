@@ -1,0 +1,37 @@
+import { AppError, isErrorReason, type ErrorReason } from '@onetwo/domain/common/errors';
+import type { ParseKeys } from 'i18next';
+import { i18n } from './i18n';
+
+const REASONS_BY_FIREBASE_CODE: Record<string, ErrorReason> = {
+  unavailable: 'common.errors.network',
+  'deadline-exceeded': 'common.errors.timeout',
+  'permission-denied': 'common.errors.forbidden',
+  'not-found': 'common.errors.notFound',
+  'auth/network-request-failed': 'common.errors.network',
+  'functions/deadline-exceeded': 'common.errors.timeout',
+  'functions/internal': 'common.errors.network',
+  'functions/unavailable': 'common.errors.network',
+};
+
+/** Classifies an `AppError`, a callable's refusal or a Firebase error. */
+export function getErrorReason(error: unknown): ErrorReason {
+  if (error instanceof AppError) return error.reason;
+  const { code, details } = (error ?? {}) as { code?: string; details?: { reason?: unknown } };
+  if (isErrorReason(details?.reason)) return details.reason;
+  return REASONS_BY_FIREBASE_CODE[code ?? ''] ?? 'common.errors.unknown';
+}
+
+/** Returns whether the same request can succeed once the connection is better. */
+export function isConnectionError(error: unknown): boolean {
+  return ['common.errors.network', 'common.errors.timeout'].includes(getErrorReason(error));
+}
+
+/** Translates an error reason or a schema's message, which is one. */
+export function translateReason(reason: string): string {
+  const key = isErrorReason(reason) ? (reason as ParseKeys) : 'common.errors.invalidInput';
+  return i18n.t([key, 'common.errors.unknown']);
+}
+
+export function getErrorMessage(error: unknown): string {
+  return translateReason(getErrorReason(error));
+}

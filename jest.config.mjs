@@ -1,0 +1,78 @@
+const UNTRANSPILED_PACKAGES = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@shopify/flash-list',
+  '@gorhom',
+  'firebase/',
+  '@firebase',
+  'p-timeout',
+];
+
+const nodeProject = {
+  testEnvironment: 'node',
+  transform: {
+    '\\.[jt]s$': [
+      'babel-jest',
+      {
+        presets: [['@babel/preset-typescript', { allowDeclareFields: true }]],
+        plugins: ['@babel/plugin-transform-modules-commonjs'],
+        configFile: false,
+      },
+    ],
+  },
+  transformIgnorePatterns: ['/node_modules/(?!jose/)'],
+  modulePathIgnorePatterns: ['/dist/package.json', '/\\.runtime/'],
+};
+
+function createAppProject(platform) {
+  const caller = { name: 'metro', bundler: 'metro', platform, supportsReactCompiler: true };
+  return {
+    preset: `jest-expo/${platform}`,
+    transform: {
+      '\\.(m?js|[jt]sx?)$': ['babel-jest', { presets: ['babel-preset-expo'], caller }],
+    },
+    transformIgnorePatterns: [`/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`],
+    modulePathIgnorePatterns: nodeProject.modulePathIgnorePatterns,
+    setupFiles: ['<rootDir>/dev/tests/support/nativeModuleMocks.ts'],
+  };
+}
+
+function createFlowProject(platform) {
+  return {
+    ...createAppProject(platform),
+    displayName: `flows-${platform}`,
+    testMatch: ['<rootDir>/dev/tests/flows/**/*.test.{ts,tsx}'],
+    setupFilesAfterEnv: ['<rootDir>/dev/tests/support/flowSetup.ts'],
+  };
+}
+
+export default {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['<rootDir>/{domain,backend,dev/tests/unit}/**/*.test.ts'],
+    },
+    {
+      ...createAppProject('ios'),
+      displayName: 'frontend',
+      testMatch: ['<rootDir>/frontend/**/*.test.{ts,tsx}'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'rules',
+      testMatch: ['<rootDir>/dev/tests/rules/**/*.test.ts'],
+    },
+    {
+      ...nodeProject,
+      displayName: 'functions',
+      testMatch: ['<rootDir>/dev/tests/functions/**/*.test.ts'],
+    },
+    createFlowProject('ios'),
+    createFlowProject('android'),
+  ],
+};
