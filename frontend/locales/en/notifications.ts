@@ -1,1 +1,3 @@
-export const notifications = {};
+export const notifications = {
+  permission: { refused: "Notifications are off, so we can't alert you." },
+};

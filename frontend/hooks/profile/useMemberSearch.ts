@@ -1,0 +1,19 @@
+import { normalizeNickname } from '@onetwo/domain/account/nickname';
+import type { Profile } from '@onetwo/domain/account/profile';
+import { keepPreviousData, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { searchMembers } from '../../services/profile/searchMembers';
+import { useUid } from '../account/useSession';
+import { useServices } from '../common/useServices';
+
+/** Members whose nickname starts with `text`. Idle for a guest and for an empty `text`. */
+export function useMemberSearch(text: string): UseQueryResult<Profile[]> {
+  const services = useServices();
+  const uid = useUid();
+  const prefix = normalizeNickname(text);
+  const isEnabled = uid !== null && prefix !== '';
+  return useQuery({
+    queryKey: ['memberSearch', uid, prefix],
+    queryFn: isEnabled ? () => searchMembers(services, prefix) : skipToken,
+    placeholderData: isEnabled ? keepPreviousData : undefined,
+  });
+}

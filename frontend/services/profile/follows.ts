@@ -1,0 +1,60 @@
+import {
+  FOLLOWING_MAX_COUNT,
+  followSchema,
+  type RemoveFollowerInput,
+} from '@onetwo/domain/profile/follow';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  setDoc,
+} from 'firebase/firestore';
+import type { FirebaseClients } from '../../lib/ports';
+import { callFunction } from '../common/callFunction';
+import { fetchDocuments } from '../common/documents';
+import { sendRequest } from '../common/request';
+
+/** Returns everyone whom `uid` follows, most recent first. */
+export async function fetchFollowingIds(
+  { firestore }: FirebaseClients,
+  uid: string,
+): Promise<string[]> {
+  const follows = await fetchDocuments(
+    query(
+      collection(firestore, 'users', uid, 'following'),
+      orderBy('createdAt', 'desc'),
+      limit(FOLLOWING_MAX_COUNT),
+    ),
+    followSchema,
+  );
+  return follows.map(({ followeeId }) => followeeId);
+}
+
+export function followMember(
+  { firestore }: FirebaseClients,
+  followerId: string,
+  followeeId: string,
+): Promise<void> {
+  const reference = doc(firestore, 'users', followerId, 'following', followeeId);
+  return sendRequest(() =>
+    setDoc(reference, { followerId, followeeId, createdAt: serverTimestamp() }),
+  );
+}
+
+export function unfollowMember(
+  { firestore }: FirebaseClients,
+  followerId: string,
+  followeeId: string,
+): Promise<void> {
+  return sendRequest(() => deleteDoc(doc(firestore, 'users', followerId, 'following', followeeId)));
+}
+
+export function removeFollower(services: FirebaseClients, followerId: string): Promise<void> {
+  return callFunction(services, 'profile-removeFollower', {
+    followerId,
+  } satisfies RemoveFollowerInput);
+}
