@@ -1,0 +1,66 @@
+import * as z from 'zod';
+import { idSchema } from '../common/document';
+import { createRequiredTextSchema } from '../common/text';
+import { gymIdInputSchema } from './gym';
+
+export const CLASS_TITLE_MAX_LENGTH = 30;
+export const CLASS_SLOT_MAX_COUNT = 140;
+
+/** ISO weekdays: 1 is Monday and 7 is Sunday. */
+export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
+const weekdaySchema = z.literal(WEEKDAYS);
+export type Weekday = z.infer<typeof weekdaySchema>;
+
+const SEOUL_OFFSET_MS = 9 * 60 * 60 * 1000;
+
+/** Accepts what a number pad can type (`7`, `730`, `19:30`) and returns `HH:mm`, up to `24:00`. */
+const timeSchema = z
+  .string()
+  .trim()
+  .transform((text) => {
+    const [, hours = '', minutes = '00'] = /^(\d{1,2}?):?(\d{2})?$/.exec(text) ?? [];
+    return hours === '' ? text : `${hours.padStart(2, '0')}:${minutes}`;
+  })
+  .pipe(z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'gyms.errors.invalidTime'));
+
+/** `gyms/{gymId}/classSlots/{id}`. Times are `HH:mm` in Seoul. */
+export const classSlotSchema = z.object({
+  id: idSchema,
+  weekday: weekdaySchema,
+  start: z.string(),
+  end: z.string(),
+  title: z.string(),
+});
+export type ClassSlot = z.infer<typeof classSlotSchema>;
+
+/** One class, which is stored as one slot for each of its `weekdays`. */
+export const classScheduleSchema = z
+  .object({
+    title: createRequiredTextSchema(CLASS_TITLE_MAX_LENGTH),
+    start: timeSchema,
+    end: timeSchema,
+    weekdays: z.array(weekdaySchema).min(1, 'gyms.errors.weekdayRequired').max(WEEKDAYS.length),
+  })
+  .refine(({ start, end }) => start < end, { path: ['end'], error: 'gyms.errors.endBeforeStart' });
+export type ClassSchedule = z.infer<typeof classScheduleSchema>;
+
+export const saveClassInputSchema = gymIdInputSchema.extend({
+  schedule: classScheduleSchema,
+  /** The slot that is being edited, or null for a new class. */
+  replacedSlotId: idSchema.nullable(),
+});
+export type SaveClassInput = z.infer<typeof saveClassInputSchema>;
+
+export const classSlotIdInputSchema = gymIdInputSchema.extend({ slotId: idSchema });
+export type ClassSlotIdInput = z.infer<typeof classSlotIdInputSchema>;
+
+/** Returns the slots of `weekday`, earliest first. */
+export function listSlotsOfWeekday(slots: ClassSlot[], weekday: Weekday): ClassSlot[] {
+  return slots
+    .filter((slot) => slot.weekday === weekday)
+    .sort((first, second) => first.start.localeCompare(second.start));
+}
+
+export function getSeoulWeekday(instant: number): Weekday {
+  return weekdaySchema.parse(new Date(instant + SEOUL_OFFSET_MS).getUTCDay() || 7);
+}

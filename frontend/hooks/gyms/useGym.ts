@@ -1,0 +1,37 @@
+import type { Gym } from '@onetwo/domain/gyms/gym';
+import {
+  skipToken,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { fetchGym, type GymDirectory } from '../../services/gyms/directory';
+import { useQueryPersister } from '../common/useQueryPersister';
+import { useServices } from '../common/useServices';
+import { GYM_DIRECTORY_QUERY_KEY } from './useGymDirectory';
+
+const GYM_STALE_TIME_MS = 24 * 60 * 60_000;
+
+export function getGymQueryKey(gymId: string | null): QueryKey {
+  return ['gym', gymId];
+}
+
+/**
+ * The cached lookup of one gym, for its name. It costs at most one read a day, and none if the
+ * directory is in memory. `data` is null if the gym does not exist.
+ */
+export function useGym(gymId: string | null): UseQueryResult<Gym | null> {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  return useQuery<Gym | null>({
+    queryKey: getGymQueryKey(gymId),
+    queryFn: gymId === null ? skipToken : () => fetchGym(services, gymId),
+    initialData: () =>
+      queryClient
+        .getQueryData<GymDirectory>(GYM_DIRECTORY_QUERY_KEY)
+        ?.gyms.find((gym) => gym.id === gymId),
+    persister: useQueryPersister().persisterFn,
+    staleTime: GYM_STALE_TIME_MS,
+  });
+}

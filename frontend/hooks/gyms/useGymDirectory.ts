@@ -1,0 +1,24 @@
+import type { Gym } from '@onetwo/domain/gyms/gym';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { createQueryPersister } from '../../lib/database/queryCache';
+import { syncGymDirectory, type GymDirectory } from '../../services/gyms/directory';
+import { useServices } from '../common/useServices';
+
+export const GYM_DIRECTORY_QUERY_KEY = ['gymDirectory'];
+
+function selectGyms(directory: GymDirectory): Gym[] {
+  return directory.gyms;
+}
+
+/** Every gym, in Korean name order. Its first use on a device reads them all; later, changes. */
+export function useGymDirectory(): UseQueryResult<Gym[]> {
+  const services = useServices();
+  return useQuery({
+    queryKey: GYM_DIRECTORY_QUERY_KEY,
+    queryFn: ({ client, queryKey }) => syncGymDirectory(services, client.getQueryData(queryKey)),
+    select: selectGyms,
+    // The directory is public, so every account on the device shares the guest's copy.
+    persister: createQueryPersister(services.databases, null).persisterFn,
+    structuralSharing: false,
+  });
+}
