@@ -1,0 +1,59 @@
+import { commentSchema, getPostPath, type Comment } from '@onetwo/domain/community/comment';
+import { postSchema } from '@onetwo/domain/community/post';
+import type { NotificationType } from '@onetwo/domain/notifications/notification';
+import type { BackendContext } from '../common/context';
+import { fetchDocument } from '../common/documents';
+import { reconcileFields } from '../common/reconcileFields';
+import type { DocumentChange } from '../common/triggers';
+import { createNotification } from '../notifications/createNotification';
+import { recountPost } from './counts';
+import { resolveMentions } from './resolveMentions';
+
+async function notifyOfComment(context: BackendContext, comment: Comment): Promise<void> {
+  const postReference = context.firestore.doc(`posts/${comment.postId}`);
+  const [post, parent] = await Promise.all([
+    fetchDocument(postReference, postSchema),
+    comment.parentId === null
+      ? null
+      : fetchDocument(postReference.collection('comments').doc(comment.parentId), commentSchema),
+  ]);
+  if (post?.status !== 'visible') return;
+
+  // A member with several reasons gets one notification: the last, most specific one.
+  const typesByRecipientId = new Map<string, NotificationType>();
+  if (post.authorId) typesByRecipientId.set(post.authorId, 'comment');
+  if (parent?.authorId) typesByRecipientId.set(parent.authorId, 'reply');
+  for (const uid of comment.mentions) typesByRecipientId.set(uid, 'mention');
+
+  await Promise.all(
+    [...typesByRecipientId].map(([recipientId, type]) =>
+      createNotification(context, {
+        recipientId,
+        cause: `comment:${post.id}/${comment.id}`,
+        type,
+        actorId: comment.authorId,
+        path: getPostPath(post.id, comment.id),
+        subject: post.title,
+      }),
+    ),
+  );
+}
+
+/** Resolves a new comment's mentions and notifies; recounts the post when a status changes. */
+export async function handleCommentChange(
+  context: BackendContext,
+  { params, before, after }: DocumentChange<{ postId: string }>,
+): Promise<void> {
+  if (before.get('status') === after.get('status')) return;
+
+  if (!before.exists) {
+    await reconcileFields(after.ref, async () => {
+      const { body = '' } = (await fetchDocument(after.ref, commentSchema)) ?? {};
+      return { mentions: await resolveMentions(context, body) };
+    });
+    const comment = await fetchDocument(after.ref, commentSchema);
+    if (comment?.status === 'visible' && comment.authorId) await notifyOfComment(context, comment);
+  }
+  // Last, because the app reloads the comments when the count changes and needs the mentions.
+  await recountPost(context, params.postId);
+}
