@@ -1,6 +1,19 @@
 import type { BackendContext } from '../common/context';
-import type { FunctionGroup } from '../common/triggers';
+import { defineTrigger, type FunctionGroup } from '../common/triggers';
+import { handleMessageChange } from './handleMessageChange';
+import { summarizeConversation } from './summarizeConversation';
 
 export function createMessagesFunctions(context: BackendContext): FunctionGroup {
-  return {};
+  return {
+    onMessageWritten: defineTrigger(
+      context,
+      'conversations/{conversationId}/messages/{messageId}',
+      handleMessageChange,
+    ),
+    onReadMarkerWritten: defineTrigger(
+      context,
+      'conversations/{conversationId}/readMarkers/{uid}',
+      (_context, { params }) => summarizeConversation(context, params.conversationId),
+    ),
+  };
 }

@@ -1,8 +1,8 @@
-import { createHash } from 'node:crypto';
 import type { Notification } from '@onetwo/domain/notifications/notification';
-import { FieldValue, GrpcStatus } from 'firebase-admin/firestore';
+import { FieldValue } from 'firebase-admin/firestore';
 import { hasBlockBetween } from '../common/blocks';
 import type { BackendContext } from '../common/context';
+import { createOnce } from './createOnce';
 
 interface NotificationRequest extends Pick<Notification, 'type' | 'actorId' | 'path' | 'subject'> {
   recipientId: string;
@@ -20,13 +20,9 @@ export async function createNotification(
   const recipientReference = context.firestore.doc(`users/${recipientId}`);
   if (!(await recipientReference.get()).exists) return;
 
-  // The id is a hash, so that a uid inside `cause` does not outlive that account.
-  const notificationId = createHash('sha256').update(cause).digest('hex').slice(0, 32);
-  await recipientReference
-    .collection('notifications')
-    .doc(notificationId)
-    .create({ ...content, read: false, createdAt: FieldValue.serverTimestamp() })
-    .catch((error: { code?: GrpcStatus }) => {
-      if (error.code !== GrpcStatus.ALREADY_EXISTS) throw error;
-    });
+  await createOnce(recipientReference.collection('notifications'), cause, {
+    ...content,
+    read: false,
+    createdAt: FieldValue.serverTimestamp(),
+  });
 }

@@ -1,6 +1,19 @@
 import type { BackendContext } from '../common/context';
-import type { FunctionGroup } from '../common/triggers';
+import { defineTrigger, type FunctionGroup } from '../common/triggers';
+import { pushNotification } from './pushNotification';
+import { removeSupersededDevices } from './removeSupersededDevices';
 
 export function createNotificationsFunctions(context: BackendContext): FunctionGroup {
-  return {};
+  return {
+    onNotificationWritten: defineTrigger(
+      context,
+      'users/{uid}/notifications/{notificationId}',
+      pushNotification,
+    ),
+    onDeviceWritten: defineTrigger(
+      context,
+      'users/{uid}/devices/{deviceId}',
+      removeSupersededDevices,
+    ),
+  };
 }
