@@ -1,0 +1,35 @@
+import {
+  useQuery,
+  type QueryClient,
+  type QueryKey,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type { Services } from '../../lib/ports';
+import { useUid } from '../account/useSession';
+import { useServices } from '../common/useServices';
+
+/** SQLite needs no network, and changes only through `invalidateLocalQueries`. */
+export const LOCAL_QUERY_OPTIONS = { networkMode: 'always', staleTime: Infinity } as const;
+
+export function getLocalQueryKey(uid: string | null, key: QueryKey): QueryKey {
+  return ['trainingLog', uid, ...key];
+}
+
+export function invalidateLocalQueries(queryClient: QueryClient): Promise<void> {
+  return queryClient.invalidateQueries({ queryKey: ['trainingLog'] });
+}
+
+/** Reads from the member's training tables. A guest, who has none, gets `guestData`. */
+export function useLocalQuery<T>(
+  key: QueryKey,
+  readData: (services: Services, uid: string) => Promise<T>,
+  guestData: T,
+): UseQueryResult<T> {
+  const services = useServices();
+  const uid = useUid();
+  return useQuery({
+    ...LOCAL_QUERY_OPTIONS,
+    queryKey: getLocalQueryKey(uid, key),
+    queryFn: () => (uid === null ? guestData : readData(services, uid)),
+  });
+}
