@@ -1,0 +1,34 @@
+/** Boundaries are integers in ten-thousandths of a degree, about 10 metres. */
+export const UNITS_PER_DEGREE = 10_000;
+
+interface Boundary {
+  code: string;
+  /** Closed rings, outlines and holes alike, each as `[x0, y0, x1, y1, …]`. */
+  rings: number[][];
+}
+
+function loadBoundaries(): Boundary[] {
+  // eslint-disable-next-line @typescript-eslint/no-require-imports -- evaluated on first use, not at launch
+  return require('./boundaries.generated.json');
+}
+
+/** Counts the edges of `ring` that a ray from the point towards the east crosses. */
+function countCrossings(ring: number[], x: number, y: number): number {
+  let crossingCount = 0;
+  for (let index = 0; index + 3 < ring.length; index += 2) {
+    const [x0 = 0, y0 = 0, x1 = 0, y1 = 0] = ring.slice(index, index + 4);
+    const spansLatitude = y0 > y !== y1 > y;
+    if (spansLatitude && x < x0 + ((y - y0) / (y1 - y0)) * (x1 - x0)) crossingCount += 1;
+  }
+  return crossingCount;
+}
+
+/** Returns the 5-digit code of the district at the position, or null at sea or abroad. */
+export function findRegionCode(latitude: number, longitude: number): string | null {
+  const x = longitude * UNITS_PER_DEGREE;
+  const y = latitude * UNITS_PER_DEGREE;
+  const boundary = loadBoundaries().find(
+    ({ rings }) => rings.reduce((total, ring) => total + countCrossings(ring, x, y), 0) % 2 === 1,
+  );
+  return boundary?.code ?? null;
+}
