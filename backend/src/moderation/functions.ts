@@ -1,6 +1,25 @@
+import { contactAnswerSchema } from '@onetwo/domain/moderation/contactRequest';
+import { actionRequestSchema } from '@onetwo/domain/moderation/moderationAction';
+import { defineCallable } from '../common/callable';
 import type { BackendContext } from '../common/context';
-import type { FunctionGroup } from '../common/triggers';
+import { defineSchedule, defineTrigger, type FunctionGroup } from '../common/triggers';
+import { answerContactRequest } from './answerContactRequest';
+import { applyAction } from './applyAction';
+import { flagOverdueReports } from './flagOverdueReports';
+import { handleReportWrite } from './handleReportWrite';
+import { removeBlockedFollows } from './removeBlockedFollows';
 
 export function createModerationFunctions(context: BackendContext): FunctionGroup {
-  return {};
+  return {
+    applyAction: defineCallable(context, 'operator', actionRequestSchema, applyAction),
+    answerContactRequest: defineCallable(
+      context,
+      'operator',
+      contactAnswerSchema,
+      answerContactRequest,
+    ),
+    onReportWritten: defineTrigger(context, 'reports/{reportId}', handleReportWrite),
+    onBlockWritten: defineTrigger(context, 'users/{uid}/blocks/{blockedId}', removeBlockedFollows),
+    flagOverdueReports: defineSchedule(context, 'every 15 minutes', flagOverdueReports),
+  };
 }
