@@ -1,4 +1,5 @@
 import type { AuthorizationGrant, Provider } from '@onetwo/domain/account/provider';
+import type { UploadRequest } from '@onetwo/domain/media/upload';
 
 export interface PushPayload {
   title: string;
@@ -15,6 +16,11 @@ export interface PushSender {
 export interface MediaBucket {
   deleteObjects(keys: string[]): Promise<void>;
   listObjects(prefix: string): Promise<{ key: string; uploadedAt: number }[]>;
+}
+
+export interface UploadSigner {
+  /** Returns a short-lived address that accepts only the described upload, as `key`. */
+  signUpload(key: string, upload: UploadRequest): Promise<string>;
 }
 
 export interface ProviderIdentity {
