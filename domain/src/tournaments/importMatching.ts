@@ -1,0 +1,76 @@
+import { CORNERS, getAdvancingEntrant, getOppositeCorner, type Bout, type Corner } from './bout';
+import { getCategoryKey, getLabelKey, groupByKey } from './labels';
+import type { ImportRow } from './operatorInputs';
+
+/** Returns `bout` with its corners exchanged. The same boxer remains the winner. */
+function swapCorners(bout: Bout): Bout {
+  const swappedFields = Object.entries(bout).map(([field, value]) => [
+    field.replace(/^(red|blue)/, (corner) => getOppositeCorner(corner as Corner)),
+    value,
+  ]);
+  const { result, advancingCorner } = bout;
+  return {
+    ...(Object.fromEntries(swappedFields) as Bout),
+    result: result === 'red' || result === 'blue' ? getOppositeCorner(result) : result,
+    advancingCorner: advancingCorner && getOppositeCorner(advancingCorner),
+  };
+}
+
+function hasSameGyms(row: ImportRow, bout: Bout): boolean {
+  return CORNERS.every(
+    (corner) =>
+      row[corner].name === null ||
+      getLabelKey(row[corner].gymName) === getLabelKey(bout[`${corner}GymName`] ?? ''),
+  );
+}
+
+/**
+ * Maps a row number to the stored bout that has its category and entrants, with the corners as the
+ * row has them. Ring and order are ignored, because a revised sheet renumbers its bouts.
+ */
+export function matchImportRows(storedBouts: Bout[], rows: ImportRow[]): Map<number, Bout> {
+  const candidatesByCategory = groupByKey(
+    storedBouts.flatMap((bout) => [bout, swapCorners(bout)]),
+    getCategoryKey,
+  );
+  const matches = new Map<number, Bout>();
+  const matchedIds = new Set<string>();
+
+  function isSameCorner(row: ImportRow, bout: Bout, corner: Corner): boolean {
+    const { name, sourceRow } = row[corner];
+    const storedName = bout[`${corner}Name`];
+    if (name !== null) return storedName !== null && getLabelKey(name) === getLabelKey(storedName);
+    const storedSourceId = bout[`${corner}SourceBoutId`];
+    if (sourceRow === null) return storedName === null || storedSourceId !== null;
+    const source = matches.get(sourceRow);
+    if (!source) return false;
+    return (
+      source.id === storedSourceId || getAdvancingEntrant(source)?.id === bout[`${corner}EntrantId`]
+    );
+  }
+
+  /** Returns whether any row was newly matched. */
+  function matchRemainingRows(requiresSameGyms: boolean): boolean {
+    const previousCount = matches.size;
+    for (const row of rows.filter((candidate) => !matches.has(candidate.row))) {
+      const match = candidatesByCategory
+        .get(getCategoryKey(row))
+        ?.find(
+          (bout) =>
+            !matchedIds.has(bout.id) &&
+            CORNERS.every((corner) => isSameCorner(row, bout, corner)) &&
+            (!requiresSameGyms || hasSameGyms(row, bout)),
+        );
+      if (!match) continue;
+      matches.set(row.row, match);
+      matchedIds.add(match.id);
+    }
+    return matches.size > previousCount;
+  }
+
+  // Gyms tell namesakes apart, but a corrected gym name must still match. A row can match only
+  // after its source rows, which may come later in the sheet, so the passes repeat.
+  let hasProgress = true;
+  while (hasProgress) hasProgress = matchRemainingRows(true) || matchRemainingRows(false);
+  return matches;
+}
