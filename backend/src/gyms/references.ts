@@ -1,4 +1,4 @@
-import type { DocumentReference } from 'firebase-admin/firestore';
+import type { DocumentReference, Query } from 'firebase-admin/firestore';
 import type { BackendContext } from '../common/context';
 
 export function getGymReference({ firestore }: BackendContext, gymId: string): DocumentReference {
@@ -11,4 +11,18 @@ export function getMembershipReference(
   userId: string,
 ): DocumentReference {
   return getGymReference(context, gymId).collection('memberships').doc(userId);
+}
+
+export function getApplicationReference(membershipReference: DocumentReference): DocumentReference {
+  return membershipReference.collection('private').doc('application');
+}
+
+export function getUserReference({ firestore }: BackendContext, userId: string): DocumentReference {
+  return firestore.doc(`users/${userId}`);
+}
+
+export function createRosterQuery(context: BackendContext, gymId: string): Query {
+  return getGymReference(context, gymId)
+    .collection('memberships')
+    .where('status', '==', 'verified');
 }

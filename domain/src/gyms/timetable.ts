@@ -1,4 +1,7 @@
+import { tz } from '@date-fns/tz';
+import { getISODay } from 'date-fns/getISODay';
 import * as z from 'zod';
+import { SEOUL_TIME_ZONE } from '../common/calendar';
 import { idSchema } from '../common/document';
 import { createRequiredTextSchema } from '../common/text';
 import { gymIdInputSchema } from './gym';
@@ -11,17 +14,7 @@ export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7] as const;
 const weekdaySchema = z.literal(WEEKDAYS);
 export type Weekday = z.infer<typeof weekdaySchema>;
 
-const SEOUL_OFFSET_MS = 9 * 60 * 60 * 1000;
-
-/** Accepts what a number pad can type (`7`, `730`, `19:30`) and returns `HH:mm`, up to `24:00`. */
-const timeSchema = z
-  .string()
-  .trim()
-  .transform((text) => {
-    const [, hours = '', minutes = '00'] = /^(\d{1,2}?):?(\d{2})?$/.exec(text) ?? [];
-    return hours === '' ? text : `${hours.padStart(2, '0')}:${minutes}`;
-  })
-  .pipe(z.string().regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'gyms.errors.invalidTime'));
+const timeSchema = z.iso.time({ precision: -1, error: 'gyms.errors.invalidTime' });
 
 /** `gyms/{gymId}/classSlots/{id}`. Times are `HH:mm` in Seoul. */
 export const classSlotSchema = z.object({
@@ -62,5 +55,5 @@ export function listSlotsOfWeekday(slots: ClassSlot[], weekday: Weekday): ClassS
 }
 
 export function getSeoulWeekday(instant: number): Weekday {
-  return weekdaySchema.parse(new Date(instant + SEOUL_OFFSET_MS).getUTCDay() || 7);
+  return weekdaySchema.parse(getISODay(instant, { in: tz(SEOUL_TIME_ZONE) }));
 }

@@ -6,10 +6,10 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { fetchGym, type GymDirectory } from '../../services/gyms/directory';
+import { fetchGym } from '../../services/gyms/directory';
 import { useQueryPersister } from '../common/useQueryPersister';
 import { useServices } from '../common/useServices';
-import { GYM_DIRECTORY_QUERY_KEY } from './useGymDirectory';
+import { findDirectoryGym } from './useGymDirectory';
 
 const GYM_STALE_TIME_MS = 24 * 60 * 60_000;
 
@@ -27,10 +27,7 @@ export function useGym(gymId: string | null): UseQueryResult<Gym | null> {
   return useQuery<Gym | null>({
     queryKey: getGymQueryKey(gymId),
     queryFn: gymId === null ? skipToken : () => fetchGym(services, gymId),
-    initialData: () =>
-      queryClient
-        .getQueryData<GymDirectory>(GYM_DIRECTORY_QUERY_KEY)
-        ?.gyms.find((gym) => gym.id === gymId),
+    initialData: () => findDirectoryGym(queryClient, gymId),
     persister: useQueryPersister().persisterFn,
     staleTime: GYM_STALE_TIME_MS,
   });

@@ -1,5 +1,5 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { createQueryPersister } from '../../lib/database/queryCache';
 import { syncGymDirectory, type GymDirectory } from '../../services/gyms/directory';
 import { useServices } from '../common/useServices';
@@ -21,4 +21,10 @@ export function useGymDirectory(): UseQueryResult<Gym[]> {
     persister: createQueryPersister(services.databases, null).persisterFn,
     structuralSharing: false,
   });
+}
+
+/** Looks in the directory if it is in memory, without loading it. */
+export function findDirectoryGym(queryClient: QueryClient, gymId: string | null): Gym | undefined {
+  const directory = queryClient.getQueryData<GymDirectory>(GYM_DIRECTORY_QUERY_KEY);
+  return directory?.gyms.find((gym) => gym.id === gymId);
 }

@@ -1,0 +1,45 @@
+import type { Feedback } from '@onetwo/domain/gyms/feedback';
+import {
+  useMutation,
+  useQueryClient,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { createFeedback, deleteFeedback, watchFeedback } from '../../services/gyms/feedback';
+import { useUid } from '../account/useSession';
+import { useLiveQuery } from '../common/useLiveQuery';
+import { useServices } from '../common/useServices';
+import { useNewDocumentId } from './useNewDocumentId';
+import { MEMBER_ACTIVITY_QUERY_KEY } from './useSharedEntries';
+
+/** All feedback for the entry's owner, and a coach's own for a coach. */
+export function useFeedback(entryId: string, ownerId: string): UseQueryResult<Feedback[]> {
+  const uid = useUid();
+  return useLiveQuery({
+    queryKey: ['feedback', uid, entryId],
+    subscribe: watchFeedback(useServices(), entryId, uid === ownerId ? null : uid),
+    isPersisted: true,
+  });
+}
+
+export function useCreateFeedback(
+  entryId: string,
+  coachId: string,
+): UseMutationResult<void, Error, string> {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const id = useNewDocumentId();
+  return useMutation({
+    mutationFn: (body: string) => createFeedback(services, entryId, { id, coachId, body }),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: MEMBER_ACTIVITY_QUERY_KEY }),
+  });
+}
+
+export function useDeleteFeedback(entryId: string): UseMutationResult<void, Error, string> {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: (feedbackId: string) => deleteFeedback(services, entryId, feedbackId),
+    onSuccess: () => void queryClient.invalidateQueries({ queryKey: MEMBER_ACTIVITY_QUERY_KEY }),
+  });
+}
