@@ -1,1 +1,52 @@
-export const ui = {};
+export const ui = {
+  calendar: {
+    chooseDate: 'Choose a date',
+    nextMonth: 'Next month',
+    nextYear: 'Next year',
+    previousMonth: 'Previous month',
+    previousYear: 'Previous year',
+  },
+  clearField: 'Clear {{label}}',
+  clearSearch: 'Clear search',
+  crash: {
+    title: "This screen didn't open",
+    message: 'Everything you saved is safe. Please try again.',
+  },
+  decrease: 'Decrease {{label}}',
+  discard: {
+    title: 'Discard your changes?',
+    message: "What you entered hasn't been saved.",
+    confirm: 'Discard',
+    cancel: 'Keep editing',
+  },
+  increase: 'Increase {{label}}',
+  loadFailed: "Couldn't load this",
+  loadMore: 'Load more',
+  loading: 'Loading',
+  notFound: {
+    title: 'Not found',
+    message: 'It was deleted, or its link has changed.',
+    action: 'Go back',
+  },
+  offline: {
+    banner: "You're offline. Showing what's saved.",
+    title: 'You need a connection',
+    message: "This will load as soon as you're back online.",
+  },
+  relativeTime: {
+    now: 'Just now',
+    minutes: '{{minutes}}m ago',
+    hours: '{{hours}}h ago',
+    days: '{{days}}d ago',
+  },
+  retryPage: "Couldn't load more · Try again",
+  tabs: { index: 'Community', tournaments: 'Tournaments', log: 'Log', gyms: 'Gyms', my: 'My' },
+  time: {
+    choose: 'Choose a time',
+    confirm: 'Set {{time}}',
+    hour: 'Hour',
+    hourValue: 'Hour {{number}}',
+    minute: 'Minute',
+    minuteValue: 'Minute {{number}}',
+  },
+};

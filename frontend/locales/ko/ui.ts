@@ -1,1 +1,52 @@
-export const ui = {};
+export const ui = {
+  calendar: {
+    chooseDate: '날짜 선택',
+    nextMonth: '다음 달',
+    nextYear: '다음 해',
+    previousMonth: '이전 달',
+    previousYear: '이전 해',
+  },
+  clearField: '{{label}} 지우기',
+  clearSearch: '검색어 지우기',
+  crash: {
+    title: '화면을 열지 못했어요',
+    message: '저장한 기록은 그대로 있어요. 다시 시도해 주세요.',
+  },
+  decrease: '{{label}} 줄이기',
+  discard: {
+    title: '작성을 그만둘까요?',
+    message: '지금 나가면 입력한 내용이 사라져요.',
+    confirm: '나가기',
+    cancel: '계속 작성',
+  },
+  increase: '{{label}} 늘리기',
+  loadFailed: '불러오지 못했어요',
+  loadMore: '더 불러오기',
+  loading: '불러오는 중',
+  notFound: {
+    title: '찾을 수 없어요',
+    message: '삭제되었거나 주소가 바뀌었어요.',
+    action: '돌아가기',
+  },
+  offline: {
+    banner: '오프라인이에요. 저장된 내용을 보여 드려요.',
+    title: '인터넷 연결이 필요해요',
+    message: '다시 연결되면 자동으로 불러올게요.',
+  },
+  relativeTime: {
+    now: '방금 전',
+    minutes: '{{minutes}}분 전',
+    hours: '{{hours}}시간 전',
+    days: '{{days}}일 전',
+  },
+  retryPage: '불러오지 못했어요 · 다시 시도',
+  tabs: { index: '커뮤니티', tournaments: '대회', log: '운동일지', gyms: '체육관', my: '마이' },
+  time: {
+    choose: '시간 선택',
+    confirm: '{{time}} 선택',
+    hour: '시',
+    hourValue: '{{number}}시',
+    minute: '분',
+    minuteValue: '{{number}}분',
+  },
+};

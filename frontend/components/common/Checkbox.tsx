@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { playHaptic } from '../../lib/haptics';
+import { spacing } from '../theme/tokens';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface CheckboxProps {
+  label: string;
+  isChecked: boolean;
+  onChange: (isChecked: boolean) => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Checkbox({ label, isChecked, onChange, style }: CheckboxProps): ReactElement {
+  function toggleValue(): void {
+    playHaptic('selection');
+    onChange(!isChecked);
+  }
+
+  return (
+    <Touchable
+      role="checkbox"
+      label={label}
+      aria-checked={isChecked}
+      onPress={toggleValue}
+      style={[styles.row, style]}
+    >
+      <Icon
+        name={isChecked ? 'check-box' : 'check-box-outline-blank'}
+        size={24}
+        color={isChecked ? 'primaryText' : 'borderStrong'}
+      />
+      <Text variant="bodySmall" style={styles.label}>
+        {label}
+      </Text>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  label: { flexShrink: 1 },
+});

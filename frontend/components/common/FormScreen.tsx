@@ -1,0 +1,76 @@
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { createStyles } from '../theme/createStyles';
+import { GUTTER, spacing } from '../theme/tokens';
+import { BackHeader } from './BackHeader';
+import { Button } from './Button';
+import { OfflineBanner } from './OfflineBanner';
+import { ScreenFooter } from './ScreenFooter';
+
+/** Room for the footer and for the error line under the focused field. */
+const KEYBOARD_CLEARANCE = 120;
+
+interface FormScreenProps {
+  title: string;
+  submitLabel: string;
+  onSubmit: () => void;
+  isSubmitting?: boolean;
+  isSubmitDisabled?: boolean;
+  headerActions?: ReactNode;
+  /** Shown above the submit button, such as upload progress. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+export function FormScreen({
+  title,
+  submitLabel,
+  onSubmit,
+  isSubmitting,
+  isSubmitDisabled,
+  headerActions,
+  footer,
+  children,
+}: FormScreenProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={styles.screen}>
+      <BackHeader title={title} isClose>
+        {headerActions}
+      </BackHeader>
+      <OfflineBanner />
+      <KeyboardAwareScrollView
+        bottomOffset={KEYBOARD_CLEARANCE}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </KeyboardAwareScrollView>
+      <KeyboardStickyView offset={{ opened: insets.bottom }}>
+        <ScreenFooter bottomInset={insets.bottom}>
+          {footer}
+          <Button
+            label={submitLabel}
+            size="large"
+            isLoading={isSubmitting}
+            disabled={isSubmitDisabled}
+            onPress={onSubmit}
+          />
+        </ScreenFooter>
+      </KeyboardStickyView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  screen: { flex: 1, backgroundColor: colors.background },
+  content: {
+    gap: spacing.xl,
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.xxxl,
+  },
+}));

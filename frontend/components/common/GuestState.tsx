@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { openSignInPrompt } from '../../store/signInPromptStore';
+import { EmptyState, type EmptyStateProps } from './EmptyState';
+
+export function GuestState(props: Omit<EmptyStateProps, 'action'>): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      {...props}
+      action={{ label: t('common.actions.signIn'), onPress: openSignInPrompt }}
+    />
+  );
+}

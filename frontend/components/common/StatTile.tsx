@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Tone } from '../theme/colors';
+import { spacing } from '../theme/tokens';
+import { Card } from './Card';
+import type { IconName } from './Icon';
+import { IconTile } from './IconTile';
+import { Row } from './Stack';
+import { Text } from './Text';
+
+interface StatTileProps {
+  label: string;
+  value: string | number;
+  icon?: IconName;
+  tone?: Tone;
+  caption?: string;
+  onPress?: () => void;
+}
+
+/** Shares the width of its row with its siblings. */
+export function StatTile({
+  label,
+  value,
+  icon,
+  tone,
+  caption,
+  onPress,
+}: StatTileProps): ReactElement {
+  return (
+    <Card onPress={onPress} style={styles.tile}>
+      <Row gap="xs" justify="space-between" isWrapping>
+        {icon && <IconTile icon={icon} tone={tone} size={28} />}
+        <Text variant="numeral" color={tone === 'danger' ? 'danger' : 'text'}>
+          {value}
+        </Text>
+      </Row>
+      <Text variant="caption" isBold color="textSecondary">
+        {label}
+      </Text>
+      {caption !== undefined && (
+        <Text variant="caption" color="textSecondary">
+          {caption}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: { flex: 1, alignSelf: 'stretch', gap: spacing.xs, padding: spacing.md },
+});

@@ -1,0 +1,74 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { playHaptic } from '../../lib/haptics';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { createStyles } from '../theme/createStyles';
+import { radius, spacing } from '../theme/tokens';
+
+const TABS = [
+  { name: 'index', icon: 'forum' },
+  { name: 'tournaments', icon: 'emoji-events' },
+  { name: 'log', icon: 'sports-mma' },
+  { name: 'gyms', icon: 'place' },
+  { name: 'my', icon: 'person' },
+] as const;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+
+  function selectTab(name: string): void {
+    playHaptic('selection');
+    const target = state.routes.find((route) => route.name === name)?.key;
+    // A focused list scrolls to its top on this event.
+    navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
+    navigation.navigate(name);
+  }
+
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {TABS.map(({ name, icon }) => {
+        const isSelected = state.routes[state.index]?.name === name;
+        const color = isSelected ? 'primaryText' : 'textSecondary';
+        return (
+          <Touchable
+            key={name}
+            role="tab"
+            label={t(`ui.tabs.${name}`)}
+            aria-selected={isSelected}
+            onPress={() => selectTab(name)}
+            style={styles.tab}
+          >
+            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+              <Icon name={icon} size={24} color={color} />
+            </View>
+            <Text variant="micro" fontSize={10} color={color} numberOfLines={1}>
+              {t(`ui.tabs.${name}`)}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  tab: { flex: 1, height: 60, alignItems: 'center', justifyContent: 'center', gap: spacing.xxs },
+  indicator: {
+    paddingHorizontal: 14,
+    paddingVertical: 3,
+    borderRadius: radius.lg,
+    backgroundColor: colors.surface,
+  },
+  selectedIndicator: { backgroundColor: colors.primaryTint },
+}));
