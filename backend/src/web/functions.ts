@@ -5,6 +5,7 @@ import type { FunctionGroup } from '../common/triggers';
 import type { SettingsReader } from '../settings';
 import { handleAppleNotification } from './appleNotification';
 import { getAppRedirectUrl } from './authorizationCallback';
+import { servePolicy } from './servePolicy';
 
 /** The endpoints that browsers and sign-in providers call. */
 export function createWebFunctions(
@@ -13,6 +14,9 @@ export function createWebFunctions(
 ): FunctionGroup {
   const options = { region: FUNCTIONS_REGION, invoker: 'public' };
   return {
+    policies: onRequest(options, (request, response) => {
+      servePolicy(request, response, readSettings().SUPPORT_EMAIL);
+    }),
     authorizationCallback: onRequest(options, (request, response) => {
       response.set('Cache-Control', 'no-store').redirect(getAppRedirectUrl(request.query));
     }),
