@@ -1,0 +1,26 @@
+import { onlineManager } from '@tanstack/react-query';
+import { cleanup, configure } from '@testing-library/react-native';
+import { setLogLevel, terminate } from 'firebase/firestore';
+import { clearAuth, clearFirestore } from '../../environment/emulatorApi';
+import { adminFirestore } from './admin';
+import { stopAllServices } from './device';
+import { resetStores } from './stores';
+
+configure({ asyncUtilTimeout: 20_000 });
+// The SDK logs every denied write and lost connection, which tests cause on purpose.
+setLogLevel('silent');
+
+beforeEach(async () => {
+  // Real listeners update the screens at times that no act() call can enclose.
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+  await Promise.all([clearFirestore(), clearAuth()]);
+});
+
+afterEach(async () => {
+  cleanup();
+  await stopAllServices();
+  resetStores();
+  onlineManager.setOnline(true);
+});
+
+afterAll(() => terminate(adminFirestore));

@@ -1,5 +1,6 @@
 export const common = {
   appName: 'OneTwo',
+  notificationChannels: { alerts: 'Notifications', timer: 'Round timer' },
   actions: {
     add: 'Add',
     approve: 'Approve',

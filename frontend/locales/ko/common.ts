@@ -1,5 +1,6 @@
 export const common = {
   appName: '원투',
+  notificationChannels: { alerts: '알림', timer: '라운드 타이머' },
   actions: {
     add: '추가',
     approve: '승인',

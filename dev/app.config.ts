@@ -1,0 +1,21 @@
+import path from 'node:path';
+import type { ExpoConfig } from 'expo/config';
+import appJson from '../frontend/app.json';
+
+const FRONTEND_DIRECTORY = path.resolve(__dirname, '../frontend');
+
+/** The app's native configuration, with its relative file paths resolved against `frontend/`. */
+const appConfig = JSON.parse(JSON.stringify(appJson.expo), (_key, value: unknown) =>
+  typeof value === 'string' && value.startsWith('./')
+    ? path.join(FRONTEND_DIRECTORY, value)
+    : value,
+) as ExpoConfig;
+
+export default {
+  ...appConfig,
+  platforms: ['ios', 'android', 'web'],
+  plugins: [...(appConfig.plugins ?? []), 'expo-dev-client'],
+  // Route types are generated in frontend/, which holds the routes.
+  experiments: { ...appConfig.experiments, typedRoutes: false },
+  web: { output: 'single' },
+} satisfies ExpoConfig;

@@ -1,0 +1,23 @@
+import type { Settings } from '@onetwo/domain/account/settings';
+import type { Services } from '@onetwo/frontend/lib/ports';
+import { useSettingsStore } from '@onetwo/frontend/store/settingsStore';
+import { prepareSession } from '../prepareSession';
+
+declare global {
+  interface Window {
+    /** Lets a browser test change the language or text size without storing it. */
+    overrideSettings(settings: Partial<Settings>): void;
+  }
+}
+
+/** Handles `?login={uid}` and `?login=guest`, which skip onboarding and sign-in. */
+export async function applyPreviewControls(services: Services): Promise<void> {
+  window.overrideSettings = (settings) => useSettingsStore.setState(settings);
+
+  const url = new URL(window.location.href);
+  const login = url.searchParams.get('login');
+  if (login === null) return;
+  url.searchParams.delete('login');
+  window.history.replaceState(null, '', url);
+  await prepareSession(services, login);
+}

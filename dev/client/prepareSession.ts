@@ -1,0 +1,11 @@
+import type { Services } from '@onetwo/frontend/lib/ports';
+import { fetchProfile, storedSessionProfile } from '@onetwo/frontend/services/account/profiles';
+import { signInAs } from './emulatorServices';
+
+/** Leaves the device as if `login`, a uid or `guest`, had used the app before. */
+export async function prepareSession(services: Services, login: string): Promise<void> {
+  if (login === 'guest') return;
+  await signInAs(services.auth, login);
+  const profile = await fetchProfile(services, login);
+  if (profile) await storedSessionProfile.write(services.databases, null, profile);
+}

@@ -1,0 +1,31 @@
+import { getLoopbackUrl, PROJECT_ID } from './ports';
+
+async function sendEmulatorRequest(method: string, url: string): Promise<void> {
+  const response = await fetch(url, { method });
+  if (!response.ok) throw new Error(`${method} ${url} returned status ${response.status}`);
+}
+
+export function clearFirestore(projectId: string = PROJECT_ID): Promise<void> {
+  const databasePath = `projects/${projectId}/databases/(default)`;
+  return sendEmulatorRequest(
+    'DELETE',
+    `${getLoopbackUrl('firestore')}/emulator/v1/${databasePath}/documents`,
+  );
+}
+
+export function clearAuth(projectId: string = PROJECT_ID): Promise<void> {
+  return sendEmulatorRequest(
+    'DELETE',
+    `${getLoopbackUrl('auth')}/emulator/v1/projects/${projectId}/accounts`,
+  );
+}
+
+/** Runs `write` with triggers off: the emulator runs only about ten a second. */
+export async function runWithoutTriggers(write: () => Promise<void>): Promise<void> {
+  await sendEmulatorRequest('PUT', `${getLoopbackUrl('hub')}/functions/disableBackgroundTriggers`);
+  try {
+    await write();
+  } finally {
+    await sendEmulatorRequest('PUT', `${getLoopbackUrl('hub')}/functions/enableBackgroundTriggers`);
+  }
+}

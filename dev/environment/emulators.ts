@@ -1,0 +1,89 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { createWriteStream, watch, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import { createInterface } from 'node:readline';
+import { startMediaServer } from '../fakes/mediaServer';
+import { registerCleanup } from './command';
+import { watchFunctionsBundle } from './functionsBundle';
+import { getRuntimeDirectory } from './paths';
+import { getPorts, PROJECT_ID } from './ports';
+import { requireEmulatorTools, requireFreePorts, SetupError } from './prerequisites';
+import { readRules, RULES_DIRECTORY } from './rules';
+
+function writeFirebaseConfig(directory: string, host: string): void {
+  const ports = getPorts();
+  const config = {
+    firestore: { rules: 'firestore.rules' },
+    functions: { source: 'functions' },
+    emulators: {
+      auth: { host, port: ports.auth },
+      firestore: { host, port: ports.firestore, websocketPort: ports.firestoreWebsocket },
+      functions: { host, port: ports.functions },
+      hub: { port: ports.hub },
+      logging: { port: ports.logging },
+      eventarc: { port: ports.eventarc },
+      tasks: { port: ports.tasks },
+      ui: { enabled: false },
+      singleProjectMode: false,
+    },
+  };
+  writeFileSync(path.join(directory, 'firebase.json'), JSON.stringify(config));
+  const writeRules = (): void =>
+    writeFileSync(path.join(directory, 'firestore.rules'), readRules());
+  writeRules();
+  watch(RULES_DIRECTORY, () => setTimeout(writeRules, 500));
+}
+
+async function startFirebaseCli(directory: string): Promise<void> {
+  const logPath = path.join(directory, 'emulators.log');
+  const cli = spawn(
+    'firebase',
+    [
+      'emulators:start',
+      '--only=auth,firestore,functions',
+      `--project=${PROJECT_ID}`,
+      // Runs every Function in one process, instead of starting a process for each.
+      `--inspect-functions=${getPorts().inspector}`,
+    ],
+    {
+      cwd: directory,
+      // The CLI stops Java on the first SIGINT and abandons it on a second, so it gets only ours.
+      detached: true,
+      stdio: ['ignore', 'pipe', 'pipe'],
+      env: {
+        ...process.env,
+        METADATA_SERVER_DETECTION: 'none',
+        FUNCTIONS_DISCOVERY_TIMEOUT: '120',
+      },
+    },
+  );
+  const exit = once(cli, 'exit');
+  registerCleanup(async () => {
+    cli.kill('SIGINT');
+    await exit;
+  });
+  const log = createWriteStream(logPath);
+  cli.stdout.pipe(log);
+  cli.stderr.pipe(log);
+
+  await new Promise<void>((resolve, reject) => {
+    const failure = new SetupError(`The emulators did not start. See ${logPath}`);
+    createInterface(cli.stdout).on('line', (line) => {
+      if (line.includes('Failed to load function definition')) reject(failure);
+      if (line.includes('All emulators ready')) resolve();
+    });
+    void exit.then(() => reject(failure));
+  });
+}
+
+/** Starts the Firebase emulators and the media server on `host`, until the command ends. */
+export async function startEmulators(host: string): Promise<void> {
+  requireEmulatorTools();
+  await requireFreePorts(host);
+  const directory = getRuntimeDirectory();
+  registerCleanup(await watchFunctionsBundle(path.join(directory, 'functions')));
+  writeFirebaseConfig(directory, host);
+  await startMediaServer(host, getPorts().media);
+  await startFirebaseCli(directory);
+}

@@ -1,0 +1,44 @@
+import { createServer } from 'node:net';
+import which from 'which';
+import { getPorts } from './ports';
+
+/** A problem with the machine, which a command reports in one line. */
+export class SetupError extends Error {}
+
+export function findChromium(): string {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    which.sync('chromium', { nothrow: true }) ??
+    which.sync('chromium-browser', { nothrow: true });
+  if (!executablePath) {
+    throw new SetupError('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
+  }
+  return executablePath;
+}
+
+export function requireEmulatorTools(): void {
+  if (!which.sync('firebase', { nothrow: true })) {
+    throw new SetupError('The Firebase CLI is not on PATH: npm install --global firebase-tools');
+  }
+  if (!which.sync('java', { nothrow: true })) {
+    throw new SetupError('Java is not on PATH. The Firestore emulator needs it.');
+  }
+}
+
+function isPortFree(port: number, host: string): Promise<boolean> {
+  return new Promise((resolve) => {
+    const server = createServer();
+    server.once('error', () => resolve(false));
+    server.listen(port, host, () => server.close(() => resolve(true)));
+  });
+}
+
+export async function requireFreePorts(host: string): Promise<void> {
+  for (const [name, port] of Object.entries(getPorts())) {
+    if (!(await isPortFree(port, host))) {
+      throw new SetupError(
+        `Port ${port} (${name}) is busy. Free it, or set ONETWO_PORT_OFFSET=100 to move all ports.`,
+      );
+    }
+  }
+}

@@ -1,0 +1,4 @@
+import { createFunctions } from '@onetwo/backend/createFunctions';
+import { createEmulatorContext } from './context';
+
+module.exports = createFunctions(createEmulatorContext());

@@ -1,0 +1,38 @@
+/** Runs in the page and describes each layout or accessibility fault of the visible screen. */
+export function auditPage(): string[] {
+  const MIN_TARGET_SIZE = 43.5;
+  const CONTROLS =
+    'input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox], [role=switch]';
+  const faults = new Set<string>();
+  const elements = [...document.querySelectorAll<HTMLElement>('#root *, [aria-modal] *')].filter(
+    (element) => element.checkVisibility() && !element.closest('[aria-hidden=true]'),
+  );
+
+  for (const element of elements) {
+    const { width, height, left, right } = element.getBoundingClientRect();
+    const name = (element.getAttribute('aria-label') ?? element.textContent ?? '').slice(0, 40);
+    const isLeafText = element.dir === 'auto' && name !== '';
+
+    if (element.matches(CONTROLS)) {
+      if (name.trim() === '') faults.add(`A ${element.role ?? element.tagName} has no label`);
+      if (Math.min(width, height) < MIN_TARGET_SIZE) {
+        faults.add(`Control "${name}" is ${Math.round(width)}×${Math.round(height)}, under 44`);
+      }
+    }
+    if (
+      isLeafText &&
+      /\b[a-z]+\.[a-zA-Z]+\.[a-zA-Z]+\b|\{\{/.test(name) &&
+      !/www|@|\//.test(name)
+    ) {
+      faults.add(`Text "${name}" is an untranslated key`);
+    }
+    if (isLeafText && (right > window.innerWidth + 1 || left < -1)) {
+      let ancestor = element.parentElement;
+      while (ancestor && !/auto|scroll/.test(getComputedStyle(ancestor).overflowX)) {
+        ancestor = ancestor.parentElement;
+      }
+      if (!ancestor) faults.add(`Text "${name}" overflows the screen`);
+    }
+  }
+  return [...faults];
+}
