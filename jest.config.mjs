@@ -14,7 +14,7 @@ const UNTRANSPILED_PACKAGES = [
 const nodeProject = {
   testEnvironment: 'node',
   transform: {
-    '\\.[jt]s$': [
+    '\\.(m?js|ts)$': [
       'babel-jest',
       {
         presets: [['@babel/preset-typescript', { allowDeclareFields: true }]],
@@ -23,7 +23,7 @@ const nodeProject = {
       },
     ],
   },
-  transformIgnorePatterns: ['/node_modules/(?!jose/)'],
+  transformIgnorePatterns: ['/node_modules/(?!(jose|oauth2-mock-server|is-plain-obj)/)'],
   modulePathIgnorePatterns: ['/dist/package.json', '/\\.runtime/'],
 };
 

@@ -17,5 +17,6 @@ export default {
   plugins: [...(appConfig.plugins ?? []), 'expo-dev-client'],
   // Route types are generated in frontend/, which holds the routes.
   experiments: { ...appConfig.experiments, typedRoutes: false },
+  extra: { supportEmail: 'support@example.com' },
   web: { output: 'single' },
 } satisfies ExpoConfig;
