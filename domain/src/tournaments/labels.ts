@@ -7,7 +7,9 @@ export function getLabelKey(label: string): string {
 
 /** Returns one key for the spellings of a category, such as `-65kg`, `65 KG` and `65kg급`. */
 export function getCategoryKey({ division, weightClass }: Category): string {
-  const weightKey = getLabelKey(weightClass).replace(/^[-−–]|(kg)?급?$/g, '');
+  const weightKey = getLabelKey(weightClass)
+    .replace(',', '.')
+    .replace(/^[-−–]|(kg)?급?$/g, '');
   return `${getLabelKey(division)}|${weightKey}`;
 }
 

@@ -83,9 +83,10 @@ function readRows(table: string[][], delimiter: string): BoutSheet {
     collectRowError(errors, index + 1, () => readRow(cells.map(cleanCell), index));
     if (boutRowCount > MAX_BOUT_COUNT) return refuseSheet('tooManyBouts');
   }
-  const bouts = resolveReferences(rows, errors);
+  // A reference to a rejected row would be reported with the wrong cause.
+  const bouts = resolveReferences(rows, errors.length === 0 ? errors : []);
   if (bouts.length === 0 && errors.length === 0) return refuseSheet('noBouts');
-  return { bouts, errors: errors.sort((first, second) => (first.row ?? 0) - (second.row ?? 0)) };
+  return { bouts, errors };
 }
 
 /** Reads an organiser's bout sheet: cells pasted from a spreadsheet, or a CSV file's text. */

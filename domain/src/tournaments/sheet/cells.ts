@@ -19,7 +19,7 @@ export type CornerCell =
 export function cleanCell(cell: string): string {
   return cell
     .normalize('NFC')
-    .replace(/[\u200b-\u200f\u2060\ufeff]/g, '')
+    .replace(/[\u200b\u200e\u200f\u2060\ufeff]/g, '')
     .replace(/\s+/g, ' ')
     .trim();
 }
