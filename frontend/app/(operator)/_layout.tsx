@@ -1,0 +1,1 @@
+export { OperatorLayout as default } from '../../components/moderation/console/OperatorLayout';
