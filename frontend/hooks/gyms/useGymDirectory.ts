@@ -11,11 +11,12 @@ function selectGyms(directory: GymDirectory): Gym[] {
 }
 
 /** Every gym, in Korean name order. Its first use on a device reads them all; later, changes. */
-export function useGymDirectory(): UseQueryResult<Gym[]> {
+export function useGymDirectory({ isEnabled = true }: { isEnabled?: boolean } = {}): UseQueryResult<Gym[]> {
   const services = useServices();
   return useQuery({
     queryKey: GYM_DIRECTORY_QUERY_KEY,
     queryFn: ({ client, queryKey }) => syncGymDirectory(services, client.getQueryData(queryKey)),
+    enabled: isEnabled,
     select: selectGyms,
     // The directory is public, so every account on the device shares the guest's copy.
     persister: createQueryPersister(services.databases, null).persisterFn,
