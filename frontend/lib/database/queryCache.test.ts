@@ -1,0 +1,50 @@
+import { QueryClient } from '@tanstack/react-query';
+import { createMemorySqlDriver } from '../../../dev/tests/support/sqlDriver';
+import type { Databases } from '../ports';
+import { createDatabases } from './databases';
+import { createQueryPersister } from './queryCache';
+
+jest.mock('../logError');
+
+const queryKey = ['feed'];
+
+function createClient() {
+  return new QueryClient({
+    defaultOptions: { queries: { gcTime: Infinity, staleTime: Infinity } },
+  });
+}
+
+async function createDatabasesWithCache(data: unknown) {
+  const databases = createDatabases(createMemorySqlDriver());
+  const queryClient = createClient();
+  queryClient.setQueryData(queryKey, data);
+  await createQueryPersister(databases, null).persistQueryByKey(queryKey, queryClient);
+  await databases.open(null);
+  return databases;
+}
+
+function fetchAfterRestart(databases: Databases) {
+  const persister = createQueryPersister(databases, null).persisterFn;
+  return createClient().fetchQuery({ queryKey, queryFn: async () => 'from the server', persister });
+}
+
+it('serves a persisted query after a restart', async () => {
+  expect(await fetchAfterRestart(await createDatabasesWithCache('cached'))).toBe('cached');
+});
+
+it('keeps only the first page of a paged query', async () => {
+  const databases = await createDatabasesWithCache({ pages: ['a', 'b'], pageParams: [null, 1] });
+  expect(await fetchAfterRestart(databases)).toEqual({ pages: ['a'], pageParams: [null] });
+});
+
+it('asks the server when the cached value is corrupt', async () => {
+  const databases = await createDatabasesWithCache('cached');
+  await (await databases.open(null)).execAsync(`UPDATE query_cache SET value = '{"sta'`);
+  expect(await fetchAfterRestart(databases)).toBe('from the server');
+});
+
+it('asks the server when SQLite cannot be opened', async () => {
+  const openDatabase = () => Promise.reject(new Error('disk I/O error'));
+  const databases = createDatabases({ ...createMemorySqlDriver(), openDatabase });
+  expect(await fetchAfterRestart(databases)).toBe('from the server');
+});
