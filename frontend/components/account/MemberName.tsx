@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useProfile } from '../../hooks/account/useProfile';
+import { Skeleton } from '../common/Skeleton';
+import { Text } from '../common/Text';
+import { GymBadge } from '../gyms/GymBadge';
+import type { TextVariant } from '../theme/typography';
+
+interface MemberNameProps {
+  userId: string | null;
+  variant: TextVariant;
+}
+
+/** The nickname and the gym badge, as children of the caller's row. */
+export function MemberName({ userId, variant }: MemberNameProps): ReactElement {
+  const { t } = useTranslation();
+  const { data: profile, isLoading } = useProfile(userId);
+  if (isLoading) return <Skeleton width={56} height={12} />;
+
+  const isDeleted = userId === null || profile === null;
+  const gymId = profile?.coachedGymIds[0] ?? profile?.gymIds[0];
+  return (
+    <>
+      <Text
+        variant={variant}
+        color={profile ? 'text' : 'textSecondary'}
+        numberOfLines={1}
+        style={styles.nickname}
+      >
+        {profile?.nickname ?? t(isDeleted ? 'account.deletedMember' : 'account.unknownMember')}
+      </Text>
+      {gymId !== undefined && <GymBadge gymId={gymId} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ nickname: { flexShrink: 1, fontWeight: '600' } });

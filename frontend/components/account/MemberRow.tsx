@@ -1,0 +1,67 @@
+import { router } from 'expo-router';
+import { use, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { RowInsetContext } from '../common/ListRow';
+import { Column, Row } from '../common/Stack';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { spacing } from '../theme/tokens';
+import { Avatar } from './Avatar';
+import { MemberName } from './MemberName';
+
+interface MemberRowProps {
+  /** Null for a deleted member. */
+  userId: string | null;
+  subtitle?: string;
+  /** Sits beside the pressable part, so it may be a button. */
+  trailing?: ReactNode;
+  /** Opens the member's profile by default. */
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function MemberRow({
+  userId,
+  subtitle,
+  trailing,
+  onPress,
+  style,
+}: MemberRowProps): ReactElement {
+  const inset = use(RowInsetContext);
+  const openProfile = (): void => router.push(`/members/${userId}`);
+  return (
+    <Row gap="sm" style={[{ paddingHorizontal: inset }, style]}>
+      <Touchable
+        disabled={userId === null && !onPress}
+        onPress={() => (onPress ?? openProfile)()}
+        style={styles.member}
+      >
+        <Avatar userId={userId} />
+        <Column gap="xxs" style={styles.text}>
+          <Row style={styles.name}>
+            <MemberName userId={userId} variant="subheading" />
+          </Row>
+          {subtitle ? (
+            <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
+              {subtitle}
+            </Text>
+          ) : null}
+        </Column>
+      </Touchable>
+      {trailing}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  member: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: 10,
+    opacity: 1,
+  },
+  text: { flex: 1 },
+  name: { flexWrap: 'wrap', columnGap: 6, rowGap: spacing.xxs },
+});

@@ -1,0 +1,26 @@
+import {
+  launchCameraAsync,
+  launchImageLibraryAsync,
+  requestCameraPermissionsAsync,
+} from 'expo-image-picker';
+
+export type PhotoSource = 'library' | 'camera';
+
+/** Resolves with no URIs if the user cancels. The system's library picker needs no permission. */
+export async function pickPhotoUris(
+  source: PhotoSource,
+  maxCount: number,
+  allowsEditing: boolean,
+): Promise<string[] | 'denied'> {
+  if (source === 'camera' && !(await requestCameraPermissionsAsync()).granted) return 'denied';
+  const launchPicker = source === 'camera' ? launchCameraAsync : launchImageLibraryAsync;
+  const { assets } = await launchPicker({
+    mediaTypes: 'images',
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+    orderedSelection: true,
+    ...(allowsEditing && { allowsEditing, aspect: [1, 1] }),
+  });
+  // Some Android pickers ignore selectionLimit.
+  return (assets ?? []).slice(0, maxCount).map((asset) => asset.uri);
+}
