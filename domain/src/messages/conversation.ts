@@ -18,7 +18,7 @@ export const conversationSchema = z.object({
 export type Conversation = z.infer<typeof conversationSchema>;
 
 /** `conversations/{id}/readMarkers/{uid}`: the `createdAt` of the newest message `uid` has read. */
-export const readMarkerSchema = z.object({ readAt: instantSchema });
+export const readMarkerSchema = z.object({ id: idSchema, readAt: instantSchema });
 export type ReadMarker = z.infer<typeof readMarkerSchema>;
 
 export function getConversationId(firstUserId: string, secondUserId: string): string {

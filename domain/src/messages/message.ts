@@ -2,10 +2,11 @@ import * as z from 'zod';
 import { idSchema, instantSchema } from '../common/document';
 import { createRequiredTextSchema } from '../common/text';
 import { mediaKeySchema } from '../media/mediaKey';
+import { applyContentFilter } from '../moderation/contentFilter';
 
 export const MESSAGE_MAX_LENGTH = 1000;
 
-export const messageTextSchema = createRequiredTextSchema(MESSAGE_MAX_LENGTH);
+export const messageTextSchema = applyContentFilter(createRequiredTextSchema(MESSAGE_MAX_LENGTH));
 
 /** `conversations/{conversationId}/messages/{id}`: a text, or a photo with an empty `text`. */
 export const messageSchema = z.object({

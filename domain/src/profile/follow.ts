@@ -10,6 +10,7 @@ export const followSchema = z.object({
   followeeId: idSchema,
   createdAt: instantSchema,
 });
+export type Follow = z.infer<typeof followSchema>;
 
 export const removeFollowerInputSchema = z.object({ followerId: idSchema });
 export type RemoveFollowerInput = z.infer<typeof removeFollowerInputSchema>;

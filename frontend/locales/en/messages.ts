@@ -1,1 +1,30 @@
-export const messages = {};
+export const messages = {
+  title: 'Messages',
+  ownPreview: 'You: {{preview}}',
+  viewProfile: 'View profile',
+  unavailable: "This conversation isn't available.",
+  inputLabel: 'Message text',
+  inputPlaceholder: 'Message',
+  sendPhoto: 'Send a photo',
+  openPhoto: 'Open photo',
+  sending: 'Sending',
+  sent: 'Sent',
+  read: 'Read',
+  failed: 'Not sent.',
+  retry: 'Send again',
+  discardTitle: 'Delete this unsent message?',
+  retryOlder: 'Retry loading earlier messages',
+  empty: {
+    title: 'No messages yet',
+    message: "Offer a sparring session from a member's profile, or ask a gym a question.",
+  },
+  start: {
+    title: 'Say hello to {{nickname}}',
+    message: 'Offering to spar? Mention your weight, your experience and how hard you want to go.',
+  },
+  guest: {
+    title: 'Arrange sparring by message',
+    message: 'Sign in to talk with other members and coaches.',
+  },
+  errors: { notAccepted: "This member doesn't accept messages." },
+};

@@ -1,1 +1,30 @@
-export const messages = {};
+export const messages = {
+  title: '쪽지',
+  ownPreview: '나: {{preview}}',
+  viewProfile: '프로필 보기',
+  unavailable: '이 대화를 열 수 없어요.',
+  inputLabel: '쪽지 내용',
+  inputPlaceholder: '쪽지 쓰기',
+  sendPhoto: '사진 보내기',
+  openPhoto: '사진 크게 보기',
+  sending: '전송 중',
+  sent: '보냄',
+  read: '읽음',
+  failed: '보내지 못했어요.',
+  retry: '다시 보내기',
+  discardTitle: '보내지 못한 쪽지를 삭제할까요?',
+  retryOlder: '이전 쪽지 다시 불러오기',
+  empty: {
+    title: '아직 쪽지가 없어요',
+    message: '회원 프로필에서 스파링을 제안하거나, 체육관에 궁금한 점을 물어보세요.',
+  },
+  start: {
+    title: '{{nickname}}님에게 인사해 보세요',
+    message: '스파링을 제안할 때는 체급과 경력, 원하는 강도를 함께 알려 주면 좋아요.',
+  },
+  guest: {
+    title: '쪽지로 스파링 약속을 잡아 보세요',
+    message: '로그인하면 다른 회원이나 관장님과 대화할 수 있어요.',
+  },
+  errors: { notAccepted: '이 회원은 쪽지를 받지 않아요.' },
+};

@@ -1,10 +1,12 @@
 import {
   FOLLOWING_MAX_COUNT,
   followSchema,
+  type Follow,
   type RemoveFollowerInput,
 } from '@onetwo/domain/profile/follow';
 import {
   collection,
+  collectionGroup,
   deleteDoc,
   doc,
   limit,
@@ -12,10 +14,12 @@ import {
   query,
   serverTimestamp,
   setDoc,
+  where,
 } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
 import { callFunction } from '../common/callFunction';
 import { fetchDocuments } from '../common/documents';
+import { fetchNewestPage, type NewestPage, type PageCursor } from '../common/newestPages';
 import { sendRequest } from '../common/request';
 
 /** Returns everyone whom `uid` follows, most recent first. */
@@ -32,6 +36,26 @@ export async function fetchFollowingIds(
     followSchema,
   );
   return follows.map(({ followeeId }) => followeeId);
+}
+
+export type FollowDirection = 'followers' | 'following';
+
+/** Returns one page of the follows of or by `userId`, most recent first. */
+export function fetchFollowPage(
+  { firestore }: FirebaseClients,
+  userId: string,
+  direction: FollowDirection,
+  cursor: PageCursor | null,
+): Promise<NewestPage<Follow>> {
+  if (direction === 'following') {
+    const following = collection(firestore, 'users', userId, 'following');
+    return fetchNewestPage(following, followSchema, cursor);
+  }
+  const followers = query(
+    collectionGroup(firestore, 'following'),
+    where('followeeId', '==', userId),
+  );
+  return fetchNewestPage(followers, followSchema, cursor, ({ ref }) => ref.path);
 }
 
 export function followMember(

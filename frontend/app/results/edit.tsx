@@ -1,0 +1,1 @@
+export { ResultEditScreen as default } from '../../components/profile/ResultEditScreen';

@@ -1,0 +1,78 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { usePhotoPicker } from '../../hooks/media/usePhotoPicker';
+import type { AlbumUploads } from '../../hooks/profile/useAlbumUploads';
+import { requireMember } from '../../store/signInPromptStore';
+import { Button } from '../common/Button';
+import { Notice } from '../common/Notice';
+import { Column, Row } from '../common/Stack';
+import { AlbumVideoSheet } from './AlbumVideoSheet';
+
+const PHOTOS_PER_UPLOAD = 10;
+const FILL_STYLE = { flex: 1 };
+
+interface AlbumControlsProps {
+  uid: string;
+  uploads: AlbumUploads;
+}
+
+export function AlbumControls({ uid, uploads }: AlbumControlsProps): ReactElement {
+  const { t } = useTranslation();
+  const { pickPhotos, isPreparing } = usePhotoPicker();
+  const [isVideoSheetOpen, setIsVideoSheetOpen] = useState(false);
+  const { remainingCount: count, hasFailed } = uploads;
+
+  if (count > 0 && hasFailed) {
+    return (
+      <Column gap="sm">
+        <Notice
+          tone="danger"
+          icon="cloud-off"
+          message={t('profile.album.uploadFailed', { count })}
+        />
+        <Row gap="sm">
+          <Button
+            label={t('common.actions.cancel')}
+            variant="secondary"
+            style={FILL_STYLE}
+            onPress={uploads.discard}
+          />
+          <Button label={t('common.actions.retry')} style={FILL_STYLE} onPress={uploads.retry} />
+        </Row>
+      </Column>
+    );
+  }
+  if (count > 0) {
+    return (
+      <Notice tone="info" icon="cloud-upload" message={t('profile.album.uploading', { count })} />
+    );
+  }
+  return (
+    <Row gap="sm">
+      <Button
+        label={t('profile.album.addPhotos')}
+        variant="tonal"
+        size="small"
+        icon="add-photo-alternate"
+        isLoading={isPreparing}
+        style={FILL_STYLE}
+        onPress={() =>
+          requireMember(async () => uploads.upload(await pickPhotos(PHOTOS_PER_UPLOAD)))
+        }
+      />
+      <Button
+        label={t('profile.album.addVideo')}
+        variant="tonal"
+        size="small"
+        icon="smart-display"
+        style={FILL_STYLE}
+        onPress={() => requireMember(() => setIsVideoSheetOpen(true))}
+      />
+      <AlbumVideoSheet
+        uid={uid}
+        isOpen={isVideoSheetOpen}
+        onClose={() => setIsVideoSheetOpen(false)}
+      />
+    </Row>
+  );
+}

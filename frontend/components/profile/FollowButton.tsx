@@ -1,0 +1,44 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { StyleProp, ViewStyle } from 'react-native';
+import { useUid } from '../../hooks/account/useSession';
+import { useFollow } from '../../hooks/profile/useFollow';
+import { playHaptic } from '../../lib/haptics';
+import { requireMember } from '../../store/signInPromptStore';
+import { Button } from '../common/Button';
+
+interface FollowButtonProps {
+  userId: string;
+  size?: 'small' | 'medium';
+  style?: StyleProp<ViewStyle>;
+}
+
+/** Renders nothing for the signed-in member's own id. */
+export function FollowButton({
+  userId,
+  size = 'small',
+  style,
+}: FollowButtonProps): ReactElement | null {
+  const { t } = useTranslation();
+  const isOwnId = useUid() === userId;
+  const { isFollowing, setFollowing } = useFollow(userId);
+  if (isOwnId) return null;
+
+  function toggleFollow(uid: string): void {
+    // A guest can sign in as the member whom they tapped.
+    if (uid === userId) return;
+    playHaptic('light');
+    setFollowing(uid, !isFollowing);
+  }
+
+  return (
+    <Button
+      label={t(isFollowing ? 'profile.following' : 'profile.follow')}
+      icon={isFollowing ? 'check' : undefined}
+      variant={isFollowing ? 'secondary' : 'primary'}
+      size={size}
+      style={style}
+      onPress={() => requireMember(toggleFollow)}
+    />
+  );
+}

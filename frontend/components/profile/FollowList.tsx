@@ -1,0 +1,92 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../hooks/account/useProfile';
+import { useUid } from '../../hooks/account/useSession';
+import { useFollowList, useRemoveFollower } from '../../hooks/profile/useFollowList';
+import type { FollowDirection } from '../../services/profile/follows';
+import { confirmAction } from '../../store/dialogStore';
+import { requireMember } from '../../store/signInPromptStore';
+import { MemberRow } from '../account/MemberRow';
+import { EmptyState } from '../common/EmptyState';
+import { IconButton } from '../common/IconButton';
+import { List } from '../common/List';
+import { ListSkeleton } from '../common/ListSkeleton';
+import { QueryView } from '../common/QueryView';
+import { Row } from '../common/Stack';
+import { FollowButton } from './FollowButton';
+
+function RemoveFollowerButton({ followerId }: { followerId: string }): ReactElement {
+  const { t } = useTranslation();
+  const nickname = useProfile(followerId).data?.nickname ?? '';
+  const removeFollower = useRemoveFollower();
+
+  async function confirmRemoval(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('profile.follows.removeTitle', { nickname }),
+      message: t('profile.follows.removeMessage'),
+      confirmLabel: t('profile.follows.removeConfirm'),
+      isDestructive: true,
+    });
+    if (isConfirmed) removeFollower.mutate(followerId);
+  }
+
+  return (
+    <IconButton
+      icon="close"
+      color="textSecondary"
+      label={t('profile.follows.remove', { nickname })}
+      disabled={removeFollower.isPending}
+      onPress={() => requireMember(confirmRemoval)}
+    />
+  );
+}
+
+interface FollowListProps {
+  userId: string;
+  direction: FollowDirection;
+}
+
+export function FollowList({ userId, direction }: FollowListProps): ReactElement {
+  const { t } = useTranslation();
+  const isOwner = useUid() === userId;
+  const query = useFollowList(userId, direction);
+  const canRemove = isOwner && direction === 'followers';
+
+  return (
+    <QueryView query={query} skeleton={<ListSkeleton rowCount={8} variant="row" />}>
+      {(memberIds) => (
+        <List
+          hasGutter
+          data={memberIds}
+          keyExtractor={(memberId) => memberId}
+          renderItem={({ item: memberId }) => (
+            <MemberRow
+              userId={memberId}
+              trailing={
+                <Row gap="xxs">
+                  <FollowButton userId={memberId} />
+                  {canRemove && <RemoveFollowerButton followerId={memberId} />}
+                </Row>
+              }
+            />
+          )}
+          paging={query}
+          onRefresh={query.refetch}
+          ListEmptyComponent={
+            <EmptyState
+              icon="group"
+              title={t(`profile.follows.empty.${direction}`)}
+              message={t('profile.follows.empty.message')}
+              action={
+                isOwner
+                  ? { label: t('profile.findMembers'), onPress: () => router.push('/search') }
+                  : undefined
+              }
+            />
+          }
+        />
+      )}
+    </QueryView>
+  );
+}

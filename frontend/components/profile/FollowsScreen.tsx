@@ -1,0 +1,72 @@
+import type { Profile } from '@onetwo/domain/account/profile';
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useUid } from '../../hooks/account/useSession';
+import { useVisibleProfile } from '../../hooks/profile/useVisibleProfile';
+import type { FollowDirection } from '../../services/profile/follows';
+import { BackHeader } from '../common/BackHeader';
+import { ListSkeleton } from '../common/ListSkeleton';
+import { NotFoundState } from '../common/NotFoundState';
+import { QueryView } from '../common/QueryView';
+import { Screen } from '../common/Screen';
+import { Segments } from '../common/Segments';
+import { GUTTER, spacing } from '../theme/tokens';
+import { FollowList } from './FollowList';
+import { ProfileGuestScreen } from './ProfileGuestScreen';
+
+function FollowSegments({
+  profile,
+  direction,
+}: {
+  profile: Profile;
+  direction: FollowDirection;
+}): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View style={{ paddingHorizontal: GUTTER, paddingBottom: spacing.sm }}>
+        <Segments
+          options={[
+            {
+              value: 'followers',
+              label: t('profile.follows.followers'),
+              count: profile.followerCount,
+            },
+            {
+              value: 'following',
+              label: t('profile.follows.following'),
+              count: profile.followingCount,
+            },
+          ]}
+          value={direction}
+          onChange={(nextDirection) => router.setParams({ direction: nextDirection })}
+        />
+      </View>
+      <FollowList key={direction} userId={profile.id} direction={direction} />
+    </>
+  );
+}
+
+export function FollowsScreen(): ReactElement {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ userId: string; direction?: string }>();
+  const direction = params.direction === 'following' ? 'following' : 'followers';
+  const uid = useUid();
+  const { query, profile } = useVisibleProfile(params.userId);
+  const notFound = <NotFoundState message={t('profile.notFound')} />;
+
+  if (uid === null) return <ProfileGuestScreen title={t(`profile.follows.${direction}`)} />;
+  return (
+    <Screen header={<BackHeader title={profile?.nickname ?? t('profile.title')} />}>
+      <QueryView
+        query={query}
+        skeleton={<ListSkeleton rowCount={8} variant="row" />}
+        notFound={notFound}
+      >
+        {() => (profile ? <FollowSegments profile={profile} direction={direction} /> : notFound)}
+      </QueryView>
+    </Screen>
+  );
+}

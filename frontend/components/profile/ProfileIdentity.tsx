@@ -1,0 +1,83 @@
+import type { Profile } from '@onetwo/domain/account/profile';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/common/useFormat';
+import type { FollowDirection } from '../../services/profile/follows';
+import { requireSignIn } from '../../store/signInPromptStore';
+import { Avatar } from '../account/Avatar';
+import { Pill } from '../common/Pill';
+import { Column, Row } from '../common/Stack';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { GymBadge } from '../gyms/GymBadge';
+import { createStyles } from '../theme/createStyles';
+import { spacing } from '../theme/tokens';
+
+interface FollowCountProps {
+  userId: string;
+  direction: FollowDirection;
+  count: number;
+}
+
+function FollowCount({ userId, direction, count }: FollowCountProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const { formatNumber } = useFormat();
+  const label = t(`profile.follows.${direction}`);
+  return (
+    <Touchable
+      label={`${label} ${count}`}
+      style={styles.followCount}
+      onPress={() =>
+        requireSignIn(() => router.push(`/members/${userId}/follows?direction=${direction}`))
+      }
+    >
+      <Text variant="bodySmall" color="textSecondary">
+        {label}
+      </Text>
+      <Text variant="numeralSmall">{formatNumber(count)}</Text>
+    </Touchable>
+  );
+}
+
+export function ProfileIdentity({ profile }: { profile: Profile }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const gymIds = [...new Set([...profile.coachedGymIds, ...profile.gymIds])];
+
+  return (
+    <Column gap="xs">
+      <Row gap="lg">
+        <Avatar userId={profile.id} size={80} />
+        <Column gap="xxs" style={styles.names}>
+          <Text variant="title" role="heading">
+            {profile.nickname}
+          </Text>
+          <Row gap="xs" isWrapping>
+            {gymIds.map((gymId) => (
+              <GymBadge key={gymId} gymId={gymId} />
+            ))}
+            {profile.coachedGymIds.length > 0 && (
+              <Pill label={t('profile.roles.coach')} tone="info" icon="sports" />
+            )}
+            {profile.roles.includes('operator') && (
+              <Pill label={t('profile.roles.operator')} tone="info" icon="shield" />
+            )}
+          </Row>
+          <Row isWrapping style={styles.followCounts}>
+            <FollowCount userId={profile.id} direction="followers" count={profile.followerCount} />
+            <FollowCount userId={profile.id} direction="following" count={profile.followingCount} />
+          </Row>
+        </Column>
+      </Row>
+      {profile.bio !== '' && <Text variant="bodySmall">{profile.bio}</Text>}
+    </Column>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  names: { flex: 1 },
+  followCounts: { columnGap: spacing.lg, rowGap: 0 },
+  followCount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+}));

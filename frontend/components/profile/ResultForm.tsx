@@ -1,0 +1,142 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { getLocalDate } from '@onetwo/domain/common/calendar';
+import {
+  FIGHT_METHODS,
+  FIGHT_OUTCOMES,
+  fightResultInputSchema,
+  OPPONENT_NAME_MAX_LENGTH,
+  TOURNAMENT_NAME_MAX_LENGTH,
+  WEIGHT_CLASS_MAX_LENGTH,
+  type FightResult,
+  type FightResultInput,
+} from '@onetwo/domain/profile/fightResult';
+import { useState, type ReactElement } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
+import { useServices } from '../../hooks/common/useServices';
+import { useDeleteFightResult } from '../../hooks/profile/useDeleteFightResult';
+import { useSaveFightResult } from '../../hooks/profile/useSaveFightResult';
+import { playHaptic } from '../../lib/haptics';
+import { createDocumentId } from '../../services/common/documents';
+import { confirmAction } from '../../store/dialogStore';
+import { ChoiceField } from '../common/ChoiceField';
+import { DateField } from '../common/DateField';
+import { FormScreen } from '../common/FormScreen';
+import { FormTextField } from '../common/FormTextField';
+import { IconButton } from '../common/IconButton';
+
+interface ResultFormProps {
+  uid: string;
+  /** Null for a new result. */
+  result: FightResult | null;
+}
+
+export function ResultForm({ uid, result }: ResultFormProps): ReactElement {
+  const { t } = useTranslation();
+  const { firestore } = useServices();
+  const saveResult = useSaveFightResult();
+  const deleteResult = useDeleteFightResult();
+  const [resultId] = useState(() => result?.id ?? createDocumentId(firestore));
+  const [today] = useState(() => getLocalDate(Date.now()));
+  const { control, handleSubmit, formState } = useForm<FightResultInput>({
+    resolver: zodResolver(fightResultInputSchema),
+    defaultValues: result ?? {
+      tournamentName: '',
+      date: today,
+      weightClass: '',
+      outcome: 'win',
+      method: 'decision',
+      opponentName: '',
+    },
+  });
+  const { field: date } = useController({ control, name: 'date' });
+  const { field: outcome } = useController({ control, name: 'outcome' });
+  const { field: method } = useController({ control, name: 'method' });
+  const { leave } = useDiscardGuard(formState.isDirty);
+
+  function changeOutcome(nextOutcome: FightResult['outcome']): void {
+    outcome.onChange(nextOutcome);
+    if (nextOutcome === 'draw') method.onChange('decision');
+  }
+
+  function finishChange(): void {
+    playHaptic('success');
+    leave();
+  }
+
+  const submitResult = handleSubmit((input) =>
+    saveResult.mutate({ uid, result: { ...input, id: resultId } }, { onSuccess: finishChange }),
+  );
+
+  async function confirmDeletion(): Promise<void> {
+    const isConfirmed = await confirmAction({
+      title: t('profile.result.deleteTitle'),
+      message: t('profile.result.deleteMessage'),
+      confirmLabel: t('common.actions.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed) deleteResult.mutate({ uid, resultId }, { onSuccess: finishChange });
+  }
+
+  return (
+    <FormScreen
+      title={t(result ? 'profile.result.edit' : 'profile.result.add')}
+      submitLabel={t('common.actions.save')}
+      onSubmit={submitResult}
+      isSubmitting={saveResult.isPending || deleteResult.isPending}
+      headerActions={
+        result && (
+          <IconButton
+            icon="delete-outline"
+            label={t('profile.result.delete')}
+            onPress={confirmDeletion}
+          />
+        )
+      }
+    >
+      <ChoiceField
+        label={t('profile.result.outcome')}
+        options={FIGHT_OUTCOMES.map((value) => ({ value, label: t(`profile.outcomes.${value}`) }))}
+        value={outcome.value}
+        onChange={changeOutcome}
+      />
+      {outcome.value !== 'draw' && (
+        <ChoiceField
+          label={t('profile.result.method')}
+          options={FIGHT_METHODS.map((value) => ({ value, label: t(`profile.methods.${value}`) }))}
+          value={method.value}
+          onChange={method.onChange}
+        />
+      )}
+      <FormTextField
+        control={control}
+        name="tournamentName"
+        label={t('profile.result.tournamentName')}
+        placeholder={t('profile.result.tournamentNamePlaceholder')}
+        characterLimit={TOURNAMENT_NAME_MAX_LENGTH}
+      />
+      <DateField
+        label={t('profile.result.date')}
+        value={date.value}
+        maxDate={today}
+        onChange={date.onChange}
+      />
+      <FormTextField
+        control={control}
+        name="weightClass"
+        label={t('profile.result.weightClass')}
+        placeholder="-65kg"
+        autoCapitalize="none"
+        characterLimit={WEIGHT_CLASS_MAX_LENGTH}
+      />
+      <FormTextField
+        control={control}
+        name="opponentName"
+        label={t('profile.result.opponentName')}
+        hint={t('profile.result.opponentHint')}
+        characterLimit={OPPONENT_NAME_MAX_LENGTH}
+      />
+    </FormScreen>
+  );
+}

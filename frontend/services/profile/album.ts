@@ -1,0 +1,77 @@
+import type { LocalPhoto } from '@onetwo/domain/media/photo';
+import { albumItemSchema, type AlbumItem } from '@onetwo/domain/profile/albumItem';
+import {
+  collection,
+  deleteDoc,
+  doc,
+  query,
+  serverTimestamp,
+  setDoc,
+  where,
+  type CollectionReference,
+} from 'firebase/firestore';
+import { getErrorReason } from '../../lib/errors';
+import type { FirebaseClients, Services } from '../../lib/ports';
+import { fetchNewestPage, type NewestPage, type PageCursor } from '../common/newestPages';
+import { sendRequest } from '../common/request';
+import { uploadPhoto, uploadThumbnail } from '../media/photos';
+
+function getAlbum({ firestore }: FirebaseClients, userId: string): CollectionReference {
+  return collection(firestore, 'users', userId, 'albumItems');
+}
+
+/** Rules deny the video query during the owner's tournament mode, which reads as no videos. */
+export async function fetchAlbumPage(
+  services: FirebaseClients,
+  userId: string,
+  kind: AlbumItem['kind'],
+  cursor: PageCursor | null,
+): Promise<NewestPage<AlbumItem>> {
+  const itemsOfKind = query(getAlbum(services, userId), where('kind', '==', kind));
+  try {
+    return await fetchNewestPage(itemsOfKind, albumItemSchema, cursor);
+  } catch (error) {
+    if (kind !== 'video' || getErrorReason(error) !== 'common.errors.forbidden') throw error;
+    return { items: [], nextCursor: null };
+  }
+}
+
+function storeAlbumItem(
+  services: FirebaseClients,
+  uid: string,
+  itemId: string,
+  fields: object,
+): Promise<void> {
+  const reference = doc(getAlbum(services, uid), itemId);
+  return sendRequest(() => setDoc(reference, { ...fields, createdAt: serverTimestamp() }));
+}
+
+export async function addAlbumPhoto(
+  services: Services,
+  uid: string,
+  itemId: string,
+  photo: LocalPhoto,
+): Promise<void> {
+  const [photoKey, thumbnailKey] = await Promise.all([
+    uploadPhoto(services, photo),
+    uploadThumbnail(services, photo),
+  ]);
+  await storeAlbumItem(services, uid, itemId, { kind: 'photo', photoKey, thumbnailKey });
+}
+
+export function addAlbumVideo(
+  services: FirebaseClients,
+  uid: string,
+  itemId: string,
+  youtubeId: string,
+): Promise<void> {
+  return storeAlbumItem(services, uid, itemId, { kind: 'video', youtubeId });
+}
+
+export function deleteAlbumItem(
+  services: FirebaseClients,
+  uid: string,
+  itemId: string,
+): Promise<void> {
+  return sendRequest(() => deleteDoc(doc(getAlbum(services, uid), itemId)));
+}
