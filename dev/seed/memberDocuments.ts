@@ -1,6 +1,7 @@
 import { normalizeNickname } from '@onetwo/domain/account/nickname';
 import type { Profile } from '@onetwo/domain/account/profile';
 import { DEFAULT_SETTINGS, type Settings } from '@onetwo/domain/account/settings';
+import { POLICY_EFFECTIVE_DATE } from '@onetwo/domain/moderation/policies/policy';
 import type { DocumentData } from 'firebase-admin/firestore';
 
 export interface MemberOptions extends Partial<Omit<Profile, 'id' | 'createdAt'>> {
@@ -31,7 +32,12 @@ export function createMemberDocuments(
       createdAt,
       ...profile,
     },
-    [`users/${uid}/private/account`]: { provider: 'kakao', birthYear, termsAcceptedAt: createdAt },
+    [`users/${uid}/private/account`]: {
+      provider: 'kakao',
+      birthYear,
+      termsAcceptedAt: createdAt,
+      termsVersion: POLICY_EFFECTIVE_DATE,
+    },
     [`users/${uid}/private/settings`]: {
       ...DEFAULT_SETTINGS,
       messagePolicy: 'everyone',

@@ -1,3 +1,5 @@
+import { getIdentityPath } from '@onetwo/backend/account/identities';
+import { providerSchema } from '@onetwo/domain/account/provider';
 import type { SeedContext } from './context';
 import type { IllustrationName } from './illustrations';
 import { createMemberDocuments, type MemberOptions } from './memberDocuments';
@@ -82,6 +84,11 @@ export async function seedMembers(context: SeedContext): Promise<void> {
     const avatarKey = avatar ? await context.uploadIllustration(uid, avatar) : null;
     const documents = createMemberDocuments(uid, { ...options, avatarKey });
     for (const [path, data] of Object.entries(documents)) context.setDocument(path, data);
+    // The test account picker gives the uid as the subject, whichever provider was chosen.
+    for (const provider of providerSchema.options) {
+      const identity = { provider, subject: uid, refreshToken: null, userId: uid };
+      context.setDocument(getIdentityPath(identity), identity);
+    }
   }
   await context.auth.importUsers(
     MEMBERS.map(({ uid }) => ({

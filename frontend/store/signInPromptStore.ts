@@ -20,6 +20,11 @@ export function openSignInPrompt(): void {
   useSignInPromptStore.setState({ isOpen: true, pendingAction: null });
 }
 
+/** Closes the sheet and drops the pending action. */
+export function closeSignInPrompt(): void {
+  useSignInPromptStore.setState({ isOpen: false, pendingAction: null });
+}
+
 /** Runs `action` for any member, suspended or not. A guest signs in first. */
 export function requireSignIn(action: MemberAction): void {
   const { profile } = useSessionStore.getState();

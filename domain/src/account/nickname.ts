@@ -18,3 +18,10 @@ export const nicknameSchema = z
 export function normalizeNickname(nickname: string): string {
   return normalizeText(nickname).toLowerCase();
 }
+
+/** Returns whether `nickname` would let a member pass for the service's staff. */
+export function isReservedNickname(nickname: string): boolean {
+  return /운영(자|팀|진)|관리자|(?<![a-z])(admin|operator|moderator)/.test(
+    normalizeNickname(nickname),
+  );
+}

@@ -10,10 +10,18 @@ interface CheckboxProps {
   label: string;
   isChecked: boolean;
   onChange: (isChecked: boolean) => void;
+  /** Keeps the label for screen readers only. */
+  isLabelHidden?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Checkbox({ label, isChecked, onChange, style }: CheckboxProps): ReactElement {
+export function Checkbox({
+  label,
+  isChecked,
+  onChange,
+  isLabelHidden = false,
+  style,
+}: CheckboxProps): ReactElement {
   function toggleValue(): void {
     playHaptic('selection');
     onChange(!isChecked);
@@ -32,9 +40,11 @@ export function Checkbox({ label, isChecked, onChange, style }: CheckboxProps): 
         size={24}
         color={isChecked ? 'primaryText' : 'borderStrong'}
       />
-      <Text variant="bodySmall" style={styles.label}>
-        {label}
-      </Text>
+      {!isLabelHidden && (
+        <Text variant="bodySmall" style={styles.label}>
+          {label}
+        </Text>
+      )}
     </Touchable>
   );
 }

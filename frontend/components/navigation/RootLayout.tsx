@@ -1,12 +1,15 @@
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { Stack } from 'expo-router';
-import { hide as hideSplashScreen } from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { useFirstLaunch } from '../../hooks/account/useFirstLaunch';
+import { useSignInNavigation } from '../../hooks/account/useSignInNavigation';
+import { useBlockSync } from '../../hooks/moderation/useBlocks';
 import { usePushNotifications } from '../../hooks/notifications/usePushNotifications';
 import { useRegistrationAlerts } from '../../hooks/tournaments/useRegistrationAlerts';
 import { useTrainingSync } from '../../hooks/training/useTrainingSync';
+import { SignInSheet } from '../account/SignInSheet';
 import { ActionSheetHost } from '../common/ActionSheetHost';
 import { ConfirmDialogHost } from '../common/ConfirmDialogHost';
 import { ToastHost } from '../common/ToastHost';
@@ -14,6 +17,9 @@ import { ThemeProvider } from '../theme/ThemeProvider';
 
 /** A leaf, so that the state of these hooks never renders the navigator again. */
 function BackgroundTasks(): null {
+  useFirstLaunch();
+  useSignInNavigation();
+  useBlockSync();
   useTrainingSync();
   useRegistrationAlerts();
   usePushNotifications();
@@ -21,14 +27,16 @@ function BackgroundTasks(): null {
 }
 
 export function RootLayout(): ReactElement {
-  useEffect(() => hideSplashScreen(), []);
-
   return (
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider>
           <BottomSheetModalProvider>
-            <Stack screenOptions={{ headerShown: false }} />
+            <Stack screenOptions={{ headerShown: false }}>
+              <Stack.Screen name="(tabs)" />
+              <Stack.Screen name="onboarding" options={{ animation: 'none' }} />
+            </Stack>
+            <SignInSheet />
             <ActionSheetHost />
             <BackgroundTasks />
           </BottomSheetModalProvider>

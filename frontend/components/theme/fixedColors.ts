@@ -8,6 +8,9 @@ export const timerColors = {
   finished: { background: '#0B1118', foreground: '#FFFFFF', track: '#FFFFFF2E' },
 } as const;
 
+/** Gloves and corner posts in drawings. */
+export const cornerFills = { red: '#E5384B', blue: '#2F6FED' } as const;
+
 /** Backgrounds for white text. */
 export const shareCardGradients = {
   emerald: ['#047857', '#04231A'],

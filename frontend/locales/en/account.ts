@@ -17,7 +17,6 @@ export const account = {
   signIn: {
     title: 'Sign in to join in',
     message: 'Post and comment, log your training, and get alerts for your bouts.',
-    welcome: 'Welcome, {{nickname}}!',
   },
   signUp: {
     title: 'Sign up',
@@ -32,6 +31,12 @@ export const account = {
     terms: 'Terms',
     acceptTerms: 'I have read and accept all of these (required)',
     submit: 'Create account',
+    policies: {
+      terms: 'Terms of service',
+      privacy: 'Privacy policy',
+      community: 'Community rules',
+    },
+    welcome: 'Welcome, {{nickname}}!',
     refusedTitle: "You can't sign up yet",
     refusedAction: 'Keep browsing',
   },

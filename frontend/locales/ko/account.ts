@@ -17,7 +17,6 @@ export const account = {
   signIn: {
     title: '로그인하고 함께해요',
     message: '글과 댓글을 쓰고, 운동을 기록하고, 내 경기 알림을 받을 수 있어요.',
-    welcome: '{{nickname}}님, 반가워요!',
   },
   signUp: {
     title: '회원가입',
@@ -32,6 +31,8 @@ export const account = {
     terms: '약관 동의',
     acceptTerms: '아래 내용을 읽었고 모두 동의해요 (필수)',
     submit: '가입하고 시작하기',
+    policies: { terms: '이용약관', privacy: '개인정보 처리방침', community: '커뮤니티 규칙' },
+    welcome: '{{nickname}}님, 반가워요!',
     refusedTitle: '아직 가입할 수 없어요',
     refusedAction: '계속 둘러보기',
   },

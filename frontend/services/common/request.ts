@@ -4,6 +4,10 @@ import pTimeout from 'p-timeout';
 
 const REQUEST_TIMEOUT_MS = 15_000;
 
+export function requireConnection(): void {
+  if (!onlineManager.isOnline()) throw new AppError('common.errors.network');
+}
+
 /**
  * Runs a network request, refusing it while offline and rejecting it if it hangs. Firestore can
  * still commit a write after the timeout, so a retry must reuse the document's id.
@@ -12,7 +16,7 @@ export async function sendRequest<T>(
   request: () => Promise<T>,
   timeoutMs: number = REQUEST_TIMEOUT_MS,
 ): Promise<T> {
-  if (!onlineManager.isOnline()) throw new AppError('common.errors.network');
+  requireConnection();
   return pTimeout(request(), {
     milliseconds: timeoutMs,
     message: new AppError('common.errors.timeout'),

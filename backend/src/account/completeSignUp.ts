@@ -1,0 +1,82 @@
+import { getAgeStatus, isPossiblyMinor } from '@onetwo/domain/account/age';
+import { normalizeNickname } from '@onetwo/domain/account/nickname';
+import { DEFAULT_SETTINGS } from '@onetwo/domain/account/settings';
+import type { SignUpInput } from '@onetwo/domain/account/signUp';
+import { AppError } from '@onetwo/domain/common/errors';
+import { POLICY_EFFECTIVE_DATE } from '@onetwo/domain/moderation/policies/policy';
+import { FieldValue } from 'firebase-admin/firestore';
+import type { BackendContext } from '../common/context';
+import { createPendingMembership } from '../gyms/createPendingMembership';
+import { requireGym } from '../gyms/requireGym';
+import { cancelSignUp } from './cancelSignUp';
+import { fetchAuthUser, findIdentity, getIdentityReference, type Identity } from './identities';
+import { reserveNickname } from './nicknames';
+
+async function requireMinimumAge(
+  context: BackendContext,
+  { birthYear, isAgeConfirmed }: SignUpInput,
+  uid: string,
+): Promise<void> {
+  const status = getAgeStatus(birthYear, Date.now());
+  if (status === 'invalid') throw new AppError('account.errors.invalidBirthYear');
+  if (status === 'needsConfirmation' && !isAgeConfirmed) {
+    throw new AppError('account.errors.ageConfirmationRequired');
+  }
+  if (status === 'underage') {
+    await cancelSignUp(context, uid);
+    throw new AppError('account.errors.underage');
+  }
+}
+
+async function requireIdentity(context: BackendContext, uid: string): Promise<Identity> {
+  const user = await fetchAuthUser(context, uid);
+  const deletion = await context.firestore.doc(`accountDeletions/${uid}`).get();
+  const identity = user && !deletion.exists ? await findIdentity(context, user) : null;
+  if (identity === null) throw new AppError('account.errors.signInFailed');
+  return identity;
+}
+
+/** Creates the member in one transaction. A repeated call changes nothing. */
+export async function completeSignUp(
+  context: BackendContext,
+  input: SignUpInput,
+  uid: string,
+): Promise<void> {
+  const { nickname, birthYear, gymId, settings } = input;
+  await requireMinimumAge(context, input, uid);
+  const identity = await requireIdentity(context, uid);
+  if (gymId !== null) await requireGym(context, gymId);
+
+  const profileReference = context.firestore.doc(`users/${uid}`);
+  const privateDocuments = profileReference.collection('private');
+  await context.firestore.runTransaction(async (transaction) => {
+    if ((await transaction.get(profileReference)).exists) return;
+    await reserveNickname(context, transaction, uid, nickname);
+    transaction.create(profileReference, {
+      nickname,
+      normalizedNickname: normalizeNickname(nickname),
+      bio: '',
+      avatarKey: null,
+      roles: ['member'],
+      gymIds: [],
+      coachedGymIds: [],
+      followerCount: 0,
+      followingCount: 0,
+      suspended: false,
+      createdAt: FieldValue.serverTimestamp(),
+    });
+    transaction.set(privateDocuments.doc('account'), {
+      provider: identity.provider,
+      birthYear,
+      termsAcceptedAt: FieldValue.serverTimestamp(),
+      termsVersion: POLICY_EFFECTIVE_DATE,
+    });
+    transaction.set(privateDocuments.doc('settings'), {
+      ...DEFAULT_SETTINGS,
+      ...settings,
+      messagePolicy: isPossiblyMinor(birthYear, Date.now()) ? 'restricted' : 'everyone',
+    });
+    transaction.update(getIdentityReference(context, identity), { userId: uid });
+    if (gymId !== null) createPendingMembership(context, transaction, gymId, uid);
+  });
+}

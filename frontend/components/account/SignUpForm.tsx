@@ -1,0 +1,124 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { getAgeStatus } from '@onetwo/domain/account/age';
+import { createSignUpFormSchema, type SignUpFormValues } from '@onetwo/domain/account/signUp';
+import { useState, type ReactElement } from 'react';
+import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useUid } from '../../hooks/account/useSession';
+import { useSignUp } from '../../hooks/account/useSignUp';
+import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
+import { getErrorReason, translateReason } from '../../lib/errors';
+import { showErrorToast, showToast } from '../../store/toastStore';
+import { Checkbox } from '../common/Checkbox';
+import { FormScreen } from '../common/FormScreen';
+import { FormTextField } from '../common/FormTextField';
+import { Notice } from '../common/Notice';
+import { Column } from '../common/Stack';
+import { Text } from '../common/Text';
+import { NicknameField } from './NicknameField';
+import { SignUpGymField } from './SignUpGymField';
+import { TermsField } from './TermsField';
+
+const EMPTY_VALUES: SignUpFormValues = {
+  birthYear: '',
+  isAgeConfirmed: false,
+  nickname: '',
+  gymId: null,
+  hasAcceptedTerms: false,
+};
+
+export function SignUpForm({ onUnderage }: { onUnderage: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const [now] = useState(Date.now);
+  const uid = useUid();
+  const signUp = useSignUp();
+  const { control, handleSubmit, setError, formState } = useForm({
+    resolver: zodResolver(createSignUpFormSchema(now)),
+    defaultValues: EMPTY_VALUES,
+    mode: 'onTouched',
+  });
+  const ageStatus = getAgeStatus(Number(useWatch({ control, name: 'birthYear' })), now);
+  useDiscardGuard(formState.isDirty && uid === null);
+
+  function handleRefusal(error: Error): void {
+    const reason = getErrorReason(error);
+    if (reason === 'account.errors.underage') onUnderage();
+    else if (reason === 'account.errors.nicknameTaken') setError('nickname', { message: reason });
+    else showErrorToast(error);
+  }
+
+  const submitValues = handleSubmit(({ nickname, ...values }) =>
+    signUp
+      .mutateAsync({ nickname, ...values })
+      .then(() => showToast('success', t('account.signUp.welcome', { nickname })), handleRefusal),
+  );
+
+  return (
+    <FormScreen
+      title={t('account.signUp.title')}
+      submitLabel={t('account.signUp.submit')}
+      isSubmitting={signUp.isPending || signUp.isSuccess}
+      onSubmit={ageStatus === 'underage' ? onUnderage : submitValues}
+    >
+      <Text variant="title">{t('account.signUp.headline')}</Text>
+      <Column gap="xs">
+        <FormTextField
+          control={control}
+          name="birthYear"
+          label={t('account.signUp.birthYear')}
+          placeholder={t('account.signUp.birthYearPlaceholder')}
+          hint={t('account.signUp.birthYearHint')}
+          inputMode="numeric"
+          autoComplete="birthdate-year"
+        />
+        {ageStatus === 'needsConfirmation' && (
+          <Controller
+            control={control}
+            name="isAgeConfirmed"
+            render={({ field, fieldState: { error } }) => (
+              <>
+                <Checkbox
+                  label={t('account.signUp.ageConfirmation')}
+                  isChecked={field.value}
+                  onChange={field.onChange}
+                />
+                {error?.message && (
+                  <Notice tone="danger" message={translateReason(error.message)} />
+                )}
+              </>
+            )}
+          />
+        )}
+      </Column>
+      <Controller
+        control={control}
+        name="nickname"
+        render={({ field, fieldState }) => (
+          <NicknameField
+            ref={field.ref}
+            value={field.value}
+            onChangeText={field.onChange}
+            onBlur={field.onBlur}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+      <Controller
+        control={control}
+        name="gymId"
+        render={({ field }) => <SignUpGymField gymId={field.value} onChange={field.onChange} />}
+      />
+      <Controller
+        control={control}
+        name="hasAcceptedTerms"
+        render={({ field, fieldState }) => (
+          <TermsField
+            isAccepted={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+          />
+        )}
+      />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,32 @@
+import type { SignUpValues } from '@onetwo/domain/account/signUp';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useEffect, useEffectEvent } from 'react';
+import { logError } from '../../lib/logError';
+import { cancelSignUp, completeSignUp } from '../../services/account/signUp';
+import { useSessionStore } from '../../store/sessionStore';
+import { useSettingsStore } from '../../store/settingsStore';
+import { closeSignInPrompt } from '../../store/signInPromptStore';
+import { useServices } from '../common/useServices';
+
+/** Submits the sign-up form. Unmounting without a submission under way cancels the sign-up. */
+export function useSignUp(): UseMutationResult<void, Error, SignUpValues> {
+  const services = useServices();
+  const mutation = useMutation({
+    mutationFn: (values: SignUpValues) => {
+      const { locale, theme, textScale, regionCode } = useSettingsStore.getState();
+      const settings = { locale, theme, textScale, regionCode };
+      return completeSignUp(services, { ...values, settings });
+    },
+    meta: { showsOwnError: true },
+  });
+
+  const cancelIfUnfinished = useEffectEvent(() => {
+    if (mutation.isPending || mutation.isSuccess || !useSessionStore.getState().needsSignUp) return;
+    useSessionStore.setState({ needsSignUp: false });
+    closeSignInPrompt();
+    cancelSignUp(services).catch((error) => logError('Cancelling the sign-up failed', error));
+  });
+  useEffect(() => () => cancelIfUnfinished(), []);
+
+  return mutation;
+}
