@@ -4,12 +4,10 @@ import { fileStore } from './fileStore';
 import { createNotifier } from './notifier';
 import { sharer } from './sharer';
 import { sqlDriver } from './sqlDriver';
+import { VideoEmbed } from './VideoEmbed';
 import { viewCapturer } from './viewCapturer';
 
-type DeviceServices = Omit<
-  Services,
-  keyof FirebaseClients | 'mediaStore' | 'providerAuthorizer' | 'VideoEmbed'
->;
+type DeviceServices = Omit<Services, keyof FirebaseClients | 'mediaStore' | 'providerAuthorizer'>;
 
 /** Creates the adapters that need a phone and no server. */
 export function createDeviceServices(): DeviceServices {
@@ -19,5 +17,6 @@ export function createDeviceServices(): DeviceServices {
     notifier: createNotifier(),
     viewCapturer,
     sharer,
+    VideoEmbed,
   };
 }

@@ -2,9 +2,6 @@ import { AppError } from '@onetwo/domain/common/errors';
 import type { SignedUpload, UploadRequest } from '@onetwo/domain/media/upload';
 import type { FirebaseClients, MediaStore } from '../../lib/ports';
 import { callFunction } from '../common/callFunction';
-import { sendRequest } from '../common/request';
-
-const UPLOAD_TIMEOUT_MS = 60_000;
 
 /** Uploads straight to the bucket, at an address that the server signs. Reads from `mediaUrl`. */
 export function createSignedUploadStore(clients: FirebaseClients, mediaUrl: string): MediaStore {
@@ -17,10 +14,7 @@ export function createSignedUploadStore(clients: FirebaseClients, mediaUrl: stri
         upload,
       );
       const request = { method: 'PUT', headers: { 'Content-Type': contentType }, body: bytes };
-      const response = await sendRequest(
-        () => fetch(url, request).catch(() => null),
-        UPLOAD_TIMEOUT_MS,
-      );
+      const response = await fetch(url, request).catch(() => null);
       if (!response || response.status >= 500) throw new AppError('common.errors.network');
       if (!response.ok) throw new Error(`Upload failed with HTTP status ${response.status}`);
       return key;
