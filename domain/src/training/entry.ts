@@ -3,6 +3,8 @@ import { calendarDateSchema } from '../common/calendar';
 import { idSchema, instantSchema } from '../common/document';
 import { createOptionalTextSchema } from '../common/text';
 import { mediaKeySchema } from '../media/mediaKey';
+import { draftPhotoSchema, toDraftPhoto } from '../media/photo';
+import { findContentViolation } from '../moderation/contentFilter';
 import { exerciseSchema, isSparring } from './exercises';
 
 export const ENTRY_LIMITS = {
@@ -32,25 +34,39 @@ const entryContentSchema = z.object({
   rows: z.array(entryRowSchema).max(ENTRY_LIMITS.rowCount),
   sparringRounds: z.int().min(0).max(ENTRY_LIMITS.rounds),
   notes: createOptionalTextSchema(ENTRY_LIMITS.notesLength),
-  photoKeys: z.array(mediaKeySchema).max(ENTRY_LIMITS.photoCount),
   visibility: visibilitySchema,
   /** From the device's clock, so that a retried write is identical. */
   createdAt: instantSchema,
 });
 
 /** `trainingEntries/{id}`. A deleted entry's tombstone does not parse, so it reads as missing. */
-export const trainingEntrySchema = entryContentSchema.extend({ userId: idSchema });
+export const trainingEntrySchema = entryContentSchema.extend({
+  userId: idSchema,
+  photoKeys: z.array(mediaKeySchema).max(ENTRY_LIMITS.photoCount),
+});
 export type TrainingEntry = z.infer<typeof trainingEntrySchema>;
 
 /** An entry on its owner's device, where photos can still be waiting for upload. */
-export const localEntrySchema = entryContentSchema.extend({ photoFileNames: z.array(z.string()) });
+export const localEntrySchema = entryContentSchema.extend({
+  photos: z.array(draftPhotoSchema).max(ENTRY_LIMITS.photoCount),
+});
 export type LocalEntry = z.infer<typeof localEntrySchema>;
+
+/** Notes that others can read must pass the content filter. */
+export const entryFormSchema = localEntrySchema.superRefine(({ notes, visibility }, context) => {
+  const reason = visibility === 'private' ? null : findContentViolation(notes);
+  if (reason) context.addIssue({ code: 'custom', message: reason, path: ['notes'] });
+});
 
 /** What the editor holds. Unlike a saved entry, it may break the limits. */
 export const entryDraftSchema = localEntrySchema.extend({
   durationMin: z.number(),
   notes: z.string(),
 });
+
+export function toLocalEntry({ userId, photoKeys, ...content }: TrainingEntry): LocalEntry {
+  return { ...content, photos: photoKeys.map(toDraftPhoto) };
+}
 
 function sumRounds(rows: EntryRow[]): number {
   return rows.reduce((total, { rounds }) => total + rounds, 0);
@@ -60,12 +76,31 @@ export function countSparringRounds(rows: EntryRow[]): number {
   return sumRounds(rows.filter(({ exercise }) => isSparring(exercise)));
 }
 
+type EntryRounds = Pick<LocalEntry, 'rows' | 'sparringRounds'>;
+
+/** Returns `rows` with those of `sparringRounds` that no row holds added as sparring. */
+export function listRowsWithSparring({ rows, sparringRounds }: EntryRounds): EntryRow[] {
+  const extraRounds = sparringRounds - countSparringRounds(rows);
+  if (extraRounds <= 0) return rows;
+  const sparringRow = rows.find(({ exercise }) => exercise === 'sparring');
+  return [
+    ...rows.filter((row) => row !== sparringRow),
+    { exercise: 'sparring', rounds: (sparringRow?.rounds ?? 0) + extraRounds },
+  ];
+}
+
 /** Counts sparring once, whether it is in `rows`, in `sparringRounds` or in both. */
-export function countTotalRounds({
-  rows,
-  sparringRounds,
-}: Pick<LocalEntry, 'rows' | 'sparringRounds'>): number {
-  return sumRounds(rows) + Math.max(0, sparringRounds - countSparringRounds(rows));
+export function countTotalRounds(entry: EntryRounds): number {
+  return sumRounds(listRowsWithSparring(entry));
+}
+
+/** Returns `sparringRounds` changed by as much as `nextRows` changes the rows' sparring. */
+export function adjustSparringRounds(
+  { rows, sparringRounds }: EntryRounds,
+  nextRows: EntryRow[],
+): number {
+  const adjustedRounds = sparringRounds + countSparringRounds(nextRows) - countSparringRounds(rows);
+  return Math.min(Math.max(0, adjustedRounds), ENTRY_LIMITS.rounds);
 }
 
 interface VisibilityContext {

@@ -23,7 +23,7 @@ export function listPhases(items: readonly RoutineItem[], preparationSec: number
   });
 }
 
-export function countRounds(items: readonly RoutineItem[]): number {
+export function countRounds(items: readonly { rounds: number }[]): number {
   return items.reduce((total, { rounds }) => total + rounds, 0);
 }
 

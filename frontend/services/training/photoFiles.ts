@@ -1,15 +1,19 @@
-import type { Services } from '../../lib/ports';
+import type { DraftPhoto } from '@onetwo/domain/media/photo';
+import type { Services, SqlDatabase } from '../../lib/ports';
 
-/** Keeps a prepared photo in the document directory until it is uploaded. Returns its name. */
-export async function savePhotoFile(
-  { databases, fileStore }: Services,
-  uid: string,
-  temporaryUri: string,
-): Promise<string> {
-  const fileName = await fileStore.saveFile(temporaryUri);
-  const database = await databases.open(uid);
-  await database.runAsync('INSERT OR IGNORE INTO entry_photo_files VALUES (?)', [fileName]);
-  return fileName;
+/** Records the files of `photos`, so that they can be deleted once nothing refers to them. */
+export async function registerPhotoFiles(
+  database: SqlDatabase,
+  photos: DraftPhoto[],
+): Promise<void> {
+  const fileNames = photos.flatMap(({ local }) =>
+    local ? [local.fileName, local.thumbnailFileName] : [],
+  );
+  if (fileNames.length === 0) return;
+  await database.runAsync(
+    'INSERT OR IGNORE INTO entry_photo_files SELECT value FROM json_each(?)',
+    [JSON.stringify(fileNames)],
+  );
 }
 
 async function deletePhotoFiles(
@@ -33,10 +37,8 @@ export function deleteUnusedPhotoFiles(services: Services, uid: string): Promise
   return deletePhotoFiles(
     services,
     uid,
-    `file_name NOT IN (
-       SELECT value FROM entries, json_each(content, '$.photoFileNames')
-       WHERE sync_status != 'synced'
-       UNION SELECT value FROM entry_drafts, json_each(content, '$.photoFileNames'))`,
+    `NOT EXISTS (SELECT 1 FROM entries WHERE sync_status != 'synced' AND instr(content, file_name))
+     AND NOT EXISTS (SELECT 1 FROM entry_drafts WHERE instr(content, file_name))`,
   );
 }
 

@@ -118,13 +118,14 @@ export async function markChangeSent(
 export async function resolveChange(
   database: SqlDatabase,
   table: SyncedTable,
-  { id, content, revision }: PendingChange,
+  { id, revision }: PendingChange,
   status: 'synced' | 'failed',
 ): Promise<void> {
-  await database.runAsync(
-    `UPDATE ${table} SET content = ?, sync_status = ? WHERE id = ? AND revision = ?`,
-    [content, status, id, revision],
-  );
+  await database.runAsync(`UPDATE ${table} SET sync_status = ? WHERE id = ? AND revision = ?`, [
+    status,
+    id,
+    revision,
+  ]);
 }
 
 /** A server edit leaves an unsynced local change in place; a tombstone replaces it. */

@@ -1,0 +1,1 @@
+export { EntryEditorScreen as default } from '../../components/training/editor/EntryEditorScreen';

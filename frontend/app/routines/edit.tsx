@@ -1,0 +1,1 @@
+export { RoutineBuilderScreen as default } from '../../components/training/routines/RoutineBuilderScreen';

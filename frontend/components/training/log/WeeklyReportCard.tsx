@@ -1,0 +1,111 @@
+import { addCalendarDays, getWeekStart } from '@onetwo/domain/training/days';
+import { createWeeklyReport } from '@onetwo/domain/training/report';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useFormat } from '../../../hooks/common/useFormat';
+import { useDayTotals } from '../../../hooks/training/useStatistics';
+import { Card } from '../../common/Card';
+import { Divider } from '../../common/Divider';
+import { IconButton } from '../../common/IconButton';
+import { Column, Row } from '../../common/Stack';
+import { Text } from '../../common/Text';
+import { spacing } from '../../theme/tokens';
+import { formatChange } from '../formatChange';
+import { Quantity } from '../Quantity';
+import { WeekBars } from './WeekBars';
+import { WeeklyGoalRow } from './WeeklyGoalRow';
+
+const STATISTICS = [
+  { field: 'sessionCount', label: 'sessions', unit: 'sessions' },
+  { field: 'durationMin', label: 'duration', unit: 'minutes' },
+  { field: 'sparringRounds', label: 'sparring', unit: 'rounds' },
+] as const;
+
+interface WeeklyReportCardProps {
+  today: string;
+  /** The date of the oldest entry, whose week is the earliest that can be shown. */
+  firstDate: string;
+  weekStreak: number;
+}
+
+export function WeeklyReportCard({
+  today,
+  firstDate,
+  weekStreak,
+}: WeeklyReportCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormat();
+  const [weeksAgo, setWeeksAgo] = useState(0);
+  const weekStart = addCalendarDays(getWeekStart(today), -7 * weeksAgo);
+  const weekEnd = addCalendarDays(weekStart, 6);
+  const previousWeekStart = addCalendarDays(weekStart, -7);
+  const { data: dayTotals = [] } = useDayTotals(previousWeekStart, weekEnd);
+  const report = createWeeklyReport(dayTotals, weekStart);
+  const previousReport = createWeeklyReport(dayTotals, previousWeekStart);
+  const recentWeekNames = [t('training.report.thisWeek'), t('training.report.lastWeek')];
+
+  return (
+    <Card style={styles.card}>
+      <Row style={styles.header}>
+        <View style={styles.fill}>
+          <Text role="heading" variant="subheading">
+            {recentWeekNames[weeksAgo] ?? t('training.report.weeksAgo', { weeks: weeksAgo })}
+          </Text>
+          <Text variant="caption" color="textSecondary">
+            {formatShortDate(weekStart)} – {formatShortDate(weekEnd)}
+          </Text>
+        </View>
+        <IconButton
+          icon="chevron-left"
+          label={t('training.report.previous')}
+          disabled={weekStart <= firstDate}
+          onPress={() => setWeeksAgo(weeksAgo + 1)}
+        />
+        <IconButton
+          icon="chevron-right"
+          label={t('training.report.next')}
+          disabled={weeksAgo === 0}
+          onPress={() => setWeeksAgo(weeksAgo - 1)}
+        />
+      </Row>
+      <Row gap="sm" style={styles.statistics}>
+        {STATISTICS.map(({ field, label, unit }) => {
+          const change = report[field] - previousReport[field];
+          return (
+            <Column key={field} accessible style={styles.fill}>
+              <Text variant="caption" isBold color="textSecondary">
+                {t(`training.report.${label}`)}
+              </Text>
+              <Quantity value={report[field]} unit={t(`training.units.${unit}`)} />
+              <Text
+                variant="caption"
+                isBold={change > 0}
+                color={change > 0 ? 'primaryText' : 'textSecondary'}
+              >
+                {change === 0
+                  ? t('training.report.noChange')
+                  : t('training.report.change', { change: formatChange(change) })}
+              </Text>
+            </Column>
+          );
+        })}
+      </Row>
+      <WeekBars days={report.days} today={today} />
+      <View>
+        <Divider />
+        <WeeklyGoalRow
+          trainedDayCount={report.trainedDayCount}
+          weekStreak={weeksAgo === 0 ? weekStreak : 0}
+        />
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs },
+  header: { marginRight: -spacing.md },
+  statistics: { alignItems: 'flex-start' },
+  fill: { flex: 1 },
+});

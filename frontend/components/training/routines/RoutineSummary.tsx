@@ -1,0 +1,15 @@
+import type { RoutineItem } from '@onetwo/domain/training/routine';
+import { calculateDurationMs, countRounds, listPhases } from '@onetwo/domain/training/timerPhases';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Text } from '../../common/Text';
+
+export function RoutineSummary({ items }: { items: RoutineItem[] }): ReactElement {
+  const { t } = useTranslation();
+  const minutes = Math.ceil(calculateDurationMs(listPhases(items, 0)) / 60_000);
+  return (
+    <Text variant="label" color="textSecondary">
+      {t('timer.routines.summary', { count: countRounds(items), minutes })}
+    </Text>
+  );
+}

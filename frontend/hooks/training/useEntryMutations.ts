@@ -1,0 +1,33 @@
+import type { BadgeCode } from '@onetwo/domain/training/badges';
+import type { LocalEntry, Visibility } from '@onetwo/domain/training/entry';
+import type { UseMutationResult } from '@tanstack/react-query';
+import { logError } from '../../lib/logError';
+import { deleteEntry, saveEntry, storeVisibilityChoice } from '../../services/training/editEntries';
+import { requeueFailedChanges } from '../../services/training/syncTraining';
+import { useUid } from '../account/useSession';
+import { useServices } from '../common/useServices';
+import { useLocalMutation } from './useLocalMutation';
+
+/** Resolves with the badges that the entry earned. */
+export function useSaveEntry(): UseMutationResult<BadgeCode[], Error, LocalEntry> {
+  return useLocalMutation(saveEntry);
+}
+
+export function useDeleteEntry(): UseMutationResult<void, Error, string> {
+  return useLocalMutation(deleteEntry);
+}
+
+export function useRetryFailedChanges(): UseMutationResult<void, Error, void> {
+  return useLocalMutation(requeueFailedChanges);
+}
+
+export function useStoreVisibilityChoice(): (visibility: Visibility) => void {
+  const services = useServices();
+  const uid = useUid();
+  return (visibility) => {
+    if (uid === null) return;
+    storeVisibilityChoice(services, uid, visibility).catch((error) =>
+      logError('Storing the visibility choice failed', error),
+    );
+  };
+}
