@@ -1,8 +1,12 @@
 import * as z from 'zod';
 import { idSchema, instantSchema } from '../common/document';
+import { createRequiredTextSchema } from '../common/text';
+import { applyContentFilter } from '../moderation/contentFilter';
 import { contentStatusSchema } from './post';
 
 export const COMMENT_MAX_LENGTH = 1000;
+
+export const commentBodySchema = applyContentFilter(createRequiredTextSchema(COMMENT_MAX_LENGTH));
 
 /** `posts/{postId}/comments/{id}`. */
 export const commentSchema = z.object({

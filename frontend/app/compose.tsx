@@ -1,0 +1,8 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ComposeScreen } from '../components/community/ComposeScreen';
+
+export default function ComposeRoute(): ReactElement {
+  const { postId } = useLocalSearchParams<{ postId?: string }>();
+  return <ComposeScreen postId={postId ?? null} />;
+}

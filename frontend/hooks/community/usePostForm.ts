@@ -1,0 +1,123 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { getSeoulDate } from '@onetwo/domain/common/calendar';
+import {
+  createPostFormSchema,
+  hasDraftContent,
+  type PostDraft,
+  type ValidPostDraft,
+} from '@onetwo/domain/community/postDraft';
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
+import { logError } from '../../lib/logError';
+import {
+  deleteDraft,
+  publishDraft,
+  writeDraft,
+  type DraftOwner,
+} from '../../services/community/drafts';
+import { useServices } from '../common/useServices';
+import { refreshPostLists } from './postCache';
+
+export type PostFormControl = UseFormReturn<PostDraft, unknown, ValidPostDraft>['control'];
+
+interface PostFormOptions {
+  owner: DraftOwner;
+  initialDraft: PostDraft;
+  onInvalid: () => void;
+}
+
+interface PostForm {
+  control: PostFormControl;
+  /** `stored` and `failed` describe the latest change. */
+  draftStatus: 'unchanged' | 'stored' | 'failed';
+  isPublishing: boolean;
+  uploadedCount: number;
+  hasFailed: boolean;
+  submitForm: (onPublished: (draft: ValidPostDraft) => void) => void;
+  /** Deletes the stored draft and its photos, and shows `draft` instead. */
+  resetForm: (draft: PostDraft) => void;
+}
+
+/** The compose form. Every change is stored on the device until the post is published. */
+export function usePostForm(options: PostFormOptions): PostForm {
+  const { owner, initialDraft, onInvalid } = options;
+  const services = useServices();
+  const queryClient = useQueryClient();
+  const [draftStatus, setDraftStatus] = useState<PostForm['draftStatus']>('unchanged');
+  const [uploadedCount, setUploadedCount] = useState(0);
+  // State would change a render too late for a double tap.
+  const isSubmittingRef = useRef(false);
+  const { control, subscribe, handleSubmit, setValue, getValues, reset } = useForm<
+    PostDraft,
+    unknown,
+    ValidPostDraft
+  >({
+    defaultValues: initialDraft,
+    resolver: (...parameters) =>
+      zodResolver(createPostFormSchema(getSeoulDate(Date.now())))(...parameters),
+  });
+
+  function discardDraft(photos: PostDraft['photos']): Promise<void> {
+    return deleteDraft(services, owner, photos).catch((error: unknown) =>
+      logError('Deleting the post draft failed', error),
+    );
+  }
+
+  const storeDraft = useEffectEvent((draft: PostDraft) => {
+    if (!hasDraftContent(draft)) {
+      setDraftStatus('unchanged');
+      void discardDraft([]);
+      return;
+    }
+    writeDraft(services, owner, draft).then(
+      () => setDraftStatus('stored'),
+      () => setDraftStatus('failed'),
+    );
+  });
+  useEffect(
+    () => subscribe({ formState: { values: true }, callback: ({ values }) => storeDraft(values) }),
+    [subscribe],
+  );
+
+  const publishing = useMutation({
+    mutationFn: (draft: ValidPostDraft) =>
+      publishDraft(services, owner, draft, (photos, count) => {
+        // With their keys in the form, a retry skips the photos that arrived.
+        setValue('photos', photos);
+        setUploadedCount(count);
+      }),
+    onMutate: () => setUploadedCount(0),
+    onSuccess: async (_result, { photos }) => {
+      void refreshPostLists(queryClient);
+      await discardDraft(photos);
+    },
+    onSettled: () => {
+      isSubmittingRef.current = false;
+    },
+  });
+
+  function submitForm(onPublished: (draft: ValidPostDraft) => void): void {
+    void handleSubmit((draft) => {
+      if (isSubmittingRef.current) return;
+      isSubmittingRef.current = true;
+      publishing.mutate(draft, { onSuccess: () => onPublished(draft) });
+    }, onInvalid)();
+  }
+
+  function resetForm(draft: PostDraft): void {
+    const { photos } = getValues();
+    reset(draft);
+    void discardDraft(photos).then(() => setDraftStatus('unchanged'));
+  }
+
+  return {
+    control,
+    draftStatus,
+    isPublishing: publishing.isPending || publishing.isSuccess,
+    uploadedCount,
+    hasFailed: publishing.isError,
+    submitForm,
+    resetForm,
+  };
+}

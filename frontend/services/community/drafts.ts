@@ -1,0 +1,76 @@
+import { getSeoulInstant } from '@onetwo/domain/common/calendar';
+import type { Post } from '@onetwo/domain/community/post';
+import {
+  postDraftSchema,
+  type PostDraft,
+  type ValidPostDraft,
+} from '@onetwo/domain/community/postDraft';
+import { parseYouTubeId } from '@onetwo/domain/community/youtube';
+import type { DraftPhoto } from '@onetwo/domain/media/photo';
+import { defineStoredValue, type StoredValue } from '../../lib/database/storedValues';
+import type { Services } from '../../lib/ports';
+import { deleteLocalPhoto, uploadDraftPhotos, uploadThumbnail } from '../media/photos';
+import { createPost, updatePost } from './posts';
+
+/** A member has one draft of a new post (`editedPost` null) and one for each edited post. */
+export interface DraftOwner {
+  uid: string;
+  editedPost: Post | null;
+}
+
+function getStoredDraft({ editedPost }: DraftOwner): StoredValue<PostDraft> {
+  return defineStoredValue(`postDraft:${editedPost?.id ?? 'new'}`, postDraftSchema);
+}
+
+export async function readDraft(services: Services, owner: DraftOwner): Promise<PostDraft | null> {
+  const draft = await getStoredDraft(owner).read(services.databases, owner.uid);
+  if (draft === null) return null;
+  // The server deletes uploads that no post uses, so a stored draft's photos are uploaded again.
+  const photos = draft.photos.map((photo) => (photo.local ? { ...photo, key: null } : photo));
+  return { ...draft, photos };
+}
+
+export function writeDraft(services: Services, owner: DraftOwner, draft: PostDraft): Promise<void> {
+  return getStoredDraft(owner).write(services.databases, owner.uid, draft);
+}
+
+export async function deleteDraft(
+  services: Services,
+  owner: DraftOwner,
+  photos: DraftPhoto[],
+): Promise<void> {
+  await getStoredDraft(owner).delete(services.databases, owner.uid);
+  await Promise.all(
+    photos.flatMap(({ local }) => (local ? deleteLocalPhoto(services, local) : [])),
+  );
+}
+
+async function getThumbnailKey(
+  services: Services,
+  editedPost: Post | null,
+  firstPhoto: DraftPhoto | undefined,
+): Promise<string | null> {
+  if (firstPhoto?.local) return uploadThumbnail(services, firstPhoto.local);
+  return editedPost && firstPhoto?.key === editedPost.photoKeys[0] ? editedPost.thumbnailKey : null;
+}
+
+/** Uploads the photos, then writes the post. `onProgress` reports the photos with their keys. */
+export async function publishDraft(
+  services: Services,
+  { uid, editedPost }: DraftOwner,
+  draft: ValidPostDraft,
+  onProgress: (photos: DraftPhoto[], uploadedCount: number) => void,
+): Promise<void> {
+  const { postId, board, title, body, regionCode, photos, poll } = draft;
+  const photoKeys = await uploadDraftPhotos(services, photos, onProgress);
+  const thumbnailKey = await getThumbnailKey(services, editedPost, photos[0]);
+  const youtubeId = parseYouTubeId(draft.videoLink);
+  const content = { board, title, body, regionCode, photoKeys, thumbnailKey, youtubeId };
+  if (editedPost) return updatePost(services, postId, content);
+
+  const newPoll = poll && {
+    options: poll.options.map(({ text }) => text),
+    endsAt: getSeoulInstant(poll.endDate, '23:59'),
+  };
+  return createPost(services, { postId, authorId: uid, poll: newPoll }, content);
+}

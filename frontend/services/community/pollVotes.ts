@@ -1,0 +1,31 @@
+import { pollVoteSchema } from '@onetwo/domain/community/poll';
+import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import type { FirebaseClients } from '../../lib/ports';
+import { fetchDocument } from '../common/documents';
+import { createOrFetchExisting } from './refusals';
+
+/** Resolves with the index of the option that the member chose, or null before a vote. */
+export async function fetchPollVote(
+  { firestore }: FirebaseClients,
+  postId: string,
+  uid: string,
+): Promise<number | null> {
+  const reference = doc(firestore, 'posts', postId, 'pollVotes', uid);
+  return (await fetchDocument(reference, pollVoteSchema))?.optionIndex ?? null;
+}
+
+/** A member votes once. Resolves with the option of an earlier vote, or null if this one counts. */
+export async function createPollVote(
+  { firestore }: FirebaseClients,
+  postId: string,
+  vote: { userId: string; optionIndex: number },
+): Promise<number | null> {
+  const reference = doc(firestore, 'posts', postId, 'pollVotes', vote.userId);
+  const earlierVote = await createOrFetchExisting({
+    write: () => setDoc(reference, { ...vote, createdAt: serverTimestamp() }),
+    reference,
+    schema: pollVoteSchema,
+    refusalReason: 'community.errors.pollClosed',
+  });
+  return earlierVote?.optionIndex ?? null;
+}

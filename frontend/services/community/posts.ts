@@ -1,0 +1,100 @@
+import { postSchema, postVideoSchema, type Poll, type Post } from '@onetwo/domain/community/post';
+import {
+  doc,
+  increment,
+  serverTimestamp,
+  Timestamp,
+  writeBatch,
+  type DocumentReference,
+  type Firestore,
+} from 'firebase/firestore';
+import type { FirebaseClients } from '../../lib/ports';
+import { callFunction } from '../common/callFunction';
+import { watchDocument, type Subscribe } from '../common/documents';
+import { createRateLimitedBatch } from '../common/rateLimitedBatch';
+import { sendRequest } from '../common/request';
+import { createOrFetchExisting, fetchReadableDocument, isPermissionDenied } from './refusals';
+
+/** What an author can edit. */
+export type PostContent = Pick<
+  Post,
+  'board' | 'title' | 'body' | 'photoKeys' | 'thumbnailKey' | 'regionCode'
+> & { youtubeId: string | null };
+
+function getVideoReference(firestore: Firestore, postId: string): DocumentReference {
+  return doc(firestore, 'posts', postId, 'attachments', 'video');
+}
+
+/** Delivers null for a post that is deleted, missing or hidden from this reader. */
+export function watchPost({ firestore }: FirebaseClients, postId: string): Subscribe<Post | null> {
+  const subscribe = watchDocument(doc(firestore, 'posts', postId), postSchema);
+  return (onData, onError) =>
+    subscribe(
+      (post) => onData(post?.status === 'deleted' ? null : post),
+      (error) => (isPermissionDenied(error) ? onData(null) : onError(error)),
+    );
+}
+
+/** Resolves with null during the author's tournament mode. */
+export async function fetchPostVideoId(
+  { firestore }: FirebaseClients,
+  postId: string,
+): Promise<string | null> {
+  const video = await fetchReadableDocument(getVideoReference(firestore, postId), postVideoSchema);
+  return video?.youtubeId ?? null;
+}
+
+export function updatePost(
+  { firestore }: FirebaseClients,
+  postId: string,
+  { youtubeId, ...fields }: PostContent,
+): Promise<void> {
+  const batch = writeBatch(firestore).update(doc(firestore, 'posts', postId), {
+    ...fields,
+    hasVideo: youtubeId !== null,
+    revision: increment(1),
+  });
+  const videoReference = getVideoReference(firestore, postId);
+  if (youtubeId === null) batch.delete(videoReference);
+  else batch.set(videoReference, { youtubeId });
+  return sendRequest(() => batch.commit());
+}
+
+/** Can be repeated with the same `postId`: the post then takes the latest `content`. */
+export async function createPost(
+  clients: FirebaseClients,
+  { postId, authorId, poll }: { postId: string; authorId: string; poll: Poll | null },
+  content: PostContent,
+): Promise<void> {
+  const { firestore } = clients;
+  const { youtubeId, ...fields } = content;
+  const reference = doc(firestore, 'posts', postId);
+  const batch = createRateLimitedBatch(firestore, authorId, 'post').set(reference, {
+    ...fields,
+    authorId,
+    hasVideo: youtubeId !== null,
+    poll: poll && { options: poll.options, endsAt: Timestamp.fromMillis(poll.endsAt) },
+    pollVoteCounts: [],
+    mentions: [],
+    searchTokens: [],
+    likeCount: 0,
+    commentCount: 0,
+    score: 0,
+    status: 'visible',
+    revision: 0,
+    createdAt: serverTimestamp(),
+  });
+  if (youtubeId !== null) batch.set(getVideoReference(firestore, postId), { youtubeId });
+
+  const existingPost = await createOrFetchExisting({
+    write: () => batch.commit(),
+    reference,
+    schema: postSchema,
+    refusalReason: 'community.errors.postRefused',
+  });
+  if (existingPost) await updatePost(clients, postId, content);
+}
+
+export function deletePost(clients: FirebaseClients, postId: string): Promise<void> {
+  return callFunction(clients, 'community-deletePost', { postId });
+}
