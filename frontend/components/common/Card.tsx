@@ -13,6 +13,7 @@ interface CardProps {
   label?: string;
   tone?: Tone;
   isPadded?: boolean;
+  testID?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -22,6 +23,7 @@ export function Card({
   label,
   tone,
   isPadded = true,
+  testID,
   style,
 }: CardProps): ReactElement {
   const styles = useStyles();
@@ -33,9 +35,14 @@ export function Card({
     tint !== undefined && { backgroundColor: tint, borderColor: tint },
     style,
   ];
-  if (!onPress) return <View style={cardStyle}>{children}</View>;
+  if (!onPress)
+    return (
+      <View testID={testID} style={cardStyle}>
+        {children}
+      </View>
+    );
   return (
-    <Touchable label={label} onPress={() => onPress()} style={cardStyle}>
+    <Touchable testID={testID} label={label} onPress={() => onPress()} style={cardStyle}>
       {children}
     </Touchable>
   );
