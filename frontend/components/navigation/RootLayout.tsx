@@ -8,6 +8,7 @@ import { useSignInNavigation } from '../../hooks/account/useSignInNavigation';
 import { useBlockSync } from '../../hooks/moderation/useBlocks';
 import { usePushNotifications } from '../../hooks/notifications/usePushNotifications';
 import { useRegistrationAlerts } from '../../hooks/tournaments/useRegistrationAlerts';
+import { useTimerRestore } from '../../hooks/training/useTimerRestore';
 import { useTrainingSync } from '../../hooks/training/useTrainingSync';
 import { SignInSheet } from '../account/SignInSheet';
 import { ActionSheetHost } from '../common/ActionSheetHost';
@@ -21,6 +22,7 @@ function BackgroundTasks(): null {
   useSignInNavigation();
   useBlockSync();
   useTrainingSync();
+  useTimerRestore();
   useRegistrationAlerts();
   usePushNotifications();
   return null;
