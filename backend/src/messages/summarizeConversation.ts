@@ -45,6 +45,15 @@ async function calculateSummary(conversation: DocumentReference): Promise<object
   };
 }
 
+/** Also deletes the read markers, because account deletion finds them through the summary. */
+async function deleteSummary(conversation: DocumentReference): Promise<void> {
+  const batch = conversation.firestore.batch().delete(conversation);
+  for (const uid of getMemberIds(conversation.id)) {
+    batch.delete(conversation.collection('readMarkers').doc(uid));
+  }
+  await batch.commit();
+}
+
 /**
  * Creates, updates or deletes `conversations/{conversationId}` to match its messages and read
  * markers, in a fixed number of reads. Like `reconcileFields`, it repeats until the stored summary
@@ -61,6 +70,6 @@ export async function summarizeConversation(
       calculateSummary(conversation),
     ]);
     if (isDeepStrictEqual(snapshot.data(), summary)) return;
-    await (summary ? conversation.set(summary) : conversation.delete());
+    await (summary ? conversation.set(summary) : deleteSummary(conversation));
   }
 }

@@ -1,7 +1,7 @@
 import { settingsSchema, type Locale } from '@onetwo/domain/account/settings';
 import { isPushEnabled, type PushCategory } from '@onetwo/domain/notifications/pushCategory';
 import { addDays } from 'date-fns/addDays';
-import * as logger from 'firebase-functions/logger';
+import { logger } from 'firebase-functions/logger';
 import type { BackendContext } from '../common/context';
 import { fetchDocument } from '../common/documents';
 import type { PushPayload } from '../common/ports';

@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { nicknameSchema } from '../account/nickname';
+import { nicknameInputSchema } from '../account/signUp';
 import { createOptionalTextSchema } from '../common/text';
 import { draftPhotoSchema } from '../media/photo';
 import { applyContentFilter } from '../moderation/contentFilter';
@@ -7,7 +7,7 @@ import { applyContentFilter } from '../moderation/contentFilter';
 export const BIO_MAX_LENGTH = 150;
 
 export const profileFormSchema = z.object({
-  nickname: nicknameSchema,
+  ...nicknameInputSchema.shape,
   bio: applyContentFilter(createOptionalTextSchema(BIO_MAX_LENGTH)),
   avatar: draftPhotoSchema.nullable(),
 });

@@ -7,7 +7,7 @@ import { View } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useSettingsStore } from '../../store/settingsStore';
 import { Avatar } from '../account/Avatar';
-import { MemberLabel } from '../account/MemberLabel';
+import { MemberName } from '../account/MemberName';
 import { CountBadge } from '../common/CountBadge';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -35,9 +35,9 @@ export function ConversationRow({ conversation, uid }: ConversationRowProps): Re
       <Avatar userId={peerId} size={52} />
       <View style={styles.content}>
         <Row gap="sm">
-          <View style={styles.fill}>
-            <MemberLabel userId={peerId} showsAvatar={false} isLink={false} />
-          </View>
+          <Row gap="xs" style={styles.fill}>
+            <MemberName userId={peerId} variant="subheading" />
+          </Row>
           <Text variant="caption" color="textSecondary">
             {formatRelativeTime(lastMessageAt)}
           </Text>

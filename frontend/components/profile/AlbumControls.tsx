@@ -14,9 +14,18 @@ const FILL_STYLE = { flex: 1 };
 interface AlbumControlsProps {
   uid: string;
   uploads: AlbumUploads;
+  hasItems: boolean;
+  isEditing: boolean;
+  onEditingChange: (isEditing: boolean) => void;
 }
 
-export function AlbumControls({ uid, uploads }: AlbumControlsProps): ReactElement {
+export function AlbumControls({
+  uid,
+  uploads,
+  hasItems,
+  isEditing,
+  onEditingChange,
+}: AlbumControlsProps): ReactElement {
   const { t } = useTranslation();
   const { pickPhotos, isPreparing } = usePhotoPicker();
   const [isVideoSheetOpen, setIsVideoSheetOpen] = useState(false);
@@ -53,7 +62,6 @@ export function AlbumControls({ uid, uploads }: AlbumControlsProps): ReactElemen
         label={t('profile.album.addPhotos')}
         variant="tonal"
         size="small"
-        icon="add-photo-alternate"
         isLoading={isPreparing}
         style={FILL_STYLE}
         onPress={() =>
@@ -64,10 +72,17 @@ export function AlbumControls({ uid, uploads }: AlbumControlsProps): ReactElemen
         label={t('profile.album.addVideo')}
         variant="tonal"
         size="small"
-        icon="smart-display"
         style={FILL_STYLE}
         onPress={() => requireMember(() => setIsVideoSheetOpen(true))}
       />
+      {hasItems && (
+        <Button
+          label={t(isEditing ? 'common.actions.done' : 'profile.album.edit')}
+          variant={isEditing ? 'primary' : 'secondary'}
+          size="small"
+          onPress={() => onEditingChange(!isEditing)}
+        />
+      )}
       <AlbumVideoSheet
         uid={uid}
         isOpen={isVideoSheetOpen}

@@ -23,7 +23,7 @@ export function usePushNotifications(): void {
   }, [services, uid, status, isOnline]);
 
   const openTarget = useEffectEvent((path: string) => {
-    router.push(path as Href);
+    router.navigate(path as Href);
     if (uid === null) return;
     markPathRead(services, uid, path).catch((error) =>
       logError('Marking a tapped notification as read failed', error),

@@ -46,6 +46,7 @@ export const profile = {
     },
   },
   album: {
+    edit: 'Edit',
     addPhotos: 'Add photos',
     addVideo: 'Add video',
     addToAlbum: 'Add to album',

@@ -48,6 +48,7 @@ export const profile = {
     },
   },
   album: {
+    edit: '편집',
     addPhotos: '사진 추가',
     addVideo: '영상 추가',
     addToAlbum: '앨범에 추가',

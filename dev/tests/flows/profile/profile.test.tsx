@@ -1,0 +1,121 @@
+import { getSeoulDate } from '@onetwo/domain/common/calendar';
+import { getTournamentModeExpiry } from '@onetwo/domain/profile/tournamentMode';
+import { createFormatter } from '@onetwo/frontend/lib/format';
+import { fetchFollowPage } from '@onetwo/frontend/services/profile/follows';
+import { searchMembers } from '@onetwo/frontend/services/profile/searchMembers';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addDays } from 'date-fns/addDays';
+import { createMember, readCollection, readDocument, writeDocuments } from '../../support/admin';
+import { launchApp, setOnline } from '../../support/app';
+import { createDevice } from '../../support/device';
+import { ALBUM_VIDEO, createAlbumPhoto, createFollowDocument } from '../../support/profile';
+
+async function pressButton(name: string | RegExp) {
+  fireEvent.press(await screen.findByRole('button', { name }));
+}
+
+async function addResult(outcome: string, method: string) {
+  await pressButton('Add result');
+  fireEvent.changeText(await screen.findByLabelText('Tournament'), 'Hangang Cup');
+  fireEvent.changeText(screen.getByLabelText('Weight class'), '-65kg');
+  fireEvent.press(screen.getByText(outcome));
+  fireEvent.press(screen.getByText(method));
+  await pressButton('Save');
+}
+
+beforeEach(() => Promise.all([createMember('kim'), createMember('lee')]));
+
+it('acceptance 9: two wins, one by KO, and a loss show as a 2-1 record with 1 KO', async () => {
+  await launchApp({ login: 'kim', url: '/my' });
+  await pressButton('Record 0-0 · 0 KO');
+
+  await addResult('Win', 'KO');
+  await addResult('Win', 'Decision');
+  await addResult('Loss', 'KO');
+
+  expect(await screen.findByRole('button', { name: 'Record 2-1 · 1 KO' })).toBeOnTheScreen();
+});
+
+it('acceptance 10: tournament mode until tomorrow hides videos from everyone but the owner', async () => {
+  await writeDocuments({
+    'users/kim/albumItems/photo': createAlbumPhoto('kim'),
+    'users/kim/albumItems/video': ALBUM_VIDEO,
+  });
+  const tomorrow = getSeoulDate(addDays(Date.now(), 1).getTime());
+  const ownerApp = await launchApp({ login: 'kim', url: '/my' });
+
+  fireEvent.press(await screen.findByRole('switch', { name: /Tournament mode/ }));
+  await pressButton(/Last day/);
+  const dayName = createFormatter('en').formatFullDate(tomorrow);
+  // The picker opens on the month of the default date, a week from now.
+  if (!screen.queryByRole('button', { name: dayName })) await pressButton('Previous month');
+  await pressButton(dayName);
+  await pressButton('Turn on');
+
+  expect(await screen.findByRole('button', { name: /^Video from .*only you$/ })).toBeOnTheScreen();
+  const mode = await readDocument('users/kim/private/tournamentMode');
+  expect(mode!.expiresAt.toMillis()).toBe(getTournamentModeExpiry(tomorrow));
+
+  await ownerApp.killApp();
+  await launchApp({ login: 'lee', url: '/members/kim' });
+  expect(await screen.findByRole('button', { name: /^Photo from/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^Video from/ })).toBeNull();
+});
+
+it('follows a member, and takes back an unfollow that fails', async () => {
+  const { services } = await launchApp({ login: 'lee', url: '/members/kim' });
+  await pressButton('Follow');
+  expect(await screen.findByRole('button', { name: 'Followers 1' })).toBeOnTheScreen();
+
+  await setOnline(services, false);
+  await pressButton('Following');
+
+  expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Following' })).toBeOnTheScreen();
+  expect(await readCollection('users/lee/following')).toHaveLength(1);
+});
+
+it('shows a member who blocked the viewer as it shows a deleted one', async () => {
+  await writeDocuments({
+    'users/kim/blocks/lee': { blockerId: 'kim', blockedId: 'lee', createdAt: new Date() },
+  });
+  await launchApp({ login: 'lee', url: '/members/kim' });
+  expect(await screen.findByText("This member has left or can't be found.")).toBeOnTheScreen();
+});
+
+it('keeps the typed bio when the new nickname is taken', async () => {
+  await launchApp({ login: 'lee', url: '/profile/edit' });
+  fireEvent.changeText(await screen.findByLabelText('Bio'), 'Southpaw 🥊');
+  fireEvent.changeText(screen.getByLabelText('Nickname'), 'KIM');
+  await pressButton('Save');
+  await screen.findAllByText(/taken/);
+
+  fireEvent.changeText(screen.getByLabelText('Nickname'), 'lefty');
+  await pressButton('Save');
+
+  await waitFor(async () =>
+    expect(await readDocument('users/lee')).toMatchObject({
+      nickname: 'lefty',
+      bio: 'Southpaw 🥊',
+    }),
+  );
+});
+
+describe('services', () => {
+  it('lists followers after a cursor that shares their instant', async () => {
+    await writeDocuments({
+      'users/fan-1/following/kim': createFollowDocument('fan-1', 'kim', 1000),
+      'users/fan-2/following/kim': createFollowDocument('fan-2', 'kim', 1000),
+    });
+    const services = await createDevice().startServices('lee');
+    const cursor = { createdAt: 1000, id: 'users/fan-2/following/kim' };
+    const { items } = await fetchFollowPage(services, 'kim', 'followers', cursor);
+    expect(items).toMatchObject([{ followerId: 'fan-1' }]);
+  });
+
+  it('finds a nickname while its last syllable is being typed', async () => {
+    await createMember('park', { nickname: '새벽잽' });
+    const services = await createDevice().startServices('lee');
+    expect(await searchMembers(services, '새ㅂ')).toMatchObject([{ id: 'park' }]);
+  });
+});

@@ -1,0 +1,53 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useOwnProfile } from '../../hooks/account/useSession';
+import { GuestState } from '../common/GuestState';
+import { IconButton } from '../common/IconButton';
+import { ListGroup } from '../common/ListGroup';
+import { ListRow } from '../common/ListRow';
+import { Screen } from '../common/Screen';
+import { TabHeader } from '../common/TabHeader';
+import { MessagesButton } from '../messages/MessagesButton';
+import { NotificationsButton } from '../notifications/NotificationsButton';
+import { ProfileView } from './ProfileView';
+
+export function MyScreen(): ReactElement {
+  const { t } = useTranslation();
+  const profile = useOwnProfile();
+  const openSettings = (): void => router.push('/settings');
+
+  if (profile === null) {
+    return (
+      <Screen isTab isScrollable header={<TabHeader title={t('profile.myTitle')} />}>
+        <GuestState
+          icon="sports-mma"
+          title={t('profile.guest.title')}
+          message={t('profile.guest.message')}
+        />
+        <ListGroup>
+          <ListRow
+            icon="settings"
+            title={t('profile.settings')}
+            subtitle={t('profile.guest.settingsHint')}
+            onPress={openSettings}
+          />
+        </ListGroup>
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      isTab
+      header={
+        <TabHeader title={t('profile.myTitle')}>
+          <MessagesButton />
+          <NotificationsButton />
+          <IconButton icon="settings" label={t('profile.settings')} onPress={openSettings} />
+        </TabHeader>
+      }
+    >
+      <ProfileView key={profile.id} profile={profile} />
+    </Screen>
+  );
+}
