@@ -9,6 +9,7 @@ import { useRegionName } from '../../hooks/region/useRegionName';
 import { EmptyState } from '../common/EmptyState';
 import { List } from '../common/List';
 import { QueryView } from '../common/QueryView';
+import { EntryCard } from '../training/EntryCard';
 import { openCompose } from './openCompose';
 import { PostListSkeleton } from './PostListSkeleton';
 import { PostRow } from './PostRow';
@@ -47,7 +48,7 @@ function EmptyFeed({ filter }: { filter: FeedFilter }): ReactElement {
 }
 
 function renderFeedItem({ item }: { item: FeedItem }): ReactElement {
-  return isPost(item) ? <PostRow post={item} /> : <></>; // PLACEHOLDER
+  return isPost(item) ? <PostRow post={item} /> : <EntryCard entry={item} showsAuthor />;
 }
 
 export function FeedList({ filter }: { filter: FeedFilter }): ReactElement {

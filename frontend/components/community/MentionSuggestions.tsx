@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useUid } from '../../hooks/account/useSession';
-import { useDebouncedText } from '../../hooks/community/useDebouncedText';
+import { useDebouncedText } from '../../hooks/common/useDebouncedText';
 import { useProfiles } from '../../hooks/community/useProfiles';
 import { useMemberSearch } from '../../hooks/profile/useMemberSearch';
 import { Avatar } from '../account/Avatar';

@@ -4,7 +4,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUid } from '../../hooks/account/useSession';
-import { useDebouncedText } from '../../hooks/community/useDebouncedText';
+import { useDebouncedText } from '../../hooks/common/useDebouncedText';
 import { BackHeader } from '../common/BackHeader';
 import { EmptyState } from '../common/EmptyState';
 import { GuestState } from '../common/GuestState';
