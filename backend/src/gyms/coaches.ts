@@ -12,9 +12,11 @@ import type { BackendContext } from '../common/context';
 import { parseSnapshot } from '../common/documents';
 import { createNotification } from '../notifications/createNotification';
 import { decideRequest } from './decideRequest';
-import { getGymReference, getUserReference } from './references';
+import { deleteMembership } from './memberships';
+import { getGymReference, getMembershipReference, getUserReference } from './references';
 import { requireGym } from './requireGym';
 
+/** A coach is a verified member too, which gives them the gym's badge. */
 async function addCoach(
   context: BackendContext,
   transaction: Transaction,
@@ -29,21 +31,30 @@ async function addCoach(
     updatedAt: FieldValue.serverTimestamp(),
   });
   transaction.update(userReference, {
+    gymIds: FieldValue.arrayUnion(gymId),
     coachedGymIds: FieldValue.arrayUnion(gymId),
     roles: FieldValue.arrayUnion('coach'),
   });
+  const now = FieldValue.serverTimestamp();
+  transaction.set(getMembershipReference(context, gymId, userId), {
+    gymId,
+    userId,
+    status: 'verified',
+    createdAt: now,
+    decidedAt: now,
+  });
 }
 
-/** Returns whether the user was a coach of the gym. The role goes with the last coached gym. */
+/** The `coach` role goes with the last coached gym. */
 export function removeCoach(
   context: BackendContext,
   { gymId, userId }: GymUserInput,
-): Promise<boolean> {
+): Promise<void> {
   const gymReference = getGymReference(context, gymId);
   const userReference = getUserReference(context, userId);
   return context.firestore.runTransaction(async (transaction) => {
     const [gymSnapshot, userSnapshot] = await transaction.getAll(gymReference, userReference);
-    if (!parseSnapshot(gymSnapshot, gymSchema)?.coachIds.includes(userId)) return false;
+    if (!parseSnapshot(gymSnapshot, gymSchema)?.coachIds.includes(userId)) return;
     transaction.update(gymReference, {
       coachIds: FieldValue.arrayRemove(userId),
       updatedAt: FieldValue.serverTimestamp(),
@@ -54,7 +65,6 @@ export function removeCoach(
       const roles = profile.roles.filter((role) => role !== 'coach' || coachedGymIds.length > 0);
       transaction.update(userReference, { coachedGymIds, roles });
     }
-    return true;
   });
 }
 
@@ -99,8 +109,10 @@ export async function rejectCoachApplication(
 }
 
 export async function revokeCoach(context: BackendContext, input: GymUserInput): Promise<void> {
-  if (!(await removeCoach(context, input))) return;
   const gym = await requireGym(context, input.gymId);
+  if (!gym.coachIds.includes(input.userId)) return;
+  // The position goes last, so that a retry after a failure repeats every step.
+  await deleteMembership(context, input, ['pending', 'verified', 'rejected']);
   await createNotification(context, {
     recipientId: input.userId,
     cause: `coachRevoked:${gym.id}:${gym.updatedAt}`,
@@ -109,4 +121,5 @@ export async function revokeCoach(context: BackendContext, input: GymUserInput):
     path: `/gyms/${gym.id}`,
     subject: gym.name,
   });
+  await removeCoach(context, input);
 }

@@ -12,6 +12,7 @@ import type { BackendContext } from '../common/context';
 import { defineTrigger, type FunctionGroup } from '../common/triggers';
 import { approveCoachApplication, rejectCoachApplication, revokeCoach } from './coaches';
 import { notifyMemberOfFeedback } from './notifyMemberOfFeedback';
+import { deleteFeedbackOfDeletedEntry } from './deleteFeedbackOfDeletedEntry';
 import { approveGymRequest, rejectGymRequest } from './gymRequests';
 import { handleMembershipChange } from './handleMembershipChange';
 import { decideMemberships, leaveGym, removeMember } from './memberships';
@@ -78,6 +79,11 @@ export function createGymsFunctions(context: BackendContext): FunctionGroup {
       context,
       'trainingEntries/{entryId}/feedback/{feedbackId}',
       notifyMemberOfFeedback,
+    ),
+    onEntryWritten: defineTrigger(
+      context,
+      'trainingEntries/{entryId}',
+      deleteFeedbackOfDeletedEntry,
     ),
   };
 }

@@ -54,7 +54,7 @@ export async function handleMembershipChange(
   const membership = parseSnapshot(after, membershipSchema);
   if (!membership || membership.status === before.get('status')) return;
   const gym = await fetchGym(context, gymId);
-  if (!gym) return;
+  if (!gym || gym.coachIds.includes(membership.userId)) return;
   if (membership.status === 'pending') await notifyCoaches(context, gym, membership);
   else await notifyApplicant(context, gym, membership);
 }

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { idSchema, instantSchema } from '../common/document';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../common/text';
 import { mediaKeySchema } from '../media/mediaKey';
+import { draftPhotoSchema } from '../media/photo';
 import {
   ADDRESS_MAX_LENGTH,
   GYM_NAME_MAX_LENGTH,
@@ -36,7 +37,11 @@ export type GymRequestContent = z.infer<typeof gymRequestContentSchema>;
 export const gymRequestSchema = operatorRequestSchema.extend(gymRequestContentSchema.shape);
 export type GymRequest = z.infer<typeof gymRequestSchema>;
 
-export const coachNoteSchema = createOptionalTextSchema(APPLICATION_NOTE_MAX_LENGTH);
+export const coachApplicationFormSchema = z.object({
+  photos: z.array(draftPhotoSchema).length(1, 'gyms.errors.proofRequired'),
+  note: createOptionalTextSchema(APPLICATION_NOTE_MAX_LENGTH),
+});
+export type CoachApplicationForm = z.infer<typeof coachApplicationFormSchema>;
 
 /** `coachApplications/{id}`. The decision clears `proofPhotoKey`, which deletes the photo. */
 export const coachApplicationSchema = operatorRequestSchema.extend({

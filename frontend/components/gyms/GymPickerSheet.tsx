@@ -10,7 +10,7 @@ import { QueryView } from '../common/QueryView';
 import { SearchField } from '../common/SearchField';
 import { Touchable } from '../common/Touchable';
 import { createStyles } from '../theme/createStyles';
-import { GUTTER, spacing } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
 import { GymRow } from './GymRow';
 
 interface GymPickerSheetProps {
@@ -50,7 +50,10 @@ export function GymPickerSheet({ isOpen, onClose, onSelect }: GymPickerSheetProp
         </Touchable>
       )}
       ListEmptyComponent={
-        <QueryView query={directory} skeleton={<ListSkeleton rowCount={6} variant="row" />}>
+        <QueryView
+          query={directory}
+          skeleton={<ListSkeleton rowCount={6} variant="row" hasGutter={false} />}
+        >
           {() => (
             <EmptyState
               icon="search-off"
@@ -65,5 +68,5 @@ export function GymPickerSheet({ isOpen, onClose, onSelect }: GymPickerSheetProp
 }
 
 const useStyles = createStyles(() => ({
-  row: { paddingHorizontal: GUTTER, paddingVertical: spacing.sm },
+  row: { paddingVertical: spacing.sm },
 }));

@@ -5,6 +5,7 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { callGymFunction, type GymFunctionInputs } from '../../services/gyms/callGymFunction';
+import { showToast } from '../../store/toastStore';
 import { getProfileQueryKey } from '../account/useProfile';
 import { useServices } from '../common/useServices';
 import { getGymQueryKey } from './useGym';
@@ -25,15 +26,17 @@ const STALE_QUERY_KEYS: { [N in Name]?: (input: GymFunctionInputs[N]) => QueryKe
   revokeCoach: ({ userId }) => [GYM_DIRECTORY_QUERY_KEY, getProfileQueryKey(userId)],
 };
 
-/** A mutation that calls the Function `gyms-{name}`. */
+/** A mutation that calls the Function `gyms-{name}`, and shows `successMessage` as a toast. */
 export function useGymMutation<N extends Name>(
   name: N,
+  successMessage?: string,
 ): UseMutationResult<void, Error, GymFunctionInputs[N]> {
   const services = useServices();
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn: (input: GymFunctionInputs[N]) => callGymFunction(services, name, input),
     onSuccess: (_result, input) => {
+      if (successMessage) showToast('success', successMessage);
       for (const queryKey of STALE_QUERY_KEYS[name]?.(input) ?? []) {
         void queryClient.invalidateQueries({ queryKey });
       }

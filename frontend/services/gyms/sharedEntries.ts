@@ -66,7 +66,6 @@ export async function fetchMemberActivity(
   const latestEntry = query(createSharedEntryQuery(clients, userId), limit(1));
   const [entry] = await fetchDocuments(latestEntry, trainingEntrySchema);
   if (!entry) return null;
-  const hasFeedback =
-    userId === coachId || (await hasFeedbackFromCoach(clients, entry.id, coachId));
+  const hasFeedback = await hasFeedbackFromCoach(clients, entry.id, coachId);
   return { lastSharedDate: entry.date, isAwaitingFeedback: !hasFeedback };
 }

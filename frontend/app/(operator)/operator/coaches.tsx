@@ -1,0 +1,1 @@
+export { OperatorCoachesScreen as default } from '../../../components/gyms/operator/OperatorCoachesScreen';

@@ -1,0 +1,1 @@
+export { OperatorGymsScreen as default } from '../../../../components/gyms/operator/OperatorGymsScreen';

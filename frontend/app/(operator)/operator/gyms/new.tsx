@@ -1,0 +1,1 @@
+export { GymEditorScreen as default } from '../../../../components/gyms/operator/GymEditorScreen';

@@ -1,0 +1,1 @@
+export { RequestReviewScreen as default } from '../../../../../components/gyms/operator/RequestReviewScreen';

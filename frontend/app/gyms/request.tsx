@@ -1,0 +1,1 @@
+export { GymRequestScreen as default } from '../../components/gyms/forms/GymRequestScreen';

@@ -1,0 +1,1 @@
+export { OwnRequestsScreen as default } from '../../components/gyms/directory/OwnRequestsScreen';

@@ -1,0 +1,22 @@
+import type { ComponentProps, ReactElement } from 'react';
+import { Button } from '../common/Button';
+import { Row } from '../common/Stack';
+import { createStyles } from '../theme/createStyles';
+
+interface ButtonPairProps {
+  left: ComponentProps<typeof Button>;
+  right: ComponentProps<typeof Button>;
+}
+
+/** Two buttons of equal size, such as reject and approve. */
+export function ButtonPair({ left, right }: ButtonPairProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row gap="sm">
+      <Button size="small" {...left} style={styles.button} />
+      <Button size="small" {...right} style={styles.button} />
+    </Row>
+  );
+}
+
+const useStyles = createStyles(() => ({ button: { flex: 1, alignSelf: 'stretch' } }));

@@ -1,0 +1,34 @@
+import type { Gym } from '@onetwo/domain/gyms/gym';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useLiveGym } from '../../hooks/gyms/useLiveGym';
+import { QueryGate } from './QueryGate';
+import { RouteIdGate } from './RouteIdGate';
+
+interface GymGateProps {
+  children: (gym: Gym) => ReactNode;
+}
+
+function LiveGym({ gymId, children }: GymGateProps & { gymId: string }): ReactElement {
+  const { t } = useTranslation();
+  const { query, gym } = useLiveGym(gymId);
+  return (
+    <QueryGate
+      title={t('gyms.title')}
+      query={{ ...query, data: gym }}
+      notFoundMessage={t('gyms.detail.notFound')}
+    >
+      {children}
+    </QueryGate>
+  );
+}
+
+/** Loads the gym that the route's `gymId` names, and renders a screen for each other outcome. */
+export function GymGate({ children }: GymGateProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <RouteIdGate parameterName="gymId" title={t('gyms.title')}>
+      {(gymId) => <LiveGym gymId={gymId}>{children}</LiveGym>}
+    </RouteIdGate>
+  );
+}

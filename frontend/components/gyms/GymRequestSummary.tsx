@@ -1,0 +1,41 @@
+import type { GymRequest } from '@onetwo/domain/gyms/requests';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/common/useFormat';
+import { IconTile } from '../common/IconTile';
+import { Pill } from '../common/Pill';
+import { Column, Row } from '../common/Stack';
+import { Text } from '../common/Text';
+import { createStyles } from '../theme/createStyles';
+
+const TONES_BY_STATUS = { pending: 'warning', approved: 'primary', rejected: 'danger' } as const;
+
+export function GymRequestSummary({ request }: { request: GymRequest }): ReactElement {
+  const { t } = useTranslation();
+  const { formatRelativeTime } = useFormat();
+  const styles = useStyles();
+  const tone = TONES_BY_STATUS[request.status];
+
+  return (
+    <Row gap="md">
+      <IconTile icon="add-business" tone={tone} size={48} />
+      <Column gap="xxs" style={styles.details}>
+        <Text variant="subheading">{request.name}</Text>
+        <Text variant="bodySmall" color="textSecondary">
+          {request.neighbourhood}
+        </Text>
+      </Column>
+      <Column gap="xs" style={styles.status}>
+        <Pill tone={tone} label={t(`gyms.request.status.${request.status}`)} />
+        <Text variant="caption" color="textSecondary">
+          {formatRelativeTime(request.createdAt)}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  details: { flex: 1 },
+  status: { alignItems: 'flex-end' },
+}));

@@ -1,0 +1,55 @@
+import type { Notice } from '@onetwo/domain/gyms/notice';
+import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/common/useFormat';
+import { Card } from '../common/Card';
+import { Pill } from '../common/Pill';
+import { Column, Row } from '../common/Stack';
+import { Text } from '../common/Text';
+import { createStyles } from '../theme/createStyles';
+
+const PREVIEW_LINE_COUNT = 3;
+
+interface NoticeCardProps {
+  notice: Notice;
+  /** Makes the card a preview: its body is cut short, and a tap leads to the rest. */
+  onPress?: () => void;
+  trailing?: ReactNode;
+}
+
+export function NoticeCard({ notice, onPress, trailing }: NoticeCardProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatRelativeTime } = useFormat();
+  const styles = useStyles();
+
+  return (
+    <Card onPress={onPress}>
+      <Column gap="sm">
+        <Row gap="sm">
+          <Column gap="xs" style={styles.heading}>
+            <Row gap="sm">
+              {notice.isPinned && (
+                <Pill label={t('gyms.notices.pinned')} tone="primary" icon="push-pin" />
+              )}
+              <Text variant="caption" color="textSecondary">
+                {formatRelativeTime(notice.createdAt)}
+              </Text>
+            </Row>
+            <Text variant="subheading">{notice.title}</Text>
+          </Column>
+          {trailing}
+        </Row>
+        <Text
+          variant="bodySmall"
+          color="textSecondary"
+          selectable={!onPress}
+          numberOfLines={onPress && PREVIEW_LINE_COUNT}
+        >
+          {notice.body}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(() => ({ heading: { flex: 1 } }));

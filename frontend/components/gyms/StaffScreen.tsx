@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Screen } from '../common/Screen';
+import { Column } from '../common/Stack';
+import { StaffHeader } from '../common/StaffHeader';
+import { createStyles } from '../theme/createStyles';
+import { GUTTER, spacing } from '../theme/tokens';
+
+interface StaffScreenProps {
+  title: string;
+  subtitle: string;
+  headerActions?: ReactNode;
+  /** Tiles and segments, which stay above the scrolling `children`. */
+  controls?: ReactNode;
+  children: ReactNode;
+}
+
+export function StaffScreen({
+  title,
+  subtitle,
+  headerActions,
+  controls,
+  children,
+}: StaffScreenProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Screen
+      header={
+        <StaffHeader title={title} subtitle={subtitle}>
+          {headerActions}
+        </StaffHeader>
+      }
+    >
+      <Column gap="md" style={controls ? styles.controls : styles.spacer}>
+        {controls}
+      </Column>
+      {children}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  controls: { paddingHorizontal: GUTTER, paddingTop: spacing.lg, paddingBottom: spacing.md },
+  spacer: { height: spacing.lg },
+}));

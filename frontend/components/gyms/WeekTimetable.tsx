@@ -1,0 +1,148 @@
+import {
+  getSeoulWeekday,
+  listSlotsOfWeekday,
+  WEEKDAYS,
+  type ClassSlot,
+  type Weekday,
+} from '@onetwo/domain/gyms/timetable';
+import { Fragment, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFormat } from '../../hooks/common/useFormat';
+import { Card } from '../common/Card';
+import { Divider } from '../common/Divider';
+import { Icon } from '../common/Icon';
+import { Text } from '../common/Text';
+import { Touchable } from '../common/Touchable';
+import { createStyles } from '../theme/createStyles';
+import { radius, spacing } from '../theme/tokens';
+
+interface WeekdayTabProps {
+  weekday: Weekday;
+  slotCount: number;
+  isToday: boolean;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function WeekdayTab({
+  weekday,
+  slotCount,
+  isToday,
+  isSelected,
+  onPress,
+}: WeekdayTabProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatWeekday } = useFormat();
+  const styles = useStyles();
+  const name = formatWeekday(weekday % 7);
+  const restingColor = isToday ? 'primaryText' : 'textSecondary';
+  const color = isSelected ? 'onPrimary' : restingColor;
+
+  return (
+    <Touchable
+      role="tab"
+      aria-selected={isSelected}
+      label={t('gyms.timetable.dayLabel', { weekday: name, count: slotCount })}
+      onPress={onPress}
+      style={[styles.tab, isToday && styles.todayTab, isSelected && styles.selectedTab]}
+    >
+      <Text variant="label" color={color} fontSize={14} numberOfLines={1}>
+        {name}
+      </Text>
+      <Text variant="micro" color={color} fontSize={11} numberOfLines={1}>
+        {isToday ? t('gyms.timetable.today') : slotCount || '–'}
+      </Text>
+    </Touchable>
+  );
+}
+
+function SlotRow({ slot, onPress }: { slot: ClassSlot; onPress?: () => void }): ReactElement {
+  const styles = useStyles();
+  const content = (
+    <View style={styles.slot}>
+      <View>
+        <Text variant="numeralSmall">{slot.start}</Text>
+        <Text variant="caption" color="textSecondary">{`– ${slot.end}`}</Text>
+      </View>
+      <View style={styles.accent} />
+      <Text style={styles.title}>{slot.title}</Text>
+      {onPress && <Icon name="edit" color="textSecondary" />}
+    </View>
+  );
+  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
+}
+
+interface WeekTimetableProps {
+  slots: ClassSlot[];
+  /** Makes each class a button. */
+  onPressSlot?: (slot: ClassSlot) => void;
+}
+
+export function WeekTimetable({ slots, onPressSlot }: WeekTimetableProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const [today] = useState(() => getSeoulWeekday(Date.now()));
+  const [selectedWeekday, setSelectedWeekday] = useState(today);
+  const selectedSlots = listSlotsOfWeekday(slots, selectedWeekday);
+
+  return (
+    <Card isPadded={false}>
+      <View role="tablist" style={styles.tabs}>
+        {WEEKDAYS.map((weekday) => (
+          <WeekdayTab
+            key={weekday}
+            weekday={weekday}
+            slotCount={listSlotsOfWeekday(slots, weekday).length}
+            isToday={weekday === today}
+            isSelected={weekday === selectedWeekday}
+            onPress={() => setSelectedWeekday(weekday)}
+          />
+        ))}
+      </View>
+      {selectedSlots.map((slot) => (
+        <Fragment key={slot.id}>
+          <Divider />
+          <SlotRow slot={slot} onPress={onPressSlot && (() => onPressSlot(slot))} />
+        </Fragment>
+      ))}
+      {selectedSlots.length === 0 && (
+        <>
+          <Divider />
+          <Text variant="bodySmall" color="textSecondary" align="center" style={styles.empty}>
+            {t('gyms.timetable.noClasses')}
+          </Text>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({
+  tabs: { flexDirection: 'row', padding: spacing.sm },
+  tab: {
+    flex: 1,
+    minWidth: 0,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: spacing.sm,
+    borderRadius: radius.md,
+  },
+  todayTab: { backgroundColor: colors.primaryTint },
+  selectedTab: { backgroundColor: colors.primary },
+  slot: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+  },
+  accent: {
+    alignSelf: 'stretch',
+    width: 3,
+    borderRadius: radius.pill,
+    backgroundColor: colors.primary,
+  },
+  title: { flex: 1 },
+  empty: { padding: spacing.xxl },
+}));

@@ -1,0 +1,75 @@
+import type { Gym } from '@onetwo/domain/gyms/gym';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useClassSlots } from '../../../hooks/gyms/useGymContent';
+import { useMemberships } from '../../../hooks/gyms/useMemberships';
+import { Segments } from '../../common/Segments';
+import { Row } from '../../common/Stack';
+import { StatTile } from '../../common/StatTile';
+import { StaffScreen } from '../StaffScreen';
+import { MemberList } from './MemberList';
+import { NoticeManager } from './NoticeManager';
+import { RequestQueue } from './RequestQueue';
+import { TimetableManager } from './TimetableManager';
+
+const PANELS = {
+  requests: RequestQueue,
+  members: MemberList,
+  notices: NoticeManager,
+  timetable: TimetableManager,
+};
+
+export function CoachScreen({ gym }: { gym: Gym }): ReactElement {
+  const { t } = useTranslation();
+  const [segment, setSegment] = useState<keyof typeof PANELS>('requests');
+  const pendingCount = useMemberships(gym.id, 'pending').data?.length;
+  const classCount = useClassSlots(gym.id).data?.length;
+  const Panel = PANELS[segment];
+
+  return (
+    <StaffScreen
+      title={t('gyms.coach.title')}
+      subtitle={gym.name}
+      controls={
+        <>
+          <Row gap="sm">
+            <StatTile
+              icon="hourglass-top"
+              tone="warning"
+              label={t('gyms.roles.pending')}
+              value={pendingCount ?? '–'}
+            />
+            <StatTile
+              icon="groups"
+              tone="primary"
+              label={t('gyms.detail.members')}
+              value={gym.memberCount}
+            />
+            <StatTile
+              icon="schedule"
+              tone="info"
+              label={t('gyms.coach.weeklyClasses')}
+              value={classCount ?? '–'}
+            />
+          </Row>
+          <Segments
+            value={segment}
+            onChange={setSegment}
+            options={[
+              {
+                value: 'requests',
+                label: t('gyms.coach.requests'),
+                count: pendingCount || undefined,
+              },
+              { value: 'members', label: t('gyms.coach.members') },
+              { value: 'notices', label: t('gyms.notices.title') },
+              { value: 'timetable', label: t('gyms.timetable.title') },
+            ]}
+          />
+        </>
+      }
+    >
+      <Panel gym={gym} />
+    </StaffScreen>
+  );
+}

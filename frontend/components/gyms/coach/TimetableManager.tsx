@@ -1,0 +1,52 @@
+import type { Gym } from '@onetwo/domain/gyms/gym';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView } from 'react-native';
+import { useClassSlots } from '../../../hooks/gyms/useGymContent';
+import { EmptyState } from '../../common/EmptyState';
+import { FloatingButton } from '../../common/FloatingButton';
+import { ListSkeleton } from '../../common/ListSkeleton';
+import { QueryView } from '../../common/QueryView';
+import { createStyles } from '../../theme/createStyles';
+import { FLOATING_BUTTON_CLEARANCE, GUTTER } from '../../theme/tokens';
+import { WeekTimetable } from '../WeekTimetable';
+
+export function TimetableManager({ gym }: { gym: Gym }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const classSlots = useClassSlots(gym.id);
+
+  return (
+    <>
+      <QueryView query={classSlots} skeleton={<ListSkeleton rowCount={2} variant="card" />}>
+        {(slots) => (
+          <ScrollView contentContainerStyle={styles.content}>
+            {slots.length === 0 ? (
+              <EmptyState
+                icon="schedule"
+                title={t('gyms.timetable.emptyTitle')}
+                message={t('gyms.timetable.emptyMessage')}
+              />
+            ) : (
+              <WeekTimetable
+                slots={slots}
+                onPressSlot={({ id }) => router.push(`/gyms/${gym.id}/coach/class?slotId=${id}`)}
+              />
+            )}
+          </ScrollView>
+        )}
+      </QueryView>
+      <FloatingButton
+        showsLabel
+        icon="add"
+        label={t('gyms.timetable.add')}
+        onPress={() => router.push(`/gyms/${gym.id}/coach/class`)}
+      />
+    </>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  content: { paddingHorizontal: GUTTER, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+}));

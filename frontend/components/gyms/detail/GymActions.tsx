@@ -1,0 +1,66 @@
+import type { Gym } from '@onetwo/domain/gyms/gym';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUid } from '../../../hooks/account/useSession';
+import { useOwnMembership } from '../../../hooks/gyms/useMemberships';
+import { useBlockedUserIds } from '../../../hooks/moderation/useBlockedUserIds';
+import { requireMember } from '../../../store/signInPromptStore';
+import { showToast } from '../../../store/toastStore';
+import { Button } from '../../common/Button';
+import { IconButton } from '../../common/IconButton';
+import { Row } from '../../common/Stack';
+import { createStyles } from '../../theme/createStyles';
+
+interface GymActionsProps {
+  gym: Gym;
+  isCoach: boolean;
+}
+
+export function GymActions({ gym, isCoach }: GymActionsProps): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  const uid = useUid();
+  const { data: membership } = useOwnMembership(gym.id);
+  const blockedUserIds = useBlockedUserIds();
+
+  function messageGym(): void {
+    const coachId = gym.coachIds.find((id) => !blockedUserIds.has(id));
+    if (coachId) requireMember(() => router.push(`/messages/${coachId}`));
+    else if (gym.coachIds.length === 0) showToast('info', t('gyms.detail.noCoach'));
+    else showToast('info', t('gyms.detail.coachUnreachable'));
+  }
+
+  if (isCoach) {
+    return (
+      <Button
+        size="large"
+        icon="tune"
+        label={t('gyms.coach.title')}
+        onPress={() => router.push(`/gyms/${gym.id}/coach`)}
+      />
+    );
+  }
+
+  const messageAction = {
+    icon: 'mail-outline',
+    label: t('gyms.detail.message'),
+    onPress: messageGym,
+  } as const;
+  const canRequestMembership = uid === null || membership === null;
+  if (!canRequestMembership) return <Button size="large" variant="secondary" {...messageAction} />;
+
+  return (
+    <Row gap="md">
+      <IconButton variant="outlined" {...messageAction} />
+      <Button
+        size="large"
+        label={t('gyms.membership.request')}
+        onPress={() => requireMember(() => router.push(`/gyms/${gym.id}/join`))}
+        style={styles.primary}
+      />
+    </Row>
+  );
+}
+
+const useStyles = createStyles(() => ({ primary: { flex: 1 } }));

@@ -1,0 +1,82 @@
+import type { Gym } from '@onetwo/domain/gyms/gym';
+import { filterBlocked } from '@onetwo/domain/moderation/block';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUid } from '../../../hooks/account/useSession';
+import { useRoster } from '../../../hooks/gyms/useRoster';
+import { useBlockedUserIds } from '../../../hooks/moderation/useBlockedUserIds';
+import { openSignInPrompt } from '../../../store/signInPromptStore';
+import { MemberRow } from '../../account/MemberRow';
+import { ListGroup } from '../../common/ListGroup';
+import { ListSkeleton } from '../../common/ListSkeleton';
+import { Notice } from '../../common/Notice';
+import { Pill } from '../../common/Pill';
+import { QueryView } from '../../common/QueryView';
+import { Section, SectionMessage } from './Section';
+
+const PREVIEW_COUNT = 5;
+
+function RosterPreview({ gym }: { gym: Gym }): ReactElement {
+  const { t } = useTranslation();
+  const { query, userIds } = useRoster(gym, PREVIEW_COUNT);
+
+  return (
+    <QueryView
+      query={query}
+      skeleton={<ListSkeleton rowCount={3} variant="row" hasGutter={false} />}
+    >
+      {() =>
+        userIds.length === 0 ? (
+          <SectionMessage message={t('gyms.detail.noMembers')} />
+        ) : (
+          <ListGroup>
+            {userIds.map((userId) => (
+              <MemberRow key={userId} userId={userId} />
+            ))}
+          </ListGroup>
+        )
+      }
+    </QueryView>
+  );
+}
+
+function GuestRoster({ memberCount }: { memberCount: number }): ReactElement {
+  const { t } = useTranslation();
+  if (memberCount === 0) return <SectionMessage message={t('gyms.detail.noMembers')} />;
+  return (
+    <Notice
+      tone="neutral"
+      icon="groups"
+      message={t('gyms.detail.guestRoster', { count: memberCount })}
+      action={{ label: t('common.actions.signIn'), onPress: openSignInPrompt }}
+    />
+  );
+}
+
+export function PeopleSection({ gym }: { gym: Gym }): ReactElement {
+  const { t } = useTranslation();
+  const isGuest = useUid() === null;
+  const coachIds = filterBlocked(gym.coachIds, useBlockedUserIds(), (coachId) => coachId);
+  const hasMoreMembers = !isGuest && gym.memberCount > PREVIEW_COUNT;
+
+  return (
+    <Section
+      title={t('gyms.detail.people')}
+      onSeeAll={hasMoreMembers ? () => router.push(`/gyms/${gym.id}/members`) : undefined}
+    >
+      {coachIds.length > 0 && (
+        <ListGroup>
+          {coachIds.map((coachId) => (
+            <MemberRow
+              key={coachId}
+              userId={coachId}
+              trailing={<Pill tone="primary" label={t('gyms.roles.coach')} />}
+            />
+          ))}
+        </ListGroup>
+      )}
+      {isGuest ? <GuestRoster memberCount={gym.memberCount} /> : <RosterPreview gym={gym} />}
+    </Section>
+  );
+}

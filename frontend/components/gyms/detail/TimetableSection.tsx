@@ -1,0 +1,29 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useClassSlots } from '../../../hooks/gyms/useGymContent';
+import { ListSkeleton } from '../../common/ListSkeleton';
+import { QueryView } from '../../common/QueryView';
+import { WeekTimetable } from '../WeekTimetable';
+import { Section, SectionMessage } from './Section';
+
+export function TimetableSection({ gymId }: { gymId: string }): ReactElement {
+  const { t } = useTranslation();
+  const classSlots = useClassSlots(gymId);
+
+  return (
+    <Section title={t('gyms.timetable.title')}>
+      <QueryView
+        query={classSlots}
+        skeleton={<ListSkeleton rowCount={1} variant="card" hasGutter={false} />}
+      >
+        {(slots) =>
+          slots.length === 0 ? (
+            <SectionMessage message={t('gyms.timetable.emptyTitle')} />
+          ) : (
+            <WeekTimetable slots={slots} />
+          )
+        }
+      </QueryView>
+    </Section>
+  );
+}
