@@ -79,6 +79,7 @@ export async function removeMember(
   caller: Profile,
 ): Promise<void> {
   const gym = await requireCoachedGym(context, input.gymId, caller.id);
+  if (gym.coachIds.includes(input.userId)) throw new AppError('common.errors.forbidden');
   const membership = await deleteMembership(context, input, ['verified']);
   if (!membership) return;
   await createNotification(context, {

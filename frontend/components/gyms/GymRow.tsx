@@ -19,7 +19,7 @@ export function GymRow({ gym, trailing }: GymRowProps): ReactElement {
   const styles = useStyles();
 
   return (
-    <Row gap="md">
+    <Row gap="md" testID="gym-row">
       <GymMonogram gym={gym} />
       <Column gap="xxs" style={styles.details}>
         <Row gap="xs">
