@@ -5,11 +5,13 @@ import { getPorts } from './ports';
 /** A problem with the machine, which a command reports in one line. */
 export class SetupError extends Error {}
 
+/** The headless shell comes first because it opens a page several times faster. */
+const CHROMIUM_COMMANDS = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
+
 export function findChromium(): string {
   const executablePath =
     process.env.CHROMIUM_PATH ??
-    which.sync('chromium', { nothrow: true }) ??
-    which.sync('chromium-browser', { nothrow: true });
+    CHROMIUM_COMMANDS.map((command) => which.sync(command, { nothrow: true })).find(Boolean);
   if (!executablePath) {
     throw new SetupError('Chromium is not on PATH. Install it, or set CHROMIUM_PATH.');
   }

@@ -12,6 +12,8 @@ declare global {
 
 /** Handles `?login={uid}` and `?login=guest`, which skip onboarding and sign-in. */
 export async function applyPreviewControls(services: Services): Promise<void> {
+  // The browser's equivalent of lineBreakStrategyIOS="hangul-word".
+  document.body.style.wordBreak = 'keep-all';
   window.overrideSettings = (settings) => useSettingsStore.setState(settings);
 
   const url = new URL(window.location.href);
