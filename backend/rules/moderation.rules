@@ -87,7 +87,9 @@ match /moderationActions/{actionId} {
 
 match /contactRequests/{requestId} {
   allow read: if isUser(resource.data.requesterId) || isOperator();
-  allow create: if isMember()
+  // A suspended member can write too. An update is the retry of a creation.
+  allow create, update: if isMember()
+    && (resource == null || (isUser(resource.data.requesterId) && resource.data.status == 'open'))
     && hasExactFields(request.resource.data,
       ['requesterId', 'topic', 'body', 'status', 'answerText', 'answeredAt', 'createdAt'])
     && request.resource.data.requesterId == request.auth.uid

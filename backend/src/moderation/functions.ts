@@ -1,10 +1,15 @@
+import { deletionRequestSchema } from '@onetwo/domain/moderation/accountDeletion';
 import { contactAnswerSchema } from '@onetwo/domain/moderation/contactRequest';
 import { actionRequestSchema } from '@onetwo/domain/moderation/moderationAction';
+import * as z from 'zod';
 import { defineCallable } from '../common/callable';
 import type { BackendContext } from '../common/context';
 import { defineSchedule, defineTrigger, type FunctionGroup } from '../common/triggers';
 import { answerContactRequest } from './answerContactRequest';
 import { applyAction } from './applyAction';
+import { handleDeletionJobWrite, resumeDeletions } from './deletion/runDeletion';
+import { startDeletion } from './deletion/startDeletion';
+import { exportAccount } from './exportAccount';
 import { flagOverdueReports } from './flagOverdueReports';
 import { handleReportWrite } from './handleReportWrite';
 import { removeBlockedFollows } from './removeBlockedFollows';
@@ -18,6 +23,10 @@ export function createModerationFunctions(context: BackendContext): FunctionGrou
       contactAnswerSchema,
       answerContactRequest,
     ),
+    exportAccount: defineCallable(context, 'signedIn', z.object({}), exportAccount),
+    deleteAccount: defineCallable(context, 'signedIn', deletionRequestSchema, startDeletion),
+    onDeletionJobWritten: defineTrigger(context, 'accountDeletions/{uid}', handleDeletionJobWrite),
+    resumeDeletions: defineSchedule(context, 'every 60 minutes', resumeDeletions),
     onReportWritten: defineTrigger(context, 'reports/{reportId}', handleReportWrite),
     onBlockWritten: defineTrigger(context, 'users/{uid}/blocks/{blockedId}', removeBlockedFollows),
     flagOverdueReports: defineSchedule(context, 'every 15 minutes', flagOverdueReports),

@@ -25,3 +25,13 @@ export const moderationActionSchema = targetSchema.extend({
   createdAt: instantSchema,
 });
 export type ModerationAction = z.infer<typeof moderationActionSchema>;
+
+/** Returns whether `action` removed a post or comment that no later action in `log` restored. */
+export function isRestorable(action: ModerationAction, log: readonly ModerationAction[]): boolean {
+  const isRestoredLater = log.some(
+    ({ type, targetId, createdAt }) =>
+      type === 'restore' && targetId === action.targetId && createdAt > action.createdAt,
+  );
+  const hasStatus = action.targetType === 'post' || action.targetType === 'comment';
+  return action.type === 'remove' && action.targetId !== null && hasStatus && !isRestoredLater;
+}

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { idSchema, instantSchema } from '../common/document';
 import { createOptionalTextSchema } from '../common/text';
+import { getPostPath } from '../community/comment';
 import { mediaKeySchema } from '../media/mediaKey';
 
 export const REPORT_NOTE_MAX_LENGTH = 500;
@@ -83,6 +84,20 @@ export function getTargetPath({ targetType, targetId, parentId }: Target): strin
       return parentId && `posts/${parentId}/comments/${targetId}`;
     case 'message':
       return parentId && `conversations/${parentId}/messages/${targetId}`;
+  }
+}
+
+/** Returns the route that shows the target. A message has none: only its two parties read it. */
+export function getTargetRoute({ targetType, targetId, parentId }: Target): string | null {
+  switch (targetType) {
+    case 'post':
+      return getPostPath(targetId);
+    case 'user':
+      return `/members/${targetId}`;
+    case 'comment':
+      return parentId && getPostPath(parentId, targetId);
+    case 'message':
+      return null;
   }
 }
 

@@ -10,6 +10,7 @@ export const moderation = {
     impersonation: 'Impersonation or false claims',
     other: 'Something else',
   },
+  guest: { title: 'Sign in to continue', message: 'This is for members only.' },
   report: {
     action: 'Report',
     titles: {
@@ -28,8 +29,6 @@ export const moderation = {
     alreadyReportedTitle: 'You already reported this',
     alreadyOpen: 'We are looking at it, and review every report within 24 hours.',
     alreadyResolved: 'We have reviewed it. If you disagree, use Contact us in Settings.',
-    guestTitle: 'Sign in to report',
-    guestMessage: 'Only members can send a report.',
   },
   block: {
     action: 'Block',
@@ -38,6 +37,7 @@ export const moderation = {
       "You won't see each other's posts, comments or profiles, and follows and messages stop. They won't be told.",
     confirmLabel: 'Block',
     blocked: 'Blocked. You can undo this in Settings.',
+    blockedOn: 'Blocked on {{date}}',
     unblock: 'Unblock',
     unblockTitle: 'Unblock this member?',
     unblockMessage: "You will see each other's posts and profiles again. Follows don't come back.",
@@ -67,7 +67,7 @@ export const moderation = {
     emptyMessage: 'Send a question or tell us about a problem. Our answer appears here.',
     guestTitle: 'Sign in to contact us',
     guestMessage: 'Members can send a request and read the answer in the app.',
-    email: 'Email us',
+    noMailApp: 'No mail app opened. Please write to {{address}}.',
   },
   console: {
     title: 'Operator console',
@@ -103,7 +103,6 @@ export const moderation = {
     evidenceLabel: 'As it was when reported',
     editedEvidenceLabel: 'Reported again after an edit',
     noEvidence: 'No copy was saved.',
-    noText: 'No text',
     photoLabel: 'Reported photo {{number}}',
     moreReports_one: 'Show {{count}} more report',
     moreReports_other: 'Show {{count}} more reports',
@@ -148,11 +147,11 @@ export const moderation = {
       toast: 'Member reinstated.',
     },
     clearProfile: 'Clear bio and photo',
+    clearProfileTitle: 'Clear the bio and profile photo?',
   },
   log: {
     title: 'Action log',
     subtitle: 'Who did what, and when',
-    operator: 'By',
     reportCount_one: '{{count}} report',
     reportCount_other: '{{count}} reports',
     emptyTitle: 'No actions yet',
@@ -170,10 +169,10 @@ export const moderation = {
     answerAction: 'Answer',
     answerLabel: 'Your answer',
     answered: 'Answer sent.',
-    emptyOpenTitle: 'Every request is answered',
-    emptyOpenMessage: 'New requests appear here.',
-    emptyAnsweredTitle: 'No answers yet',
-    emptyAnsweredMessage: 'Requests that you answer are kept here.',
+    empty: {
+      open: { title: 'Every request is answered', message: 'New requests appear here.' },
+      answered: { title: 'No answers yet', message: 'Requests that you answer are kept here.' },
+    },
   },
   errors: {
     abusiveLanguage: 'This contains a slur or abusive language. Please reword it.',

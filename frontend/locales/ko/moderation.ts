@@ -10,6 +10,7 @@ export const moderation = {
     impersonation: '사칭·허위 정보',
     other: '기타',
   },
+  guest: { title: '로그인이 필요해요', message: '회원만 쓸 수 있는 기능이에요.' },
   report: {
     action: '신고하기',
     titles: { post: '게시글 신고', comment: '댓글 신고', user: '회원 신고', message: '쪽지 신고' },
@@ -24,8 +25,6 @@ export const moderation = {
     alreadyOpen: '운영팀이 검토하고 있어요. 접수 후 24시간 안에 확인해요.',
     alreadyResolved:
       '운영팀이 검토를 마쳤어요. 결과에 의견이 있다면 설정의 문의하기로 알려 주세요.',
-    guestTitle: '로그인하고 신고해요',
-    guestMessage: '신고는 회원만 할 수 있어요.',
   },
   block: {
     action: '차단하기',
@@ -34,6 +33,7 @@ export const moderation = {
       '서로의 글, 댓글, 프로필이 보이지 않고 팔로우와 쪽지도 끊겨요. 상대에게는 알리지 않아요.',
     confirmLabel: '차단',
     blocked: '차단했어요. 설정에서 해제할 수 있어요.',
+    blockedOn: '{{date}} 차단',
     unblock: '차단 해제',
     unblockTitle: '차단을 해제할까요?',
     unblockMessage: '서로의 글과 프로필이 다시 보여요. 끊긴 팔로우는 돌아오지 않아요.',
@@ -63,7 +63,7 @@ export const moderation = {
     emptyMessage: '궁금한 점이나 불편한 점을 보내 주세요. 답변은 여기에서 볼 수 있어요.',
     guestTitle: '로그인하고 문의해요',
     guestMessage: '로그인하면 앱에서 문의하고 답변을 받을 수 있어요.',
-    email: '이메일 문의',
+    noMailApp: '메일 앱을 열 수 없어요. {{address}}로 보내 주세요.',
   },
   console: {
     title: '운영 콘솔',
@@ -97,7 +97,6 @@ export const moderation = {
     evidenceLabel: '신고 당시 내용',
     editedEvidenceLabel: '수정 후 다시 신고된 내용',
     noEvidence: '저장된 내용이 없어요.',
-    noText: '글 없음',
     photoLabel: '신고된 사진 {{number}}',
     moreReports_other: '신고 {{count}}건 더 보기',
     openTarget: '현재 내용 보기',
@@ -141,11 +140,11 @@ export const moderation = {
       toast: '정지를 해제했어요.',
     },
     clearProfile: '소개·사진 지우기',
+    clearProfileTitle: '소개와 프로필 사진을 지울까요?',
   },
   log: {
     title: '처리 기록',
     subtitle: '누가 언제 무엇을 했는지 남아요',
-    operator: '처리',
     reportCount_other: '신고 {{count}}건',
     emptyTitle: '아직 기록이 없어요',
     emptyMessage: '신고를 처리하면 여기에 기록돼요.',
@@ -162,10 +161,10 @@ export const moderation = {
     answerAction: '답변하기',
     answerLabel: '답변 내용',
     answered: '답변을 보냈어요.',
-    emptyOpenTitle: '모든 문의에 답했어요',
-    emptyOpenMessage: '새 문의가 들어오면 여기에 보여요.',
-    emptyAnsweredTitle: '아직 답변한 문의가 없어요',
-    emptyAnsweredMessage: '답변을 보내면 여기에 모여요.',
+    empty: {
+      open: { title: '모든 문의에 답했어요', message: '새 문의가 들어오면 여기에 보여요.' },
+      answered: { title: '아직 답변한 문의가 없어요', message: '답변을 보내면 여기에 모여요.' },
+    },
   },
   errors: {
     abusiveLanguage: '욕설이나 혐오 표현이 있어요. 표현을 바꿔 주세요.',

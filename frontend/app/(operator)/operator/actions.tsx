@@ -1,0 +1,1 @@
+export { ActionLogScreen as default } from '../../../components/moderation/console/ActionLogScreen';

@@ -1,0 +1,1 @@
+export { ContactAnswerScreen as default } from '../../../../components/moderation/console/ContactAnswerScreen';

@@ -1,0 +1,1 @@
+export { ContactQueueScreen as default } from '../../../../components/moderation/console/ContactQueueScreen';

@@ -1,0 +1,1 @@
+export { ContactListScreen as default } from '../../../components/moderation/settings/ContactListScreen';

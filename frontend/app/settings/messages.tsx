@@ -1,0 +1,1 @@
+export { MessagePolicyScreen as default } from '../../components/moderation/settings/MessagePolicyScreen';

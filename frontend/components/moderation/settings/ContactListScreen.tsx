@@ -1,0 +1,72 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useUid } from '../../../hooks/account/useSession';
+import { useOwnContactRequests } from '../../../hooks/moderation/useContactRequests';
+import { BackHeader } from '../../common/BackHeader';
+import { Button } from '../../common/Button';
+import { EmptyState } from '../../common/EmptyState';
+import { GuestState } from '../../common/GuestState';
+import { List } from '../../common/List';
+import { ListSkeleton } from '../../common/ListSkeleton';
+import { QueryView } from '../../common/QueryView';
+import { Screen } from '../../common/Screen';
+import { ContactRequestCard } from '../ContactRequestCard';
+import { SupportEmailButton } from './SupportEmailButton';
+
+function OwnRequestList({ uid }: { uid: string }): ReactElement {
+  const { t } = useTranslation();
+  const requestsQuery = useOwnContactRequests(uid);
+  return (
+    <QueryView query={requestsQuery} skeleton={<ListSkeleton rowCount={3} variant="card" />}>
+      {(requests) => (
+        <List
+          hasGutter
+          gap="md"
+          data={requests}
+          keyExtractor={({ id }) => id}
+          renderItem={({ item }) => <ContactRequestCard request={item} />}
+          ListEmptyComponent={
+            <EmptyState
+              icon="support-agent"
+              title={t('moderation.contact.emptyTitle')}
+              message={t('moderation.contact.emptyMessage')}
+            />
+          }
+        />
+      )}
+    </QueryView>
+  );
+}
+
+export function ContactListScreen(): ReactElement {
+  const { t } = useTranslation();
+  const uid = useUid();
+  const header = <BackHeader title={t('moderation.contact.title')} />;
+  if (uid === null) {
+    return (
+      <Screen header={header} footer={<SupportEmailButton />}>
+        <GuestState
+          icon="support-agent"
+          title={t('moderation.contact.guestTitle')}
+          message={t('moderation.contact.guestMessage')}
+        />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      header={header}
+      footer={
+        <Button
+          size="large"
+          icon="edit"
+          label={t('moderation.contact.newTitle')}
+          onPress={() => router.push('/settings/contact/new')}
+        />
+      }
+    >
+      <OwnRequestList uid={uid} />
+    </Screen>
+  );
+}

@@ -1,0 +1,36 @@
+import type { Report, ReportForm, ReportTarget } from '@onetwo/domain/moderation/report';
+import {
+  useMutation,
+  useQuery,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { blockMember } from '../../services/moderation/blocks';
+import { fetchOwnReportStatus, submitReport } from '../../services/moderation/reports';
+import { useServices } from '../common/useServices';
+
+export function useOwnReportStatus(
+  uid: string,
+  target: ReportTarget,
+): UseQueryResult<Report['status'] | 'none'> {
+  const services = useServices();
+  return useQuery({
+    queryKey: ['ownReportStatus', uid, target],
+    queryFn: () => fetchOwnReportStatus(services, uid, target),
+    staleTime: Infinity,
+    gcTime: 0,
+  });
+}
+
+export function useSubmitReport(
+  uid: string,
+  target: ReportTarget,
+): UseMutationResult<void, Error, { form: ReportForm; blocksOwner: boolean }> {
+  const services = useServices();
+  return useMutation({
+    mutationFn: async ({ form, blocksOwner }) => {
+      await submitReport(services, uid, target, form);
+      if (blocksOwner && target.ownerId !== null) await blockMember(services, uid, target.ownerId);
+    },
+  });
+}

@@ -1,0 +1,87 @@
+import { idSchema } from '@onetwo/domain/common/document';
+import {
+  contactRequestSchema,
+  type ContactAnswer,
+  type ContactForm,
+  type ContactRequest,
+} from '@onetwo/domain/moderation/contactRequest';
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  serverTimestamp,
+  setDoc,
+  where,
+} from 'firebase/firestore';
+import type { FirebaseClients } from '../../lib/ports';
+import { callFunction } from '../common/callFunction';
+import { fetchDocument, watchDocuments, type Subscribe } from '../common/documents';
+import { sendRequest } from '../common/request';
+
+const LIST_MAX_REQUEST_COUNT = 100;
+
+export function watchOwnContactRequests(
+  { firestore }: FirebaseClients,
+  uid: string,
+): Subscribe<ContactRequest[]> {
+  return watchDocuments(
+    query(
+      collection(firestore, 'contactRequests'),
+      where('requesterId', '==', uid),
+      orderBy('createdAt', 'desc'),
+      limit(LIST_MAX_REQUEST_COUNT),
+    ),
+    contactRequestSchema,
+  );
+}
+
+/** Open requests come oldest first; answered ones, most recently answered first. */
+export function watchContactQueue(
+  { firestore }: FirebaseClients,
+  status: ContactRequest['status'],
+): Subscribe<ContactRequest[]> {
+  return watchDocuments(
+    query(
+      collection(firestore, 'contactRequests'),
+      where('status', '==', status),
+      status === 'open' ? orderBy('createdAt') : orderBy('answeredAt', 'desc'),
+      limit(LIST_MAX_REQUEST_COUNT),
+    ),
+    contactRequestSchema,
+  );
+}
+
+export async function fetchContactRequest(
+  { firestore }: FirebaseClients,
+  requestId: string,
+): Promise<ContactRequest | null> {
+  if (!idSchema.safeParse(requestId).success) return null;
+  return fetchDocument(doc(firestore, 'contactRequests', requestId), contactRequestSchema);
+}
+
+export function submitContactRequest(
+  { firestore }: FirebaseClients,
+  uid: string,
+  requestId: string,
+  form: ContactForm,
+): Promise<void> {
+  return sendRequest(() =>
+    setDoc(doc(firestore, 'contactRequests', requestId), {
+      ...form,
+      requesterId: uid,
+      status: 'open',
+      answerText: null,
+      answeredAt: null,
+      createdAt: serverTimestamp(),
+    }),
+  );
+}
+
+export function answerContactRequest(
+  clients: FirebaseClients,
+  input: ContactAnswer,
+): Promise<void> {
+  return callFunction(clients, 'moderation-answerContactRequest', input);
+}
