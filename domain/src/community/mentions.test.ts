@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import {
   completeMention,
+  ensureMention,
   findMentionRanges,
   findMentions,
   getTypedMention,
@@ -54,6 +55,13 @@ it('leaves the particle outside the range of a mention', () => {
   expect(findMentionRanges('네 @철수님', ['철수'])).toEqual([
     { start: 2, end: 5, nickname: '철수' },
   ]);
+});
+
+it.each([
+  ['맞아요', '@철수 맞아요'],
+  ['맞아요 @철수님', '맞아요 @철수님'],
+])('ensureMention turns %j into %j', (text, expected) => {
+  expect(ensureMention(text, '철수')).toBe(expected);
 });
 
 describe('getTypedMention', () => {

@@ -67,6 +67,11 @@ export function findMentions(text: string, nicknames: readonly string[]): string
   return [...new Set(ranges.map(({ nickname }) => nickname))].slice(0, MENTION_MAX_COUNT);
 }
 
+/** Returns `text` with a leading mention of `nickname`, unless it has one somewhere. */
+export function ensureMention(text: string, nickname: string): string {
+  return findMentions(text, [nickname]).length > 0 ? text : `@${nickname} ${text.trimStart()}`;
+}
+
 /** Returns what is typed between an at sign and the cursor, or null outside a mention. */
 export function getTypedMention(text: string, cursorIndex: number): string | null {
   return TYPED_MENTION_PATTERN.exec(text.slice(0, cursorIndex))?.[1] ?? null;

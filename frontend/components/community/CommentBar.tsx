@@ -4,6 +4,7 @@ import {
   commentBodySchema,
   type Comment,
 } from '@onetwo/domain/community/comment';
+import { ensureMention } from '@onetwo/domain/community/mentions';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View, type TextInput as NativeTextInput } from 'react-native';
@@ -75,6 +76,8 @@ export function CommentBar(props: CommentBarProps): ReactElement {
   const { typedMention, onSelectionChange, chooseNickname } = useMentionInput(text, setText);
   const creation = useCreateComment();
   const textLength = getTextLength(text);
+  // A reply to a reply joins the top-level comment, so a mention says whom it answers.
+  const addressee = useProfile(repliedComment?.parentId ? repliedComment.authorId : null).data;
   useDiscardGuard(textLength > 0);
 
   useEffect(() => {
@@ -82,7 +85,9 @@ export function CommentBar(props: CommentBarProps): ReactElement {
   }, [repliedComment]);
 
   function sendComment(): void {
-    const { data: body, error } = commentBodySchema.safeParse(text);
+    const { data: body, error } = commentBodySchema.safeParse(
+      addressee ? ensureMention(text, addressee.nickname) : text,
+    );
     setErrorReason(error?.issues[0]?.message ?? null);
     if (body === undefined) return;
     const onSuccess = (commentId: string): void => {

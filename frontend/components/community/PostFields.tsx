@@ -8,8 +8,7 @@ import { parseYouTubeId } from '@onetwo/domain/community/youtube';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
-import { useMentionInput } from '../../hooks/community/useMentionInput';
+import { StyleSheet, type TextInputProps } from 'react-native';
 import type { PostFormControl } from '../../hooks/community/usePostForm';
 import { useRegionName } from '../../hooks/region/useRegionName';
 import { ChoiceField } from '../common/ChoiceField';
@@ -17,42 +16,13 @@ import { FormTextField } from '../common/FormTextField';
 import { PickerField } from '../common/PickerField';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
-import { TextField } from '../common/TextField';
 import { PhotoField } from '../media/PhotoField';
 import { YouTubeThumbnail } from '../media/YouTubeThumbnail';
 import { RegionSheet } from '../region/RegionSheet';
 import { radius } from '../theme/tokens';
-import { MentionSuggestions } from './MentionSuggestions';
 
 interface FieldProps {
   control: PostFormControl;
-}
-
-function BodyField({ control }: FieldProps): ReactElement {
-  const { t } = useTranslation();
-  const { field, fieldState } = useController({ control, name: 'body' });
-  const mentionInput = useMentionInput(field.value, field.onChange);
-  return (
-    <Column gap="sm">
-      <TextField
-        multiline
-        label={t('community.compose.body')}
-        placeholder={t('community.compose.bodyPlaceholder')}
-        value={field.value}
-        onChangeText={field.onChange}
-        onSelectionChange={mentionInput.onSelectionChange}
-        characterLimit={POST_BODY_MAX_LENGTH}
-        error={fieldState.error?.message}
-      />
-      {mentionInput.typedMention !== null && (
-        <MentionSuggestions
-          typedMention={mentionInput.typedMention}
-          participantIds={[]}
-          onChoose={mentionInput.chooseNickname}
-        />
-      )}
-    </Column>
-  );
 }
 
 function VideoField({ control }: FieldProps): ReactElement {
@@ -103,7 +73,11 @@ function RegionField({ control }: FieldProps): ReactElement {
   );
 }
 
-export function PostFields({ control }: FieldProps): ReactElement {
+interface PostFieldsProps extends FieldProps {
+  onBodySelectionChange: TextInputProps['onSelectionChange'];
+}
+
+export function PostFields({ control, onBodySelectionChange }: PostFieldsProps): ReactElement {
   const { t } = useTranslation();
   const board = useController({ control, name: 'board' });
   const photos = useController({ control, name: 'photos' });
@@ -126,7 +100,15 @@ export function PostFields({ control }: FieldProps): ReactElement {
         placeholder={t('community.compose.titlePlaceholder')}
         characterLimit={POST_TITLE_MAX_LENGTH}
       />
-      <BodyField control={control} />
+      <FormTextField
+        multiline
+        control={control}
+        name="body"
+        label={t('community.compose.body')}
+        placeholder={t('community.compose.bodyPlaceholder')}
+        characterLimit={POST_BODY_MAX_LENGTH}
+        onSelectionChange={onBodySelectionChange}
+      />
       <PhotoField
         label={t('community.compose.photos')}
         hint={t('community.compose.photosHint')}

@@ -5,6 +5,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useMentionInput } from '../../hooks/community/useMentionInput';
 import { usePostForm } from '../../hooks/community/usePostForm';
 import { playHaptic } from '../../lib/haptics';
 import type { DraftOwner } from '../../services/community/drafts';
@@ -18,6 +19,7 @@ import { ProgressBar } from '../common/ProgressBar';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
 import { spacing } from '../theme/tokens';
+import { MentionSuggestions } from './MentionSuggestions';
 import { PollFields } from './PollFields';
 import { PostFields } from './PostFields';
 
@@ -67,6 +69,7 @@ export function PostForm({ owner, storedDraft, createDraft }: PostFormProps): Re
   // A stored draft survives leaving, so only one that SQLite refused needs the question.
   const { leave } = useDiscardGuard(draftStatus === 'failed');
   const photoCount = useWatch({ control, name: 'photos' }).length;
+  const mentionInput = useMentionInput(useWatch({ control, name: 'body' }), form.setBody);
 
   function showPublishedPost({ postId, board }: ValidPostDraft): void {
     playHaptic('success');
@@ -105,12 +108,21 @@ export function PostForm({ owner, storedDraft, createDraft }: PostFormProps): Re
         )
       }
       footer={
-        <PublishStatus
-          hasFailed={form.hasFailed}
-          upload={
-            isPublishing && photoCount > 0 ? { done: uploadedCount, total: photoCount } : null
-          }
-        />
+        <>
+          {mentionInput.typedMention !== null && !isPublishing && (
+            <MentionSuggestions
+              typedMention={mentionInput.typedMention}
+              participantIds={[]}
+              onChoose={mentionInput.chooseNickname}
+            />
+          )}
+          <PublishStatus
+            hasFailed={form.hasFailed}
+            upload={
+              isPublishing && photoCount > 0 ? { done: uploadedCount, total: photoCount } : null
+            }
+          />
+        </>
       }
     >
       {isRestored && !isPublishing && (
@@ -122,7 +134,7 @@ export function PostForm({ owner, storedDraft, createDraft }: PostFormProps): Re
         />
       )}
       <Column gap="lg" style={{ pointerEvents: isPublishing ? 'none' : 'auto' }}>
-        <PostFields control={control} />
+        <PostFields control={control} onBodySelectionChange={mentionInput.onSelectionChange} />
         {editedPost === null && <PollFields control={control} />}
         {editedPost?.poll && (
           <Text variant="caption" color="textSecondary">

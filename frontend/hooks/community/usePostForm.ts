@@ -34,6 +34,7 @@ interface PostForm {
   isPublishing: boolean;
   uploadedCount: number;
   hasFailed: boolean;
+  setBody: (body: string) => void;
   submitForm: (onPublished: (draft: ValidPostDraft) => void) => void;
   /** Deletes the stored draft and its photos, and shows `draft` instead. */
   resetForm: (draft: PostDraft) => void;
@@ -117,6 +118,7 @@ export function usePostForm(options: PostFormOptions): PostForm {
     isPublishing: publishing.isPending || publishing.isSuccess,
     uploadedCount,
     hasFailed: publishing.isError,
+    setBody: (body) => setValue('body', body),
     submitForm,
     resetForm,
   };
