@@ -4,7 +4,7 @@ import {
   isContested,
   listEntrants,
   type Bout,
-  type BoutSlot,
+  type RingDay,
 } from '@onetwo/domain/tournaments/bout';
 import { APPROACHING_BOUT_COUNT } from '@onetwo/domain/tournaments/ringSchedule';
 import {
@@ -46,7 +46,7 @@ async function fetchBoxerIds({ firestore }: BackendContext, bout: Bout): Promise
 async function notifyNextBoxers(
   context: BackendContext,
   tournament: Tournament,
-  { date, ring }: Pick<BoutSlot, 'date' | 'ring'>,
+  { date, ring }: RingDay,
 ): Promise<void> {
   const query = getBoutCollection(context, tournament.id)
     .where('date', '==', date)

@@ -4,7 +4,7 @@ import {
   boutSchema,
   MAX_BOUT_COUNT,
   type Bout,
-  type BoutSlot,
+  type RingDay,
 } from '@onetwo/domain/tournaments/bout';
 import { tournamentSchema, type Tournament } from '@onetwo/domain/tournaments/tournament';
 import {
@@ -41,7 +41,7 @@ export function requireBout(bouts: Bout[], boutId: string): Bout {
 
 export function hasRingDay(
   { rings, startDate, endDate }: Pick<Tournament, 'rings' | 'startDate' | 'endDate'>,
-  { date, ring }: Pick<BoutSlot, 'date' | 'ring'>,
+  { date, ring }: RingDay,
 ): boolean {
   return rings.includes(ring) && date >= startDate && date <= endDate;
 }

@@ -57,6 +57,7 @@ export const boutSchema = z.object({
 });
 export type Bout = z.infer<typeof boutSchema>;
 
+export type RingDay = Pick<Bout, 'date' | 'ring'>;
 export type BoutSlot = Pick<Bout, 'date' | 'ring' | 'order'>;
 export type Category = Pick<Bout, 'division' | 'weightClass'>;
 
@@ -130,10 +131,7 @@ export function isContested({ result, method }: Outcome): boolean {
   return result !== null && method !== 'walkover';
 }
 
-export function isSameRingDay(
-  first: Pick<BoutSlot, 'date' | 'ring'>,
-  second: Pick<BoutSlot, 'date' | 'ring'>,
-): boolean {
+export function isSameRingDay(first: RingDay, second: RingDay): boolean {
   return first.date === second.date && first.ring === second.ring;
 }
 

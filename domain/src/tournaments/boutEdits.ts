@@ -7,13 +7,14 @@ import {
   listSourceBoutIds,
   type Bout,
   type BoutSlot,
+  type RingDay,
 } from './bout';
 import { listBrackets } from './brackets';
 import type { BoutDetails } from './operatorInputs';
 import { listRingBouts } from './ringSchedule';
 
 /** Returns the number that follows the last bout of a ring's day. */
-export function getNextOrder(bouts: Bout[], ringDay: Pick<BoutSlot, 'date' | 'ring'>): number {
+export function getNextOrder(bouts: Bout[], ringDay: RingDay): number {
   return (listRingBouts(bouts, ringDay).at(-1)?.order ?? 0) + 1;
 }
 

@@ -15,8 +15,6 @@ export interface BracketLink {
   source: BracketNode;
   target: BracketNode;
   corner: Corner;
-  /** The boxer who has taken this path, once decided. */
-  entrant: Entrant | null;
 }
 
 interface BracketLayout {
@@ -54,7 +52,7 @@ export function getBracketLayout(
     const top = layout.height;
     const sources = CORNERS.flatMap((corner) => {
       const source = addSource(bout, corner, column - 1);
-      return source ? [{ source, corner, entrant: getEntrant(bout, corner) }] : [];
+      return source ? [{ source, corner }] : [];
     });
     layout.height = Math.max(layout.height, top + slotHeights.bout);
     const centerY =

@@ -1,4 +1,4 @@
-import type { BoutSlot, Corner } from './bout';
+import type { RingDay, Corner } from './bout';
 import type { GymMatcher } from './gymMatching';
 import type { ImportRow } from './operatorInputs';
 import type { SheetBout } from './sheet/references';
@@ -27,7 +27,7 @@ function findSheetDate(day: string, dates: string[]): string | undefined {
 export function createImportRows(
   sheetBouts: SheetBout[],
   tournament: Tournament,
-  defaults: Pick<BoutSlot, 'date' | 'ring'>,
+  defaults: RingDay,
   matchGym: GymMatcher,
 ): { rows: ImportRow[]; errors: SheetError[] } {
   const dates = listTournamentDates(tournament);

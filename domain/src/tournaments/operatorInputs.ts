@@ -15,6 +15,7 @@ import { normalizeRing } from './labels';
 import { countDaysBetween, TOURNAMENT_MAX_DAYS } from './tournament';
 
 export const TOURNAMENT_TEXT_MAX_LENGTH = 80;
+export const BOUT_MINUTES_RANGE = { min: 2, max: 60 };
 const MAX_ENTRANT_COUNT = 64;
 
 const requiredLabelSchema = createRequiredTextSchema(LABEL_MAX_LENGTH);
@@ -30,11 +31,8 @@ export const tournamentFieldsSchema = z
     venue: createRequiredTextSchema(TOURNAMENT_TEXT_MAX_LENGTH),
     startDate: calendarDateSchema,
     endDate: calendarDateSchema,
-    startTime: z.iso.time({ precision: -1, error: 'tournaments.errors.invalidTime' }),
-    boutMinutes: z
-      .int('tournaments.errors.boutMinutes')
-      .min(2, 'tournaments.errors.boutMinutes')
-      .max(60, 'tournaments.errors.boutMinutes'),
+    startTime: z.iso.time({ precision: -1 }),
+    boutMinutes: z.int().min(BOUT_MINUTES_RANGE.min).max(BOUT_MINUTES_RANGE.max),
     regOpensAt: instantSchema,
     regClosesAt: instantSchema,
     weightClasses: z

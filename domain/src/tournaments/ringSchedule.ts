@@ -1,5 +1,5 @@
 import { getSeoulDate } from '../common/calendar';
-import { compareBouts, isContested, isSameRingDay, type Bout, type BoutSlot } from './bout';
+import { compareBouts, isContested, isSameRingDay, type Bout, type RingDay } from './bout';
 import { getDayStart, type Tournament } from './tournament';
 
 /** A boxer is notified when this many bouts, or fewer, remain before theirs. */
@@ -13,8 +13,21 @@ const BREAK_FACTOR = 2.5;
 const MIN_INTERVAL_MS = MINUTE_MS;
 
 /** Returns the bouts of one ring on one day, in order. */
-export function listRingBouts(bouts: Bout[], ringDay: Pick<BoutSlot, 'date' | 'ring'>): Bout[] {
+export function listRingBouts(bouts: Bout[], ringDay: RingDay): Bout[] {
   return bouts.filter((bout) => isSameRingDay(bout, ringDay)).sort(compareBouts);
+}
+
+/** Returns the first ring on today's date, or on the first day outside the tournament. */
+export function getDefaultRingDay(
+  { startDate, endDate, rings }: Tournament,
+  today: string,
+): RingDay {
+  return { date: today >= startDate && today <= endDate ? today : startDate, ring: rings[0] ?? '' };
+}
+
+/** Returns whether the bout is still to be boxed. */
+export function isBoutPending(tournament: Tournament, bout: Bout, today: string): boolean {
+  return tournament.status === 'scheduled' && bout.result === null && bout.date >= today;
 }
 
 /** Returns the ring's first bout without a result, once that day's boxing has started. */

@@ -1,0 +1,1 @@
+export { OperatorTournamentsScreen as default } from '../../../../components/tournaments/operator/OperatorTournamentsScreen';

@@ -1,0 +1,1 @@
+export { TournamentCalendarScreen as default } from '../../components/tournaments/calendar/TournamentCalendarScreen';

@@ -1,0 +1,114 @@
+import { compareBouts, type Bout, type RingDay } from '@onetwo/domain/tournaments/bout';
+import { findBoutInProgress, listRingBouts } from '@onetwo/domain/tournaments/ringSchedule';
+import type { Tournament } from '@onetwo/domain/tournaments/tournament';
+import type { Viewer } from '@onetwo/domain/tournaments/viewer';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ScrollViewProps } from 'react-native';
+import { useFormat } from '../../../hooks/common/useFormat';
+import { Button } from '../../common/Button';
+import { EmptyState } from '../../common/EmptyState';
+import { List } from '../../common/List';
+import type { BoutIndex } from '../boutIndex';
+import { formatCornerName } from '../boutLabels';
+import { BoutRow } from './BoutRow';
+import { InProgressMarker } from './InProgressMarker';
+import { NoMatchState } from './NoMatchState';
+
+/** The finished bouts that stay in view above the one in progress. */
+const RECENT_RESULT_COUNT = 1;
+
+export interface BoutListProps extends Pick<ScrollViewProps, 'onScroll'> {
+  index: BoutIndex;
+  viewer: Viewer;
+  /** A search or the gym filter, which covers every ring and day. */
+  isMatch: ((bout: Bout) => boolean) | null;
+  header: ReactElement;
+  onSelectBout: (boutId: string) => void;
+}
+
+interface BoutOrderListProps extends BoutListProps {
+  tournament: Tournament;
+  ringDay: RingDay;
+  now: number;
+  hasFloatingButton?: boolean;
+}
+
+type Item = Bout | 'earlierBouts' | 'inProgress';
+
+export function BoutOrderList({
+  tournament,
+  index,
+  ringDay,
+  now,
+  viewer,
+  isMatch,
+  header,
+  onSelectBout,
+  ...listProps
+}: BoutOrderListProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormat();
+  const [showsEarlierBouts, setShowsEarlierBouts] = useState(false);
+  const bouts = isMatch
+    ? index.bouts.filter(isMatch).sort(compareBouts)
+    : listRingBouts(index.bouts, ringDay);
+  const currentBout = isMatch ? null : findBoutInProgress(tournament, bouts, now);
+  const currentIndex = currentBout ? bouts.indexOf(currentBout) : 0;
+  const hiddenCount = showsEarlierBouts ? 0 : Math.max(0, currentIndex - RECENT_RESULT_COUNT);
+  const items: Item[] = [
+    ...(hiddenCount > 0 ? (['earlierBouts'] as const) : []),
+    ...bouts
+      .slice(hiddenCount)
+      .flatMap((bout): Item[] => (bout === currentBout ? ['inProgress', bout] : [bout])),
+  ];
+  const showsDates = isMatch !== null && tournament.startDate !== tournament.endDate;
+
+  function renderItem({ item }: { item: Item }): ReactElement {
+    if (item === 'inProgress') return <InProgressMarker />;
+    if (item === 'earlierBouts') {
+      return (
+        <Button
+          variant="ghost"
+          size="small"
+          icon="unfold-more"
+          label={t('tournaments.bouts.showEarlier', { count: hiddenCount })}
+          onPress={() => setShowsEarlierBouts(true)}
+        />
+      );
+    }
+    return (
+      <BoutRow
+        bout={item}
+        redName={formatCornerName(t, item, 'red', index.boutsById)}
+        blueName={formatCornerName(t, item, 'blue', index.boutsById)}
+        roundSize={index.roundSizes.get(item.id)}
+        dateLabel={showsDates ? formatShortDate(item.date) : undefined}
+        viewer={viewer}
+        onPress={onSelectBout}
+      />
+    );
+  }
+
+  return (
+    <List
+      {...listProps}
+      data={items}
+      keyExtractor={(item) => (typeof item === 'string' ? item : `bout-${item.id}`)}
+      getItemType={(item) => (typeof item === 'string' ? item : 'bout')}
+      renderItem={renderItem}
+      ListHeaderComponent={header}
+      ListEmptyComponent={
+        isMatch ? (
+          <NoMatchState />
+        ) : (
+          <EmptyState
+            icon="format-list-numbered"
+            title={t('tournaments.bouts.empty.title')}
+            message={t('tournaments.bouts.empty.message')}
+          />
+        )
+      }
+    />
+  );
+}

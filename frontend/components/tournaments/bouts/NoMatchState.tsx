@@ -1,0 +1,14 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { EmptyState } from '../../common/EmptyState';
+
+export function NoMatchState(): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="search-off"
+      title={t('tournaments.filters.noMatch.title')}
+      message={t('tournaments.filters.noMatch.message')}
+    />
+  );
+}

@@ -1,0 +1,45 @@
+import type { RingDay } from '@onetwo/domain/tournaments/bout';
+import { listTournamentDates, type Tournament } from '@onetwo/domain/tournaments/tournament';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../hooks/common/useFormat';
+import { Chip } from '../../common/Chip';
+import { ChipRow } from '../../common/ChipRow';
+
+interface RingDayChipsProps {
+  tournament: Tournament;
+  value: RingDay;
+  onChange: (ringDay: RingDay) => void;
+}
+
+export function RingDayChips({
+  tournament,
+  value: { date, ring },
+  onChange,
+}: RingDayChipsProps): ReactElement {
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormat();
+  const dates = listTournamentDates(tournament);
+  return (
+    <ChipRow>
+      {tournament.rings.map((option) => (
+        <Chip
+          key={option}
+          label={t('tournaments.bout.ring', { ring: option })}
+          isSelected={option === ring}
+          onPress={() => onChange({ date, ring: option })}
+        />
+      ))}
+      {dates.length > 1 &&
+        dates.map((option) => (
+          <Chip
+            key={option}
+            size="small"
+            label={formatShortDate(option)}
+            isSelected={option === date}
+            onPress={() => onChange({ date: option, ring })}
+          />
+        ))}
+    </ChipRow>
+  );
+}
