@@ -1,8 +1,6 @@
-import type { Page } from '@playwright/test';
 import { defineScenes } from './defineScenes';
 
-async function openSection(page: Page, name: string, lastText: string | RegExp): Promise<void> {
-  await page.getByRole('tab', { name }).click();
+).click();
   await page.getByText(lastText).first().scrollIntoViewIfNeeded();
 }
 
@@ -42,13 +40,19 @@ defineScenes('profile', [
     name: 'posts',
     login: 'guest',
     path: '/members/boxerkim',
-    prepare: (page) => openSection(page, '게시글', /첫 승/),
+    prepare: async (page) => {
+await page.getByRole('tab', { name: '게시글' }).click();
+await page.getByTestId('post-row').first().waitFor();
+},
   },
   {
     name: 'results',
     login: 'boxerkim',
     path: '/my',
-    prepare: (page) => openSection(page, '전적', /하도경/),
+    prepare: async (page) => {
+await page.getByRole('tab', { name: '전적' }).click();
+await page.getByText('하도경').scrollIntoViewIfNeeded();
+},
   },
   {
     name: 'video',

@@ -41,9 +41,9 @@ const RESULTS_BY_MEMBER: Record<string, { weightClass: string; rows: ResultRow[]
   member: {
     weightClass: '-70kg',
     rows: [
-      [48, '강남복싱 가을 교류전', 'win', 'RSC', '오태윤'],
-      [160, '강남·마포 여름 교류전', 'loss', 'decision', '문지호'],
-      [255, '강남복싱 봄 교류전', 'win', 'decision', ''],
+      [215, '강남복싱 여름 교류전', 'win', 'RSC', '오태윤'],
+      [300, '강남복싱 봄 교류전', 'loss', 'decision', '문지호'],
+      [420, '강남·마포 교류전', 'win', 'decision', ''],
     ],
   },
   boxerkim: {

@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { idSchema, instantSchema } from '../common/document';
 import { mediaKeySchema } from '../media/mediaKey';
+import { localPhotoSchema } from '../media/photo';
 
 const albumPhotoSchema = z.object({
   id: idSchema,
@@ -9,19 +10,19 @@ const albumPhotoSchema = z.object({
   thumbnailKey: mediaKeySchema,
   createdAt: instantSchema,
 });
-export type AlbumPhoto = z.infer<typeof albumPhotoSchema>;
-
 const albumVideoSchema = z.object({
   id: idSchema,
   kind: z.literal('video'),
   youtubeId: z.string().regex(/^[\w-]{11}$/),
   createdAt: instantSchema,
 });
-export type AlbumVideo = z.infer<typeof albumVideoSchema>;
-
 /** `users/{uid}/albumItems/{id}`. */
 export const albumItemSchema = z.discriminatedUnion('kind', [albumPhotoSchema, albumVideoSchema]);
 export type AlbumItem = z.infer<typeof albumItemSchema>;
+
+/** A picked photo that is not in the album yet. A retry reuses `itemId`. */
+export const albumUploadSchema = z.object({ itemId: idSchema, photo: localPhotoSchema });
+export type AlbumUpload = z.infer<typeof albumUploadSchema>;
 
 /**
  * Merges the loaded pages of photos and videos, newest first. While a list has further pages, items

@@ -94,14 +94,19 @@ export function MessageComposer({ onSend }: { onSend: Outbox['send'] }): ReactEl
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  bar: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.sm },
+  bar: {
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    gap: spacing.sm,
+    marginHorizontal: -spacing.sm,
+  },
   input: {
     flex: 1,
     minHeight: MIN_TOUCH_SIZE,
     maxHeight: 120,
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
-    borderRadius: radius.xl,
+    borderRadius: radius.md,
     backgroundColor: colors.surfaceMuted,
   },
 }));

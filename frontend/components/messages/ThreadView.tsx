@@ -62,7 +62,11 @@ export function ThreadView({ uid, peer }: ThreadViewProps): ReactElement {
             <EmptyState
               icon="waving-hand"
               title={t('messages.start.title', { nickname: peer.nickname })}
-              message={t('messages.start.message')}
+              message={t(
+                peer.coachedGymIds.length > 0
+                  ? 'messages.start.coachMessage'
+                  : 'messages.start.message',
+              )}
             />
           )}
         </QueryView>

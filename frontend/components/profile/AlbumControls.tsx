@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePhotoPicker } from '../../hooks/media/usePhotoPicker';
-import type { AlbumUploads } from '../../hooks/profile/useAlbumUploads';
+import { useAlbumUploads } from '../../hooks/profile/useAlbumUploads';
 import { requireMember } from '../../store/signInPromptStore';
 import { Button } from '../common/Button';
 import { Notice } from '../common/Notice';
@@ -13,7 +13,7 @@ const FILL_STYLE = { flex: 1 };
 
 interface AlbumControlsProps {
   uid: string;
-  uploads: AlbumUploads;
+
   hasItems: boolean;
   isEditing: boolean;
   onEditingChange: (isEditing: boolean) => void;
@@ -21,7 +21,6 @@ interface AlbumControlsProps {
 
 export function AlbumControls({
   uid,
-  uploads,
   hasItems,
   isEditing,
   onEditingChange,
@@ -29,9 +28,10 @@ export function AlbumControls({
   const { t } = useTranslation();
   const { pickPhotos, isPreparing } = usePhotoPicker();
   const [isVideoSheetOpen, setIsVideoSheetOpen] = useState(false);
-  const { remainingCount: count, hasFailed } = uploads;
+  const uploads = useAlbumUploads(uid);
+  const count = uploads.remainingCount;
 
-  if (count > 0 && hasFailed) {
+  if (count > 0 && !uploads.isUploading) {
     return (
       <Column gap="sm">
         <Notice

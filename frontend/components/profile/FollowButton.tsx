@@ -34,7 +34,7 @@ export function FollowButton({
   return (
     <Button
       label={t(isFollowing ? 'profile.following' : 'profile.follow')}
-      icon={isFollowing ? 'check' : undefined}
+      icon={isFollowing && size === 'medium' ? 'check' : undefined}
       variant={isFollowing ? 'secondary' : 'primary'}
       size={size}
       style={style}

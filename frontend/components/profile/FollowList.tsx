@@ -8,12 +8,11 @@ import type { FollowDirection } from '../../services/profile/follows';
 import { confirmAction } from '../../store/dialogStore';
 import { requireMember } from '../../store/signInPromptStore';
 import { MemberRow } from '../account/MemberRow';
+import { Button } from '../common/Button';
 import { EmptyState } from '../common/EmptyState';
-import { IconButton } from '../common/IconButton';
 import { List } from '../common/List';
 import { ListSkeleton } from '../common/ListSkeleton';
 import { QueryView } from '../common/QueryView';
-import { Row } from '../common/Stack';
 import { FollowButton } from './FollowButton';
 
 function RemoveFollowerButton({ followerId }: { followerId: string }): ReactElement {
@@ -32,11 +31,11 @@ function RemoveFollowerButton({ followerId }: { followerId: string }): ReactElem
   }
 
   return (
-    <IconButton
-      icon="close"
-      color="textSecondary"
-      label={t('profile.follows.remove', { nickname })}
-      disabled={removeFollower.isPending}
+    <Button
+      label={t('profile.follows.removeConfirm')}
+      variant="secondary"
+      size="small"
+      isLoading={removeFollower.isPending}
       onPress={() => requireMember(confirmRemoval)}
     />
   );
@@ -64,10 +63,11 @@ export function FollowList({ userId, direction }: FollowListProps): ReactElement
             <MemberRow
               userId={memberId}
               trailing={
-                <Row gap="xxs">
+                canRemove ? (
+                  <RemoveFollowerButton key={memberId} followerId={memberId} />
+                ) : (
                   <FollowButton userId={memberId} />
-                  {canRemove && <RemoveFollowerButton followerId={memberId} />}
-                </Row>
+                )
               }
             />
           )}

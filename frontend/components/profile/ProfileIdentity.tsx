@@ -47,10 +47,10 @@ export function ProfileIdentity({ profile }: { profile: Profile }): ReactElement
   const gymIds = [...new Set([...profile.coachedGymIds, ...profile.gymIds])];
 
   return (
-    <Column gap="xs">
+    <Column gap="md">
       <Row gap="lg">
-        <Avatar userId={profile.id} size={80} />
-        <Column gap="xxs" style={styles.names}>
+        <Avatar userId={profile.id} size={72} />
+        <Column gap="xs" style={styles.names}>
           <Text variant="title" role="heading">
             {profile.nickname}
           </Text>
@@ -65,19 +65,20 @@ export function ProfileIdentity({ profile }: { profile: Profile }): ReactElement
               <Pill label={t('profile.roles.operator')} tone="info" icon="shield" />
             )}
           </Row>
-          <Row isWrapping style={styles.followCounts}>
-            <FollowCount userId={profile.id} direction="followers" count={profile.followerCount} />
-            <FollowCount userId={profile.id} direction="following" count={profile.followingCount} />
-          </Row>
         </Column>
       </Row>
       {profile.bio !== '' && <Text variant="bodySmall">{profile.bio}</Text>}
+      <Row gap="lg" isWrapping style={styles.followCounts}>
+        <FollowCount userId={profile.id} direction="followers" count={profile.followerCount} />
+        <FollowCount userId={profile.id} direction="following" count={profile.followingCount} />
+      </Row>
     </Column>
   );
 }
 
 const useStyles = createStyles(() => ({
   names: { flex: 1 },
-  followCounts: { columnGap: spacing.lg, rowGap: 0 },
+  // The touch targets are taller than their text.
+  followCounts: { marginVertical: -spacing.md },
   followCount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

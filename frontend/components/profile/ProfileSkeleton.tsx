@@ -8,7 +8,7 @@ export function ProfileSkeleton(): ReactElement {
     <SkeletonGroup>
       <Column gap="lg" style={{ paddingHorizontal: GUTTER }}>
         <Row gap="lg">
-          <Skeleton width={80} height={80} borderRadius={radius.pill} />
+          <Skeleton width={72} height={72} borderRadius={radius.pill} />
           <Column gap="sm">
             <Skeleton width={140} height={24} />
             <Skeleton width={100} height={16} />

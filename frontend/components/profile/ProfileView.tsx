@@ -4,7 +4,6 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUid } from '../../hooks/account/useSession';
-import { useAlbumUploads } from '../../hooks/profile/useAlbumUploads';
 import {
   useProfileContent,
   type ProfileRow,
@@ -44,8 +43,6 @@ export function ProfileView({ profile }: { profile: Profile }): ReactElement {
   const [openItem, setOpenItem] = useState<AlbumItem | null>(null);
   const [isEditingAlbum, setIsEditingAlbum] = useState(false);
   const content = useProfileContent(profile.id, section);
-  const uploads = useAlbumUploads(profile.id);
-
   function renderRow({ item: row }: { item: ProfileRow }): ReactElement {
     if (row.type === 'post') return <PostRow post={row.post} />;
     if (row.type === 'result') return <ResultRow result={row.result} isOwner={isOwner} />;
@@ -60,7 +57,7 @@ export function ProfileView({ profile }: { profile: Profile }): ReactElement {
   }
 
   const header = (
-    <Column gap="md" style={{ paddingBottom: spacing.md }}>
+    <Column gap="md" style={{ paddingTop: spacing.sm, paddingBottom: spacing.md }}>
       <ProfileIdentity profile={profile} />
       <ProfileActions userId={profile.id} />
       <RecordCard results={content.results} onPress={() => setSection('results')} />
@@ -74,7 +71,7 @@ export function ProfileView({ profile }: { profile: Profile }): ReactElement {
       {isOwner && section === 'album' && (
         <AlbumControls
           uid={profile.id}
-          uploads={uploads}
+
           hasItems={content.albumItems.length > 0}
           isEditing={isEditingAlbum}
           onEditingChange={setIsEditingAlbum}

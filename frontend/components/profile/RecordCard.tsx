@@ -7,7 +7,8 @@ import { Text } from '../common/Text';
 import { createStyles } from '../theme/createStyles';
 import { spacing } from '../theme/tokens';
 
-const NUMERAL_SIZE = 32;
+const NUMERAL_SIZE = 34;
+const FIELDS = ['boutCount', 'winCount', 'lossCount', 'drawCount', 'knockoutCount'] as const;
 
 interface RecordCardProps {
   /** Undefined until loaded. */
@@ -19,17 +20,8 @@ export function RecordCard({ results, onPress }: RecordCardProps): ReactElement 
   const { t } = useTranslation();
   const styles = useStyles();
   const record = calculateFightRecord(results ?? []);
-  const columns = [
-    { field: 'boutCount', color: 'text' },
-    { field: 'winCount', color: 'primaryText' },
-    { field: 'lossCount', color: 'text' },
-    ...(record.drawCount > 0 ? [{ field: 'drawCount', color: 'text' } as const] : []),
-    { field: 'knockoutCount', color: 'primaryText' },
-  ] as const;
-  const summary = t(
-    record.drawCount > 0 ? 'profile.record.summaryWithDraws' : 'profile.record.summary',
-    { ...record },
-  );
+  const hasDraws = record.drawCount > 0;
+  const summary = t(`profile.record.${hasDraws ? 'summaryWithDraws' : 'summary'}`, { ...record });
 
   return (
     <Card
@@ -38,19 +30,13 @@ export function RecordCard({ results, onPress }: RecordCardProps): ReactElement 
       isPadded={false}
       style={styles.card}
     >
-      {columns.map(({ field, color }) => (
-        <View
-          key={field}
-          style={[styles.column, field === 'knockoutCount' && styles.knockoutColumn]}
-        >
-          <Text
-            variant="numeralLarge"
-            fontSize={NUMERAL_SIZE}
-            color={record[field] > 0 ? color : 'textSecondary'}
-          >
+      {FIELDS.filter((field) => field !== 'drawCount' || hasDraws).map((field) => (
+        <View key={field} style={styles.column}>
+          {field === 'knockoutCount' && <View style={styles.divider} />}
+          <Text variant="numeralLarge" fontSize={NUMERAL_SIZE} color="onBand">
             {results ? record[field] : '–'}
           </Text>
-          <Text variant="caption" color="textSecondary" isBold>
+          <Text variant="caption" color="onBand" isBold>
             {t(`profile.record.${field}`)}
           </Text>
         </View>
@@ -60,7 +46,20 @@ export function RecordCard({ results, onPress }: RecordCardProps): ReactElement 
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { flexDirection: 'row', paddingVertical: spacing.md },
+  card: {
+    flexDirection: 'row',
+    paddingVertical: spacing.md,
+    borderColor: colors.band,
+    backgroundColor: colors.band,
+  },
   column: { flex: 1, alignItems: 'center' },
-  knockoutColumn: { borderLeftWidth: 1, borderLeftColor: colors.border },
+  divider: {
+    position: 'absolute',
+    left: 0,
+    top: spacing.sm,
+    bottom: spacing.xs,
+    width: 1,
+    opacity: 0.25,
+    backgroundColor: colors.onBand,
+  },
 }));

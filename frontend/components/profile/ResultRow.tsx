@@ -42,12 +42,12 @@ export function ResultRow({ result, isOwner }: ResultRowProps): ReactElement {
           <Text variant="subheading" numberOfLines={2}>
             {tournamentName}
           </Text>
-          <Text
-            variant="caption"
-            color="textSecondary"
-          >{`${formatFullDate(date)} · ${weightClass}`}</Text>
-          <Row gap="sm" isWrapping>
+          <Text variant="caption" color="textSecondary">
+            {formatFullDate(date)}
+          </Text>
+          <Row gap="xs" isWrapping>
             <Pill label={t(`profile.methods.${method}`)} tone={isWin ? 'primary' : 'neutral'} />
+            <Pill label={weightClass} tone="neutral" />
             {opponentName !== '' && (
               <Text variant="caption" color="textSecondary">
                 {t('profile.result.versus', { opponentName })}

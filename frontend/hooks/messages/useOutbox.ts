@@ -1,11 +1,12 @@
 import type { OutboxMessage } from '@onetwo/domain/messages/outbox';
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation } from '@tanstack/react-query';
 import { getErrorReason } from '../../lib/errors';
 import { createDocumentId } from '../../services/common/documents';
 import { deleteLocalPhoto, uploadPhoto } from '../../services/media/photos';
 import { sendMessage } from '../../services/messages/messages';
-import { restoreOutbox, storeOutbox } from '../../services/messages/outbox';
+import { storedOutbox } from '../../services/messages/outbox';
 import { useServices } from '../common/useServices';
+import { useStoredList } from '../common/useStoredList';
 
 export interface Outbox {
   /** The unsent messages to the recipient, oldest first. */
@@ -18,24 +19,7 @@ export interface Outbox {
 /** Sends messages in order. Each stays in SQLite until the server has it or it is removed. */
 export function useOutbox(senderId: string, recipientId: string): Outbox {
   const services = useServices();
-  const queryClient = useQueryClient();
-  const outboxQuery = {
-    queryKey: ['outbox', senderId],
-    queryFn: () => restoreOutbox(services, senderId),
-    networkMode: 'always',
-    staleTime: Infinity,
-    gcTime: Infinity,
-  } as const;
-  const { data: allMessages = [] } = useQuery(outboxQuery);
-
-  async function updateOutbox(
-    update: (messages: OutboxMessage[]) => OutboxMessage[],
-  ): Promise<void> {
-    await queryClient.ensureQueryData(outboxQuery);
-    const messages = update(queryClient.getQueryData(outboxQuery.queryKey) ?? []);
-    queryClient.setQueryData(outboxQuery.queryKey, messages);
-    await storeOutbox(services, senderId, messages);
-  }
+  const [allMessages, updateOutbox] = useStoredList('messageOutbox', storedOutbox, senderId);
 
   function setStatus({ id }: OutboxMessage, status: OutboxMessage['status']): Promise<void> {
     return updateOutbox((messages) =>

@@ -8,8 +8,8 @@ import {
 import type { NewestPage, PageCursor } from '../../services/common/newestPages';
 import { fetchAlbumPage } from '../../services/profile/album';
 import { useUid } from '../account/useSession';
-import { useQueryPersister } from '../common/useQueryPersister';
 import { useServices } from '../common/useServices';
+import { usePagePersister } from '../community/usePagePersister';
 
 type AlbumQuery = UseInfiniteQueryResult<InfiniteData<NewestPage<AlbumItem>>>;
 
@@ -20,7 +20,7 @@ export function getAlbumQueryKey(userId: string): QueryKey {
 function useAlbumPages(userId: string, kind: AlbumItem['kind']): AlbumQuery {
   const services = useServices();
   const viewerId = useUid();
-  const persister = useQueryPersister();
+  const persister = usePagePersister<NewestPage<AlbumItem>, PageCursor | null>();
   // Another member can hide their videos at any time, so those are neither stored nor reused.
   const isCacheable = kind === 'photo' || viewerId === userId;
   return useInfiniteQuery({
@@ -28,7 +28,7 @@ function useAlbumPages(userId: string, kind: AlbumItem['kind']): AlbumQuery {
     queryFn: ({ pageParam }) => fetchAlbumPage(services, userId, kind, pageParam),
     initialPageParam: null as PageCursor | null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
-    ...(isCacheable ? { persister: persister.persisterFn } : { gcTime: 0, staleTime: 0 }),
+    ...(isCacheable ? { persister } : { gcTime: 0, staleTime: 0 }),
   });
 }
 

@@ -1,43 +1,41 @@
 import type { LocalPhoto } from '@onetwo/domain/media/photo';
-import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useState } from 'react';
+import type { AlbumUpload } from '@onetwo/domain/profile/albumItem';
+import { useIsMutating, useMutation, useQueryClient } from '@tanstack/react-query';
 import { createDocumentId } from '../../services/common/documents';
 import { deleteLocalPhoto } from '../../services/media/photos';
-import { addAlbumPhoto } from '../../services/profile/album';
+import { addAlbumPhoto, storedAlbumUploads } from '../../services/profile/album';
 import { useServices } from '../common/useServices';
+import { useStoredList } from '../common/useStoredList';
 import { getAlbumQueryKey } from './useAlbum';
 
-interface Upload {
-  itemId: string;
-  photo: LocalPhoto;
-}
-
-export interface AlbumUploads {
+interface AlbumUploads {
   /** The number of picked photos that are not in the album yet. */
   remainingCount: number;
-  hasFailed: boolean;
+  isUploading: boolean;
   upload: (photos: LocalPhoto[]) => void;
   retry: () => void;
   discard: () => void;
 }
 
-/** Adds photos one at a time. After a failure the rest wait, so that a retry resumes with them. */
+/** Adds photos one at a time. After a failure or a restart, a retry resumes with the rest. */
 export function useAlbumUploads(uid: string): AlbumUploads {
   const services = useServices();
   const queryClient = useQueryClient();
-  const [remainingUploads, setRemainingUploads] = useState<Upload[]>([]);
+  const [remainingUploads, updateUploads] = useStoredList('albumUploads', storedAlbumUploads, uid);
 
-  async function releaseUpload(upload: Upload): Promise<void> {
-    setRemainingUploads((uploads) => uploads.filter((other) => other !== upload));
-    await deleteLocalPhoto(services, upload.photo);
+  async function removeUpload({ itemId, photo }: AlbumUpload): Promise<void> {
+    await updateUploads((uploads) => uploads.filter((upload) => upload.itemId !== itemId));
+    await deleteLocalPhoto(services, photo);
   }
 
-  const mutation = useMutation({
-    mutationFn: async (uploads: Upload[]) => {
-      setRemainingUploads(uploads);
+  const mutationKey = ['uploadAlbumPhotos', uid];
+  const { mutate } = useMutation({
+    mutationKey,
+    mutationFn: async (uploads: AlbumUpload[]) => {
+      await updateUploads(() => uploads);
       for (const upload of uploads) {
-        await addAlbumPhoto(services, uid, upload.itemId, upload.photo);
-        await releaseUpload(upload);
+        await addAlbumPhoto(services, uid, upload);
+        await removeUpload(upload);
       }
     },
     onSettled: () => void queryClient.invalidateQueries({ queryKey: getAlbumQueryKey(uid) }),
@@ -45,12 +43,10 @@ export function useAlbumUploads(uid: string): AlbumUploads {
 
   return {
     remainingCount: remainingUploads.length,
-    hasFailed: mutation.isError,
+    isUploading: useIsMutating({ mutationKey }) > 0,
     upload: (photos) =>
-      mutation.mutate(
-        photos.map((photo) => ({ itemId: createDocumentId(services.firestore), photo })),
-      ),
-    retry: () => mutation.mutate(remainingUploads),
-    discard: () => remainingUploads.forEach((upload) => void releaseUpload(upload)),
+      mutate(photos.map((photo) => ({ itemId: createDocumentId(services.firestore), photo }))),
+    retry: () => mutate(remainingUploads),
+    discard: () => remainingUploads.forEach((upload) => void removeUpload(upload)),
   };
 }

@@ -21,6 +21,7 @@ export const messages = {
   start: {
     title: 'Say hello to {{nickname}}',
     message: 'Offering to spar? Mention your weight, your experience and how hard you want to go.',
+    coachMessage: 'Ask about a trial class, fees or training hours.',
   },
   guest: {
     title: 'Arrange sparring by message',

@@ -18,7 +18,8 @@ export const notifications = {
       'Turn on notifications to hear about comments, messages and registration right away.',
     allow: 'Turn on',
     denied: "Notifications are off on this phone, so you'll only see news when you open the app.",
-    refused:
-      "Notifications are off, so we can't alert you. You can turn them on in your phone's settings.",
+    refusedTitle: 'Notifications are off',
+    refusedMessage:
+      "We can't alert you to messages and tournaments in time. You can turn notifications on in your phone's settings.",
   },
 };

@@ -109,7 +109,6 @@ export const profile = {
   follows: {
     followers: 'Followers',
     following: 'Following',
-    remove: 'Remove {{nickname}} from followers',
     removeTitle: 'Remove {{nickname}} from your followers?',
     removeMessage:
       "They'll no longer see the training you share with followers. We won't tell them.",

@@ -21,6 +21,7 @@ export const messages = {
   start: {
     title: '{{nickname}}님에게 인사해 보세요',
     message: '스파링을 제안할 때는 체급과 경력, 원하는 강도를 함께 알려 주면 좋아요.',
+    coachMessage: '체험 수업, 회비, 운동 시간처럼 체육관에 궁금한 점을 물어보세요.',
   },
   guest: {
     title: '쪽지로 스파링 약속을 잡아 보세요',

@@ -16,6 +16,8 @@ export const notifications = {
     undetermined: '알림을 켜면 댓글과 쪽지, 대회 접수 소식을 바로 받을 수 있어요.',
     allow: '알림 켜기',
     denied: '휴대폰 알림이 꺼져 있어서 새 소식은 앱을 열어야 볼 수 있어요.',
-    refused: '알림이 꺼져 있어 바로 알려드릴 수 없어요. 휴대폰 설정에서 켤 수 있어요.',
+    refusedTitle: '알림이 꺼져 있어요',
+    refusedMessage:
+      '쪽지와 대회 소식을 제때 알려드릴 수 없어요. 휴대폰 설정에서 알림을 켤 수 있어요.',
   },
 };

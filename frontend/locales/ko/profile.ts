@@ -102,7 +102,6 @@ export const profile = {
   follows: {
     followers: '팔로워',
     following: '팔로잉',
-    remove: '팔로워에서 {{nickname}} 삭제',
     removeTitle: '{{nickname}}님을 팔로워에서 삭제할까요?',
     removeMessage: '팔로워에게 공개한 운동일지를 더 이상 볼 수 없어요. 상대에게는 알리지 않아요.',
     removeConfirm: '삭제',

@@ -1,5 +1,9 @@
-import type { LocalPhoto } from '@onetwo/domain/media/photo';
-import { albumItemSchema, type AlbumItem } from '@onetwo/domain/profile/albumItem';
+import {
+  albumItemSchema,
+  albumUploadSchema,
+  type AlbumItem,
+  type AlbumUpload,
+} from '@onetwo/domain/profile/albumItem';
 import {
   collection,
   deleteDoc,
@@ -10,11 +14,15 @@ import {
   where,
   type CollectionReference,
 } from 'firebase/firestore';
+import * as z from 'zod';
+import { defineStoredValue } from '../../lib/database/storedValues';
 import { getErrorReason } from '../../lib/errors';
 import type { FirebaseClients, Services } from '../../lib/ports';
 import { fetchNewestPage, type NewestPage, type PageCursor } from '../common/newestPages';
 import { sendRequest } from '../common/request';
 import { uploadPhoto, uploadThumbnail } from '../media/photos';
+
+export const storedAlbumUploads = defineStoredValue('albumUploads', z.array(albumUploadSchema));
 
 function getAlbum({ firestore }: FirebaseClients, userId: string): CollectionReference {
   return collection(firestore, 'users', userId, 'albumItems');
@@ -49,8 +57,7 @@ function storeAlbumItem(
 export async function addAlbumPhoto(
   services: Services,
   uid: string,
-  itemId: string,
-  photo: LocalPhoto,
+  { itemId, photo }: AlbumUpload,
 ): Promise<void> {
   const [photoKey, thumbnailKey] = await Promise.all([
     uploadPhoto(services, photo),
