@@ -10,10 +10,12 @@ declare global {
   }
 }
 
+/** As on a phone, Korean breaks by word and a multiline input grows with its text. */
+const PHONE_CSS = 'body { word-break: keep-all } textarea { field-sizing: content }';
+
 /** Handles `?login={uid}` and `?login=guest`, which skip onboarding and sign-in. */
 export async function applyPreviewControls(services: Services): Promise<void> {
-  // The browser's equivalent of lineBreakStrategyIOS="hangul-word".
-  document.body.style.wordBreak = 'keep-all';
+  document.head.append(Object.assign(document.createElement('style'), { textContent: PHONE_CSS }));
   window.overrideSettings = (settings) => useSettingsStore.setState(settings);
 
   const url = new URL(window.location.href);
