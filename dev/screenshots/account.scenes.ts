@@ -32,9 +32,9 @@ defineScenes('account', [
   {
     name: 'sign-in-sheet',
     login: 'guest',
-    path: '/sign-up',
+    path: '/',
     prepare: async (page) => {
-      await pressButton(page, '로그인');
+      await pressButton(page, '글쓰기');
       await page.getByText('카카오 로그인').waitFor();
     },
   },
@@ -65,6 +65,24 @@ defineScenes('account', [
       await openSignUp(page);
       await page.getByLabel('태어난 해').fill('1995');
       await pressButton(page, '닫기');
+      await page.getByRole('alertdialog').waitFor();
+    },
+  },
+  {
+    ...onboarding,
+    name: 'sign-up-gym',
+    prepare: async (page) => {
+      await openSignUp(page);
+      await pressButton(page, /체육관 찾기/);
+      await page.getByRole('dialog').getByText('강남복싱').first().waitFor();
+    },
+  },
+  {
+    name: 'sign-out',
+    login: 'member',
+    path: '/my',
+    prepare: async (page) => {
+      await pressButton(page, '로그아웃');
       await page.getByRole('alertdialog').waitFor();
     },
   },

@@ -1,5 +1,5 @@
 import { AppError, isErrorReason, type ErrorReason } from '@onetwo/domain/common/errors';
-import type { ParseKeys } from 'i18next';
+import type { ParseKeys, TFunction } from 'i18next';
 import { i18n } from './i18n';
 
 const REASONS_BY_FIREBASE_CODE: Record<string, ErrorReason> = {
@@ -27,11 +27,11 @@ export function isConnectionError(error: unknown): boolean {
 }
 
 /** Translates an error reason or a schema's message, which is one. */
-export function translateReason(reason: string): string {
+export function translateReason(reason: string, t: TFunction = i18n.t): string {
   const key = isErrorReason(reason) ? (reason as ParseKeys) : 'common.errors.invalidInput';
-  return i18n.t([key, 'common.errors.unknown']);
+  return t([key, 'common.errors.unknown']);
 }
 
-export function getErrorMessage(error: unknown): string {
-  return translateReason(getErrorReason(error));
+export function getErrorMessage(error: unknown, t?: TFunction): string {
+  return translateReason(getErrorReason(error), t);
 }

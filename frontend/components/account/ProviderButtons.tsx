@@ -18,7 +18,7 @@ export function ProviderButtons(): ReactElement {
   const { signIn, busyProvider, error } = useSignIn();
   return (
     <Column gap="sm">
-      {error && <Notice tone="danger" message={getErrorMessage(error)} />}
+      {error && <Notice tone="danger" message={getErrorMessage(error, t)} />}
       {providerSchema.options.map((provider) => {
         const { background, foreground, border } = providerColors[provider];
         return (

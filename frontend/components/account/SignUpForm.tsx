@@ -7,12 +7,12 @@ import { useTranslation } from 'react-i18next';
 import { useUid } from '../../hooks/account/useSession';
 import { useSignUp } from '../../hooks/account/useSignUp';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
-import { getErrorReason, translateReason } from '../../lib/errors';
+import { getErrorReason } from '../../lib/errors';
 import { showErrorToast, showToast } from '../../store/toastStore';
 import { Checkbox } from '../common/Checkbox';
+import { FieldError } from '../common/FieldError';
 import { FormScreen } from '../common/FormScreen';
 import { FormTextField } from '../common/FormTextField';
-import { Notice } from '../common/Notice';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
 import { NicknameField } from './NicknameField';
@@ -47,10 +47,20 @@ export function SignUpForm({ onUnderage }: { onUnderage: () => void }): ReactEle
     else showErrorToast(error);
   }
 
-  const submitValues = handleSubmit(({ nickname, ...values }) =>
-    signUp
-      .mutateAsync({ nickname, ...values })
-      .then(() => showToast('success', t('account.signUp.welcome', { nickname })), handleRefusal),
+  const submitValues = handleSubmit(
+    (values) =>
+      signUp
+        .mutateAsync(values)
+        .then(
+          () => showToast('success', t('account.signUp.welcome', { nickname: values.nickname })),
+          handleRefusal,
+        ),
+    // The terms are at the end of the form, where their error may be out of view.
+    ({ hasAcceptedTerms, ...otherErrors }) => {
+      if (hasAcceptedTerms && Object.keys(otherErrors).length === 0) {
+        showToast('error', t('account.errors.termsRequired'));
+      }
+    },
   );
 
   return (
@@ -82,9 +92,7 @@ export function SignUpForm({ onUnderage }: { onUnderage: () => void }): ReactEle
                   isChecked={field.value}
                   onChange={field.onChange}
                 />
-                {error?.message && (
-                  <Notice tone="danger" message={translateReason(error.message)} />
-                )}
+                <FieldError reason={error?.message} />
               </>
             )}
           />

@@ -15,7 +15,7 @@ export function ErrorState({ error, onRetry }: ErrorStateProps): ReactElement {
       icon="error-outline"
       tone="danger"
       title={t('ui.loadFailed')}
-      message={getErrorMessage(error)}
+      message={getErrorMessage(error, t)}
       action={{ label: t('common.actions.retry'), onPress: onRetry }}
     />
   );

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { translateReason } from '../../lib/errors';
+import { FieldError } from './FieldError';
 import { Column, Row } from './Stack';
 import { Text } from './Text';
 
@@ -33,11 +33,7 @@ export function Field({ label, error, hint, counter, children }: FieldLayoutProp
         )}
       </Row>
       {children}
-      {error ? (
-        <Text role="alert" aria-live="polite" variant="caption" isBold color="danger">
-          {translateReason(error)}
-        </Text>
-      ) : null}
+      <FieldError reason={error} />
       {hint && !error ? (
         <Text variant="caption" color="textSecondary">
           {hint}

@@ -53,20 +53,22 @@ export function ListRow({
       {leading}
       {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} size={36} />}
       <View style={styles.text}>
-        <Text color={isDestructive ? 'danger' : 'text'} style={styles.title}>
-          {title}
-        </Text>
+        <View style={styles.titleLine}>
+          <Text color={isDestructive ? 'danger' : 'text'} style={styles.title}>
+            {title}
+          </Text>
+          {value !== undefined && (
+            <Text variant="bodySmall" color="textSecondary" style={styles.value}>
+              {value}
+            </Text>
+          )}
+        </View>
         {subtitle !== undefined && (
           <Text variant="bodySmall" color="textSecondary">
             {subtitle}
           </Text>
         )}
       </View>
-      {value !== undefined && (
-        <Text variant="bodySmall" color="textSecondary" align="right" style={styles.value}>
-          {value}
-        </Text>
-      )}
       {trailing === undefined && onPress ? (
         <Icon name="chevron-right" color="textSecondary" />
       ) : (
@@ -91,6 +93,14 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: { flex: 1 },
-  title: { fontWeight: '500' },
-  value: { maxWidth: '45%' },
+  // The value moves under the title when both do not fit on one line.
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
+  },
+  title: { flexShrink: 1, fontWeight: '500' },
+  value: { flexShrink: 1 },
 });

@@ -75,7 +75,7 @@ export function PhotoField({
           </Text>
         </Touchable>
         {photos.map((photo, index) => (
-          <View key={photo.local?.fileName ?? photo.key}>
+          <View key={index}>
             <Touchable
               label={t('media.photoNumber', { number: index + 1 })}
               onPress={() => setViewerIndex(index)}

@@ -1,18 +1,21 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { playHaptic } from '../../lib/haptics';
+import { GloveIcon } from '../common/GloveIcon';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { createStyles } from '../theme/createStyles';
 import { radius, spacing } from '../theme/tokens';
 
+const NARROW_SCREEN_WIDTH = 375;
+
 const TABS = [
   { name: 'index', icon: 'forum' },
   { name: 'tournaments', icon: 'emoji-events' },
-  { name: 'log', icon: 'sports-mma' },
+  { name: 'log', icon: null },
   { name: 'gyms', icon: 'place' },
   { name: 'my', icon: 'person' },
 ] as const;
@@ -20,6 +23,7 @@ const TABS = [
 export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const labelSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 10 : 11;
 
   function selectTab(name: string): void {
     playHaptic('selection');
@@ -44,9 +48,13 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             style={styles.tab}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-              <Icon name={icon} size={24} color={color} />
+              {icon ? (
+                <Icon name={icon} size={24} color={color} />
+              ) : (
+                <GloveIcon size={24} color={color} />
+              )}
             </View>
-            <Text variant="micro" fontSize={10} color={color} numberOfLines={1}>
+            <Text variant="micro" fontSize={labelSize} color={color} numberOfLines={1}>
               {t(`ui.tabs.${name}`)}
             </Text>
           </Touchable>

@@ -11,7 +11,7 @@ export const account = {
   providers: {
     kakao: '카카오 로그인',
     naver: '네이버 로그인',
-    google: 'Google 계정으로 로그인',
+    google: 'Google로 로그인',
     apple: 'Apple로 로그인',
   },
   signIn: {
