@@ -1,22 +1,27 @@
 import type { BackendContext } from '../common/context';
-import { defineSchedule, defineTrigger, type FunctionGroup } from '../common/triggers';
+import {
+  defineSchedule,
+  defineTrigger,
+  type DocumentChange,
+  type FunctionGroup,
+} from '../common/triggers';
 import { deleteUnreferencedMedia } from './deleteUnreferencedMedia';
-import { MEDIA_OWNERS, type MediaOwner } from './mediaOwners';
-import { getMediaKeys } from './mediaReferences';
+import { getMediaKeys, MEDIA_OWNER_PATHS } from './mediaReferences';
 import { sweepUnusedUploads } from './sweepUnusedUploads';
 
-function defineDeletionTrigger(context: BackendContext, owner: MediaOwner): FunctionGroup[string] {
-  return defineTrigger(context, owner.path, async (_context, { before, after }) => {
-    const remainingKeys = getMediaKeys(owner, after);
-    const removedKeys = getMediaKeys(owner, before).filter((key) => !remainingKeys.includes(key));
-    await deleteUnreferencedMedia(context, removedKeys);
-  });
+function deleteRemovedMedia(
+  context: BackendContext,
+  { before, after }: DocumentChange<unknown>,
+): Promise<void> {
+  const remainingKeys = getMediaKeys(after);
+  const removedKeys = getMediaKeys(before).filter((key) => !remainingKeys.includes(key));
+  return deleteUnreferencedMedia(context, removedKeys);
 }
 
 export function createMediaFunctions(context: BackendContext): FunctionGroup {
-  const triggers = Object.entries(MEDIA_OWNERS).map(([name, owner]) => [
+  const triggers = Object.entries(MEDIA_OWNER_PATHS).map(([name, path]) => [
     `on${name}Written`,
-    defineDeletionTrigger(context, owner),
+    defineTrigger(context, path, deleteRemovedMedia),
   ]);
   return {
     ...Object.fromEntries(triggers),
