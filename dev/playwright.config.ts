@@ -1,3 +1,5 @@
+import { tmpdir } from 'node:os';
+import path from 'node:path';
 import { defineConfig } from '@playwright/test';
 import { getPorts } from './environment/ports';
 import { findChromium } from './environment/prerequisites';
@@ -5,6 +7,8 @@ import { findChromium } from './environment/prerequisites';
 export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 20_000 },
+  // Outside the project, which Metro watches.
+  outputDir: path.join(tmpdir(), `onetwo-playwright-${getPorts().app}`),
   workers: 1,
   reporter: 'list',
   use: {
@@ -13,10 +17,17 @@ export default defineConfig({
     locale: 'ko-KR',
     timezoneId: 'Asia/Seoul',
     actionTimeout: 20_000,
-    launchOptions: { executablePath: findChromium(), args: ['--disable-gpu'] },
+    launchOptions: {
+      executablePath: findChromium(),
+      args: [
+        '--disable-gpu',
+        '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE localhost, EXCLUDE 127.0.0.1',
+      ],
+    },
   },
   projects: [
     { name: 'browser', testDir: 'tests/browser' },
     { name: 'screenshots', testDir: 'screenshots', testMatch: '*.scenes.ts', fullyParallel: true },
+    { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 600_000 },
   ],
 });

@@ -1,6 +1,6 @@
 import { runCommand } from '../environment/command';
 import { startEmulators } from '../environment/emulators';
-import { runPlaywright } from '../environment/playwright';
+import { runPlaywrightOnSeed } from '../environment/playwright';
 import { LOOPBACK_HOST, selectTestPorts } from '../environment/ports';
 import { findChromium } from '../environment/prerequisites';
 
@@ -8,5 +8,5 @@ runCommand(async () => {
   findChromium();
   selectTestPorts();
   await startEmulators(LOOPBACK_HOST);
-  return runPlaywright(['--project=screenshots', '--workers=50%', ...process.argv.slice(2)]);
+  return runPlaywrightOnSeed(['--project=screenshots', '--workers=50%', ...process.argv.slice(2)]);
 });

@@ -1,7 +1,7 @@
 import { runCommand, runTool } from '../environment/command';
 import { startEmulators } from '../environment/emulators';
 import { ROOT_DIRECTORY } from '../environment/paths';
-import { runPlaywright } from '../environment/playwright';
+import { runPlaywrightOnSeed } from '../environment/playwright';
 import { LOOPBACK_HOST, selectTestPorts } from '../environment/ports';
 import { findChromium } from '../environment/prerequisites';
 
@@ -20,7 +20,7 @@ runCommand(async () => {
     await runJest(['--selectProjects', 'unit', 'frontend', 'rules', 'functions']),
     // Flows share the one project whose triggers the emulator runs.
     await runJest(['--runInBand', '--selectProjects', 'flows-ios', 'flows-android']),
-    await runPlaywright(['--project=browser']),
+    await runPlaywrightOnSeed(['--project=browser']),
   ];
   return exitCodes.every((exitCode) => exitCode === 0) ? 0 : 1;
 });

@@ -26,7 +26,7 @@ const SEEDS = [
 
 const BATCH_SIZE = 500;
 
-async function writeSeed(
+export async function writeSeed(
   context: BackendContext,
   seed: (context: SeedContext) => Promise<void> | void,
 ): Promise<void> {

@@ -1,12 +1,14 @@
 import type { Settings } from '@onetwo/domain/account/settings';
 import type { Services } from '@onetwo/frontend/lib/ports';
 import { useSettingsStore } from '@onetwo/frontend/store/settingsStore';
+import { router, type Href } from 'expo-router';
 import { prepareSession } from '../prepareSession';
 
 declare global {
   interface Window {
     /** Lets a browser test change the language or text size without storing it. */
     overrideSettings(settings: Partial<Settings>): void;
+    openPath(path: string): void;
   }
 }
 
@@ -17,6 +19,7 @@ const PHONE_CSS = 'body { word-break: keep-all } textarea { field-sizing: conten
 export async function applyPreviewControls(services: Services): Promise<void> {
   document.head.append(Object.assign(document.createElement('style'), { textContent: PHONE_CSS }));
   window.overrideSettings = (settings) => useSettingsStore.setState(settings);
+  window.openPath = (path) => router.push(path as Href);
 
   const url = new URL(window.location.href);
   const login = url.searchParams.get('login');
