@@ -1,9 +1,5 @@
 import { defineScenes } from './defineScenes';
 
-).click();
-  await page.getByText(lastText).first().scrollIntoViewIfNeeded();
-}
-
 defineScenes('profile', [
   { name: 'my', login: 'member', path: '/my' },
   { name: 'my-empty', login: 'newcomer', path: '/my' },
@@ -41,18 +37,18 @@ defineScenes('profile', [
     login: 'guest',
     path: '/members/boxerkim',
     prepare: async (page) => {
-await page.getByRole('tab', { name: '게시글' }).click();
-await page.getByTestId('post-row').first().waitFor();
-},
+      await page.getByRole('tab', { name: '게시글' }).click();
+      await page.getByTestId('post-row').first().waitFor();
+    },
   },
   {
     name: 'results',
     login: 'boxerkim',
     path: '/my',
     prepare: async (page) => {
-await page.getByRole('tab', { name: '전적' }).click();
-await page.getByText('하도경').scrollIntoViewIfNeeded();
-},
+      await page.getByRole('tab', { name: '전적' }).click();
+      await page.getByText('하도경').scrollIntoViewIfNeeded();
+    },
   },
   {
     name: 'video',

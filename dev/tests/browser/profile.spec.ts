@@ -4,7 +4,9 @@ import { openApp } from '../../environment/browser';
 import { getPorts } from '../../environment/ports';
 import { renderIllustration } from '../../seed/illustrations';
 
-test('an album photo survives a failed upload, and can be removed', async ({ page }) => {
+test('an album photo survives a failed upload and a restart, and can be removed', async ({
+  page,
+}) => {
   await openApp(page, 'boxer-22', '/my');
   const uploadPattern = (url: URL) => Number(url.port) === getPorts().media;
   await page.route(uploadPattern, (route) => route.fulfill({ status: 503 }));
@@ -17,6 +19,7 @@ test('an album photo survives a failed upload, and can be removed', async ({ pag
   await expect(page.getByText('사진 1장을 올리지 못했어요.')).toBeVisible();
 
   await page.unroute(uploadPattern);
+  await page.reload();
   await page.getByRole('button', { name: '다시 시도' }).click();
   await expect(page.getByRole('button', { name: /일 사진$/ })).toHaveCount(1);
 

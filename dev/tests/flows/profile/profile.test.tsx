@@ -64,14 +64,16 @@ it('acceptance 10: tournament mode until tomorrow hides videos from everyone but
 
 it('follows a member, and takes back an unfollow that fails', async () => {
   const { services } = await launchApp({ login: 'lee', url: '/members/kim' });
+  // The first match is the count of followees.
+  const getFollowButton = () => screen.getAllByRole('button', { name: /^Follow(ing)?$/ }).at(-1)!;
   await pressButton('Follow');
   expect(await screen.findByRole('button', { name: 'Followers 1' })).toBeOnTheScreen();
 
   await setOnline(services, false);
-  await pressButton('Following');
+  fireEvent.press(getFollowButton());
 
   expect(await screen.findByText(/Can't reach the server/)).toBeOnTheScreen();
-  expect(await screen.findByRole('button', { name: 'Following' })).toBeOnTheScreen();
+  await waitFor(() => expect(getFollowButton()).toHaveTextContent(/Following/));
   expect(await readCollection('users/lee/following')).toHaveLength(1);
 });
 
