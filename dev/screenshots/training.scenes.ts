@@ -112,7 +112,7 @@ defineScenes('training', [
     login: 'newcomer',
     path: '/entries/edit',
     async prepare(page) {
-      await page.getByLabel('운동 시간 (분)').fill('700');
+      await page.getByLabel('시간(분)').fill('700');
       await pressButton(page, '저장');
     },
   },

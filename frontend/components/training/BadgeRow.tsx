@@ -2,7 +2,7 @@ import { BADGE_TARGETS, badgeCodeSchema, type BadgeCode } from '@onetwo/domain/t
 import type { StreakUnit } from '@onetwo/domain/training/streaks';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { ProgressBar } from '../common/ProgressBar';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -11,7 +11,9 @@ import { spacing } from '../theme/tokens';
 import { BadgeMedal } from './BadgeMedal';
 import { BadgeSheet } from './BadgeSheet';
 
-const MEDAL_WIDTH = 58;
+/** Four medals and their margins fit in a card of any phone's width. */
+const MEDAL_WIDTH_RATIO = 0.17;
+const MAX_MEDAL_WIDTH = 72;
 
 interface BadgeRowProps {
   earnedBadges: BadgeCode[];
@@ -21,6 +23,7 @@ interface BadgeRowProps {
 
 export function BadgeRow({ earnedBadges, streaks }: BadgeRowProps): ReactElement {
   const { t } = useTranslation();
+  const medalWidth = Math.min(useWindowDimensions().width * MEDAL_WIDTH_RATIO, MAX_MEDAL_WIDTH);
   const [openCode, setOpenCode] = useState<BadgeCode | null>(null);
   const getStatus = (code: BadgeCode): 'earned' | 'locked' =>
     earnedBadges.includes(code) ? 'earned' : 'locked';
@@ -39,7 +42,7 @@ export function BadgeRow({ earnedBadges, streaks }: BadgeRowProps): ReactElement
             onPress={() => setOpenCode(code)}
             style={styles.badge}
           >
-            <BadgeMedal code={code} isEarned={status === 'earned'} width={MEDAL_WIDTH} />
+            <BadgeMedal code={code} isEarned={status === 'earned'} width={medalWidth} />
             <Text
               variant="caption"
               isBold
@@ -73,5 +76,5 @@ export function BadgeRow({ earnedBadges, streaks }: BadgeRowProps): ReactElement
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
   badge: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  progress: { width: MEDAL_WIDTH - spacing.md },
+  progress: { width: '70%' },
 });

@@ -11,12 +11,18 @@ import { useServices } from '../common/useServices';
 /** SQLite needs no network, and changes only through `invalidateLocalQueries`. */
 export const LOCAL_QUERY_OPTIONS = { networkMode: 'always', staleTime: Infinity } as const;
 
+/** Invalidation alone would join a first fetch that began before the change. */
+export async function restartQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 export function getLocalQueryKey(uid: string | null, key: QueryKey): QueryKey {
   return ['trainingLog', uid, ...key];
 }
 
-export function invalidateLocalQueries(queryClient: QueryClient): Promise<void> {
-  return queryClient.invalidateQueries({ queryKey: ['trainingLog'] });
+export async function invalidateLocalQueries(queryClient: QueryClient): Promise<void> {
+  await restartQueries(queryClient, ['trainingLog']);
 }
 
 /** Reads from the member's training tables. A guest, who has none, gets `guestData`. */

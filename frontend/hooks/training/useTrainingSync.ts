@@ -12,7 +12,7 @@ import { deleteUnusedPhotoFiles } from '../../services/training/photoFiles';
 import { syncTraining } from '../../services/training/syncTraining';
 import { useUid } from '../account/useSession';
 import { useServices } from '../common/useServices';
-import { invalidateLocalQueries } from './useLocalQuery';
+import { invalidateLocalQueries, restartQueries } from './useLocalQuery';
 
 const SYNC_QUERY_KEY = ['trainingSync'];
 const RETRY_INTERVAL_MS = 30_000;
@@ -60,8 +60,6 @@ export function useIsFirstSyncRunning(): boolean {
 }
 
 /** Starts a sync that includes every change so far. Resolves at once while offline. */
-export async function requestSync(queryClient: QueryClient): Promise<void> {
-  // A refetch would otherwise join a running sync, which has already listed its changes.
-  await queryClient.cancelQueries({ queryKey: SYNC_QUERY_KEY });
-  await queryClient.invalidateQueries({ queryKey: SYNC_QUERY_KEY });
+export function requestSync(queryClient: QueryClient): Promise<void> {
+  return restartQueries(queryClient, SYNC_QUERY_KEY);
 }

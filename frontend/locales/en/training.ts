@@ -17,8 +17,8 @@ export const training = {
     sessions: 'Sessions',
     duration: 'Time',
     sparring: 'Sparring',
-    change: '{{change}} vs prior',
-    noChange: 'No change',
+    change: '{{change}} on the week before',
+    noChange: 'Same as the week before',
     day: '{{date}}, {{minutes}} min',
   },
   goal: {
@@ -44,7 +44,7 @@ export const training = {
     previousDay: 'Previous day',
     nextDay: 'Next day',
     emptyDay: 'Nothing logged on this day.',
-    addEntry: 'Add an entry for this day',
+    addEntry: 'Log this day',
   },
   badges: {
     title: 'Badges',
@@ -102,8 +102,8 @@ export const training = {
   },
   difference: {
     first: 'First time',
-    same: 'Same as last time',
-    changed: '{{change}} vs last time',
+    same: 'Same as last',
+    changed: '{{change}} vs last',
   },
   editor: {
     newTitle: 'New entry',
@@ -135,7 +135,6 @@ export const training = {
   share: {
     title: 'Workout card',
     headline: 'WORKOUT\nDONE',
-    headlineInOneLine: 'WORKOUT DONE',
     minutes: 'MINUTES',
     rounds: 'ROUNDS',
     streak: 'DAY STREAK',

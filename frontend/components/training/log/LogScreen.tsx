@@ -69,14 +69,12 @@ export function LogScreen(): ReactElement {
     <Row gap="sm">
       <Button
         label={t('training.newEntry')}
-        icon="edit"
         variant="secondary"
         onPress={() => requireSignIn(() => router.push('/entries/edit'))}
         style={styles.action}
       />
       <Button
         label={t('training.startRoutine')}
-        icon="timer"
         onPress={() => router.push('/routines')}
         style={styles.action}
       />
@@ -107,5 +105,5 @@ export function LogScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  action: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', paddingHorizontal: spacing.sm },
+  action: { flexGrow: 1, flexShrink: 1, alignSelf: 'stretch', paddingHorizontal: spacing.xs },
 });

@@ -26,7 +26,13 @@ interface TrainingGridProps {
   onSelectDate: (date: string) => void;
 }
 
-/** A week is a column. A month's name stands over the column of its first Monday. */
+/** A month is named over its first Monday, and over the first column if two columns have room. */
+function hasMonthLabel(weekStart: string, weekIndex: number): boolean {
+  const dayOfMonth = Number(weekStart.slice(8));
+  return dayOfMonth <= (weekIndex === 0 ? 21 : 7);
+}
+
+/** A week is a column. */
 export function TrainingGrid({ today, dayTotals, onSelectDate }: TrainingGridProps): ReactElement {
   const { t } = useTranslation();
   const { formatShortDate, formatShortMonth, formatWeekday } = useFormat();
@@ -72,9 +78,9 @@ export function TrainingGrid({ today, dayTotals, onSelectDate }: TrainingGridPro
           </Text>
         ))}
       </View>
-      {weekStarts.map((weekStart) => (
+      {weekStarts.map((weekStart, weekIndex) => (
         <View key={weekStart} style={styles.week}>
-          {Number(weekStart.slice(8)) <= 7 && (
+          {hasMonthLabel(weekStart, weekIndex) && (
             <Text
               aria-hidden
               variant="caption"

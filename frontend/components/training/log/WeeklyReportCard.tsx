@@ -11,9 +11,9 @@ import { IconButton } from '../../common/IconButton';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { spacing } from '../../theme/tokens';
-import { formatChange } from '../formatChange';
 import { Quantity } from '../Quantity';
 import { WeekBars } from './WeekBars';
+import { WeekChange } from './WeekChange';
 import { WeeklyGoalRow } from './WeeklyGoalRow';
 
 const STATISTICS = [
@@ -69,27 +69,16 @@ export function WeeklyReportCard({
           onPress={() => setWeeksAgo(weeksAgo - 1)}
         />
       </Row>
-      <Row gap="sm" style={styles.statistics}>
-        {STATISTICS.map(({ field, label, unit }) => {
-          const change = report[field] - previousReport[field];
-          return (
-            <Column key={field} accessible style={styles.fill}>
-              <Text variant="caption" isBold color="textSecondary">
-                {t(`training.report.${label}`)}
-              </Text>
-              <Quantity value={report[field]} unit={t(`training.units.${unit}`)} />
-              <Text
-                variant="caption"
-                isBold={change > 0}
-                color={change > 0 ? 'primaryText' : 'textSecondary'}
-              >
-                {change === 0
-                  ? t('training.report.noChange')
-                  : t('training.report.change', { change: formatChange(change) })}
-              </Text>
-            </Column>
-          );
-        })}
+      <Row gap="xs" style={styles.statistics}>
+        {STATISTICS.map(({ field, label, unit }) => (
+          <Column key={field} accessible style={styles.statistic}>
+            <Text variant="caption" isBold color="textSecondary">
+              {t(`training.report.${label}`)}
+            </Text>
+            <Quantity value={report[field]} unit={t(`training.units.${unit}`)} />
+            <WeekChange change={report[field] - previousReport[field]} />
+          </Column>
+        ))}
       </Row>
       <WeekBars days={report.days} today={today} />
       <View>
@@ -107,5 +96,6 @@ const styles = StyleSheet.create({
   card: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.xs },
   header: { marginRight: -spacing.md },
   statistics: { alignItems: 'flex-start' },
+  statistic: { flexGrow: 1, flexShrink: 1 },
   fill: { flex: 1 },
 });

@@ -7,7 +7,7 @@ import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { timerColors } from '../../theme/fixedColors';
 
-const MAX_LINE_ROW_COUNT = 3;
+const MAX_LINE_ROW_COUNT = 4;
 const MAX_LIST_ROW_COUNT = 5;
 
 /** The exercises as a fight card's list of bouts, or on one line. */
@@ -29,9 +29,11 @@ export function CardExercises({
 
   if (!isList) {
     const parts = shownRows.map((row) => `${getName(row.exercise)} ${formatRounds(row)}`);
+    // No-break spaces keep each exercise on one line.
+    const line = [...parts, ...remainder].map((part) => part.replaceAll(' ', '\u00A0')).join(' · ');
     return (
       <Text variant="label" fontSize={11} color="white" align="center" numberOfLines={2}>
-        {[...parts, ...remainder].join(' · ')}
+        {line}
       </Text>
     );
   }

@@ -61,7 +61,7 @@ export function ShareCard({
         </Row>
         <CardHeadline
           nickname={nickname}
-          isLarge={isStory}
+
           isOverPhoto={typeof background !== 'string'}
         />
         <Row style={styles.statistics}>
