@@ -48,6 +48,7 @@ export function useOperatorAction(target: Target): OperatorAction {
       ),
       message: t(`moderation.actions.${type}.message`),
       confirmLabel: t(`moderation.actions.${type}.label`),
+      icon: 'gavel',
       isDestructive: type === 'remove' || type === 'suspend',
     });
     if (!isConfirmed) return;

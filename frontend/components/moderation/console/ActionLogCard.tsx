@@ -17,6 +17,7 @@ import { IconTile } from '../../common/IconTile';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import type { Tone } from '../../theme/colors';
+import { spacing } from '../../theme/tokens';
 
 const ACTION_APPEARANCES: Record<ModerationActionType, { icon: IconName; tone: Tone }> = {
   remove: { icon: 'delete-outline', tone: 'danger' },
@@ -85,5 +86,5 @@ export function ActionLogCard({ action, canRestore }: ActionLogCardProps): React
 const styles = StyleSheet.create({
   row: { alignItems: 'flex-start' },
   content: { flex: 1 },
-  restoreButton: { alignSelf: 'flex-start' },
+  restoreButton: { alignSelf: 'flex-start', marginTop: spacing.xs },
 });

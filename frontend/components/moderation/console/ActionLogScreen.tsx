@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useActionLog } from '../../../hooks/moderation/useReportQueue';
 import { EmptyState } from '../../common/EmptyState';
-import { List } from '../../common/List';
 import { ListSkeleton } from '../../common/ListSkeleton';
 import { QueryView } from '../../common/QueryView';
 import { Screen } from '../../common/Screen';
 import { StaffHeader } from '../../common/StaffHeader';
+import { CardList } from '../CardList';
 import { ActionLogCard } from './ActionLogCard';
 
 export function ActionLogScreen(): ReactElement {
@@ -23,9 +23,7 @@ export function ActionLogScreen(): ReactElement {
         {({ pages }) => {
           const actions = pages.flatMap((page) => page.actions);
           return (
-            <List
-              hasGutter
-              gap="md"
+            <CardList
               data={actions}
               keyExtractor={({ id }) => id}
               renderItem={({ item }) => (

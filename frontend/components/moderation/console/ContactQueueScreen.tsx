@@ -7,13 +7,13 @@ import { useContactQueue } from '../../../hooks/moderation/useContactRequests';
 import { MemberLabel } from '../../account/MemberLabel';
 import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
-import { List } from '../../common/List';
 import { ListSkeleton } from '../../common/ListSkeleton';
 import { QueryView } from '../../common/QueryView';
 import { Screen } from '../../common/Screen';
 import { Segments } from '../../common/Segments';
 import { StaffHeader } from '../../common/StaffHeader';
 import { GUTTER, spacing } from '../../theme/tokens';
+import { CardList } from '../CardList';
 import { ContactRequestCard } from '../ContactRequestCard';
 
 function QueuedRequestCard({ request }: { request: ContactRequest }): ReactElement {
@@ -62,9 +62,7 @@ export function ContactQueueScreen(): ReactElement {
       </View>
       <QueryView query={requestsQuery} skeleton={<ListSkeleton rowCount={3} variant="card" />}>
         {(requests) => (
-          <List
-            hasGutter
-            gap="md"
+          <CardList
             data={requests}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <QueuedRequestCard request={item} />}

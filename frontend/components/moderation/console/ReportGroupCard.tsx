@@ -53,11 +53,9 @@ export function ReportGroupCard({ group, isOverdue }: ReportGroupCardProps): Rea
             tone={isOverdue ? 'danger' : 'warning'}
           />
           <View style={styles.heading}>
-            <Text variant="subheading">
-              {t(`moderation.targets.${target.targetType}`)} ·{' '}
-              {t('moderation.queue.reporterCount', { count: countReporters(reports) })}
-            </Text>
+            <Text variant="subheading">{t(`moderation.targets.${target.targetType}`)}</Text>
             <Text variant="caption" color={isOverdue ? 'danger' : 'textSecondary'}>
+              {t('moderation.queue.reporterCount', { count: countReporters(reports) })} ·{' '}
               {formatRelativeTime(group.createdAt)}
             </Text>
           </View>

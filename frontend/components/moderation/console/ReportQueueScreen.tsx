@@ -6,11 +6,11 @@ import { useCurrentMinute } from '../../../hooks/moderation/useCurrentMinute';
 import { useOpenReports } from '../../../hooks/moderation/useReportQueue';
 import { EmptyState } from '../../common/EmptyState';
 import { IconButton } from '../../common/IconButton';
-import { List } from '../../common/List';
 import { ListSkeleton } from '../../common/ListSkeleton';
 import { QueryView } from '../../common/QueryView';
 import { Screen } from '../../common/Screen';
 import { StaffHeader } from '../../common/StaffHeader';
+import { CardList } from '../CardList';
 import { ReportGroupCard } from './ReportGroupCard';
 
 export function ReportQueueScreen(): ReactElement {
@@ -32,9 +32,7 @@ export function ReportQueueScreen(): ReactElement {
     >
       <QueryView query={reportsQuery} skeleton={<ListSkeleton rowCount={3} variant="card" />}>
         {(reports) => (
-          <List
-            hasGutter
-            gap="md"
+          <CardList
             data={groupReports(reports)}
             keyExtractor={({ key }) => key}
             renderItem={({ item }) => (

@@ -50,6 +50,7 @@ export function SuspensionsScreen(): ReactElement {
       <QueryView query={membersQuery} skeleton={<ListSkeleton rowCount={4} variant="row" />}>
         {(members) => (
           <List
+            hasGutter
             data={members}
             keyExtractor={({ id }) => id}
             renderItem={({ item }) => <SuspendedMemberRow userId={item.id} />}

@@ -57,6 +57,7 @@ export function BlockedMembersScreen(): ReactElement {
           <QueryView query={blocksQuery} skeleton={<ListSkeleton rowCount={4} variant="row" />}>
             {(blocks) => (
               <List
+                hasGutter
                 data={blocks
                   .filter(({ blockerId }) => blockerId === uid)
                   .sort((first, second) => second.createdAt - first.createdAt)}

@@ -7,10 +7,10 @@ import { BackHeader } from '../../common/BackHeader';
 import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
 import { GuestState } from '../../common/GuestState';
-import { List } from '../../common/List';
 import { ListSkeleton } from '../../common/ListSkeleton';
 import { QueryView } from '../../common/QueryView';
 import { Screen } from '../../common/Screen';
+import { CardList } from '../CardList';
 import { ContactRequestCard } from '../ContactRequestCard';
 import { SupportEmailButton } from './SupportEmailButton';
 
@@ -20,9 +20,7 @@ function OwnRequestList({ uid }: { uid: string }): ReactElement {
   return (
     <QueryView query={requestsQuery} skeleton={<ListSkeleton rowCount={3} variant="card" />}>
       {(requests) => (
-        <List
-          hasGutter
-          gap="md"
+        <CardList
           data={requests}
           keyExtractor={({ id }) => id}
           renderItem={({ item }) => <ContactRequestCard request={item} />}
