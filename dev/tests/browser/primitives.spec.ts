@@ -27,7 +27,7 @@ test('a noisy 12-megapixel photo and its thumbnail stay within their size limits
     if (body?.subarray(0, 2).toString('hex') === 'ffd8') uploadSizes.push(body.byteLength);
   });
   await openApp(page, 'boxer-21', '/compose');
-  await page.getByText('장비', { exact: true }).last().click();
+  await page.getByRole('radio', { name: '장비' }).click();
   await page.getByRole('textbox', { name: '제목' }).fill('체육관 바닥 매트');
   await page.getByRole('textbox', { name: '내용' }).fill('새로 깔았어요.');
   const fileChooser = page.waitForEvent('filechooser');

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../hooks/account/useProfile';
 import { Skeleton } from '../common/Skeleton';
+import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { GymBadge } from '../gyms/GymBadge';
 import type { TextVariant } from '../theme/typography';
@@ -16,7 +17,15 @@ interface MemberNameProps {
 export function MemberName({ userId, variant }: MemberNameProps): ReactElement {
   const { t } = useTranslation();
   const { data: profile, isLoading } = useProfile(userId);
-  if (isLoading) return <Skeleton width={56} height={12} />;
+  if (isLoading) {
+    // The blank text holds the line's height, so that the row does not move when the name arrives.
+    return (
+      <Row aria-busy>
+        <Skeleton width={56} height={12} />
+        <Text variant={variant}>{'\u00A0'}</Text>
+      </Row>
+    );
+  }
 
   const isDeleted = userId === null || profile === null;
   const gymId = profile?.coachedGymIds[0] ?? profile?.gymIds[0];

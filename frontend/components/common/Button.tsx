@@ -51,7 +51,7 @@ export function Button({
   disabled = false,
   style,
 }: ButtonProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isCompact } = useTheme();
   const { foreground, background, border }: ButtonColors = VARIANTS[variant];
   return (
     <Touchable
@@ -62,6 +62,7 @@ export function Button({
       style={[
         styles.button,
         SIZES[size],
+        isCompact && styles.compact,
         background && { backgroundColor: colors[background] },
         border && { borderWidth: 1, borderColor: colors[border] },
         isLoading && styles.loading,
@@ -69,7 +70,7 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={colors[foreground]} />}
-      {!isLoading && icon && (
+      {!isLoading && !isCompact && icon && (
         <Icon name={icon} size={size === 'small' ? 18 : 20} color={foreground} />
       )}
       <Text
@@ -93,6 +94,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.xs,
     borderRadius: radius.md,
   },
+  compact: { paddingHorizontal: spacing.sm },
   loading: { opacity: 0.8 },
   label: { flexShrink: 1 },
 });

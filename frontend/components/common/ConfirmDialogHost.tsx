@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
@@ -67,13 +67,27 @@ function ConfirmDialog({ confirmation }: { confirmation: Confirmation }): ReactE
   );
 }
 
-/** Shows the question that `confirmAction` is waiting on. */
-export function ConfirmDialogHost(): ReactElement | null {
+/** Shows the question that `confirmAction` is waiting on, above `children`. */
+export function ConfirmDialogHost({ children }: { children: ReactNode }): ReactElement {
+  const styles = useStyles();
   const confirmation = useDialogStore((state) => state.confirmation);
-  return confirmation && <ConfirmDialog confirmation={confirmation} />;
+  return (
+    <>
+      {/* Android ignores aria-modal, so TalkBack would read the screen under the dialog. */}
+      <View
+        collapsable={false}
+        importantForAccessibility={confirmation ? 'no-hide-descendants' : 'auto'}
+        style={styles.app}
+      >
+        {children}
+      </View>
+      {confirmation && <ConfirmDialog confirmation={confirmation} />}
+    </>
+  );
 }
 
 const useStyles = createStyles(({ colors }) => ({
+  app: { flex: 1 },
   scrim: {
     ...StyleSheet.absoluteFillObject,
     alignItems: 'center',

@@ -1,9 +1,10 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactElement } from 'react';
-import type { StyleProp, TextStyle } from 'react-native';
+import { View, type StyleProp, type TextStyle } from 'react-native';
 import type { IconName as MaterialIconName } from '../../lib/iconName';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/useTheme';
+import { GloveIcon } from './GloveIcon';
 
 export type IconName = MaterialIconName;
 
@@ -17,5 +18,13 @@ interface IconProps {
 /** A decorative icon: screen readers skip it. */
 export function Icon({ name, size = 20, color = 'text', style }: IconProps): ReactElement {
   const { colors } = useTheme();
+  // MaterialIcons' only glove is the fingerless kind, which boxers do not wear.
+  if (name === 'sports-mma') {
+    return (
+      <View aria-hidden style={style}>
+        <GloveIcon size={size} fill={colors[color]} />
+      </View>
+    );
+  }
   return <MaterialIcons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
 }

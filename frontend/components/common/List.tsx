@@ -49,6 +49,7 @@ export function List<Item>({
       {...props}
       contentContainerStyle={[
         {
+          paddingTop: gapHeight && !props.ListHeaderComponent ? spacing.md : 0,
           paddingHorizontal: hasGutter ? GUTTER : 0,
           paddingBottom: hasFloatingButton ? FLOATING_BUTTON_CLEARANCE : spacing.xxl,
         },

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { spacing } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 import { Icon, type IconName } from './Icon';
 import { IconTile } from './IconTile';
 import { Text } from './Text';
@@ -47,11 +48,14 @@ export function ListRow({
   style,
   ...touchableProps
 }: ListRowProps): ReactElement {
+  const { isCompact } = useTheme();
   const rowStyle = [styles.row, { paddingHorizontal: use(RowInsetContext) }, style];
   const content = (
     <>
       {leading}
-      {icon && <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} size={36} />}
+      {icon && !isCompact && (
+        <IconTile icon={icon} tone={isDestructive ? 'danger' : tone} size={36} />
+      )}
       <View style={styles.text}>
         <View style={styles.titleLine}>
           <Text color={isDestructive ? 'danger' : 'text'} style={styles.title}>

@@ -34,7 +34,7 @@ export function StatTile({
           {value}
         </Text>
       </Row>
-      <Text variant="caption" isBold color="textSecondary">
+      <Text variant="caption" color="textSecondary">
         {label}
       </Text>
       {caption !== undefined && (
@@ -47,5 +47,11 @@ export function StatTile({
 }
 
 const styles = StyleSheet.create({
-  tile: { flex: 1, alignSelf: 'stretch', gap: spacing.xs, padding: spacing.md },
+  tile: {
+    flex: 1,
+    alignSelf: 'stretch',
+    gap: spacing.xs,
+    paddingVertical: spacing.md,
+    paddingHorizontal: 10,
+  },
 });

@@ -1,8 +1,27 @@
 import type { ReactElement } from 'react';
-import { Switch, View } from 'react-native';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
 import { playHaptic } from '../../lib/haptics';
-import { useTheme } from '../theme/useTheme';
+import { createStyles } from '../theme/createStyles';
+import { radius, shadows, TRANSITION_DURATION_MS } from '../theme/tokens';
 import { ListRow, type ListRowProps } from './ListRow';
+
+const THUMB_SIZE = 22;
+const THUMB_TRAVEL = 18;
+
+function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
+  const styles = useStyles();
+  const positionStyle = useAnimatedStyle(() => ({
+    transform: [
+      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: TRANSITION_DURATION_MS }) },
+    ],
+  }));
+  return (
+    <View style={[styles.track, isOn && styles.activeTrack]}>
+      <Animated.View style={[styles.thumb, positionStyle]} />
+    </View>
+  );
+}
 
 interface SwitchRowProps extends Pick<
   ListRowProps,
@@ -12,10 +31,8 @@ interface SwitchRowProps extends Pick<
   onChange: (value: boolean) => void;
 }
 
-/** The whole row is the control; the switch only shows its state. */
+/** The whole row is the control; the indicator only shows its state. */
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
-  const { colors } = useTheme();
-
   function toggleValue(): void {
     playHaptic('selection');
     onChange(!value);
@@ -27,15 +44,20 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       role="switch"
       aria-checked={value}
       onPress={toggleValue}
-      trailing={
-        <View aria-hidden style={{ pointerEvents: 'none' }}>
-          <Switch
-            value={value}
-            trackColor={{ false: colors.borderStrong, true: colors.primary }}
-            thumbColor={colors.white}
-          />
-        </View>
-      }
+      trailing={<SwitchIndicator isOn={value} />}
     />
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  track: { padding: 3, borderRadius: radius.pill, backgroundColor: colors.borderStrong },
+  activeTrack: { backgroundColor: colors.primary },
+  thumb: {
+    width: THUMB_SIZE,
+    height: THUMB_SIZE,
+    marginRight: THUMB_TRAVEL,
+    borderRadius: radius.pill,
+    backgroundColor: colors.white,
+    boxShadow: shadows.card,
+  },
+}));

@@ -33,16 +33,17 @@ export function RootLayout(): ReactElement {
     <GestureHandlerRootView>
       <KeyboardProvider>
         <ThemeProvider>
-          <BottomSheetModalProvider>
-            <Stack screenOptions={{ headerShown: false }}>
-              <Stack.Screen name="(tabs)" />
-              <Stack.Screen name="onboarding" options={{ animation: 'none' }} />
-            </Stack>
-            <SignInSheet />
-            <ActionSheetHost />
-            <BackgroundTasks />
-          </BottomSheetModalProvider>
-          <ConfirmDialogHost />
+          <ConfirmDialogHost>
+            <BottomSheetModalProvider>
+              <Stack screenOptions={{ headerShown: false }}>
+                <Stack.Screen name="(tabs)" />
+                <Stack.Screen name="onboarding" options={{ animation: 'none' }} />
+              </Stack>
+              <SignInSheet />
+              <ActionSheetHost />
+              <BackgroundTasks />
+            </BottomSheetModalProvider>
+          </ConfirmDialogHost>
           <ToastHost />
         </ThemeProvider>
       </KeyboardProvider>

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
 import { playHaptic } from '../../lib/haptics';
-import { GloveIcon } from '../common/GloveIcon';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -15,7 +14,7 @@ const NARROW_SCREEN_WIDTH = 375;
 const TABS = [
   { name: 'index', icon: 'forum' },
   { name: 'tournaments', icon: 'emoji-events' },
-  { name: 'log', icon: null },
+  { name: 'log', icon: 'sports-mma' },
   { name: 'gyms', icon: 'place' },
   { name: 'my', icon: 'person' },
 ] as const;
@@ -48,11 +47,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
             style={styles.tab}
           >
             <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-              {icon ? (
-                <Icon name={icon} size={24} color={color} />
-              ) : (
-                <GloveIcon size={24} color={color} />
-              )}
+              <Icon name={icon} size={24} color={color} />
             </View>
             <Text variant="micro" fontSize={labelSize} color={color} numberOfLines={1}>
               {t(`ui.tabs.${name}`)}

@@ -7,10 +7,13 @@ import {
 import { StatusBar } from 'expo-status-bar';
 import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useColorScheme, useWindowDimensions } from 'react-native';
 import { useSettingsStore } from '../../store/settingsStore';
 import { fontScales } from './typography';
 import { createTheme, ThemeContext, type Theme } from './useTheme';
+
+/** The screen's width, divided by the scale of its text, below which the theme is compact. */
+const COMPACT_WIDTH = 280;
 
 function createNavigationTheme({ colors, isDark }: Theme): NavigationTheme {
   return {
@@ -31,8 +34,14 @@ export function ThemeProvider({ children }: { children: ReactNode }): ReactEleme
   const preference = useSettingsStore((settings) => settings.theme);
   const textScale = useSettingsStore((settings) => settings.textScale);
   const isDark = (preference === 'system' ? systemScheme : preference) === 'dark';
+  const fontScale = fontScales[textScale];
+  const screen = useWindowDimensions();
+  const isCompact = screen.width / (fontScale * screen.fontScale) < COMPACT_WIDTH;
   // `createStyles` caches by the theme's identity.
-  const theme = useMemo(() => createTheme(isDark, fontScales[textScale]), [isDark, textScale]);
+  const theme = useMemo(
+    () => createTheme(isDark, fontScale, isCompact),
+    [isDark, fontScale, isCompact],
+  );
 
   useEffect(() => {
     void setBackgroundColorAsync(theme.colors.background);

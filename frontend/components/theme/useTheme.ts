@@ -7,19 +7,22 @@ export interface Theme {
   heatmap: readonly [string, string, string, string, string];
   isDark: boolean;
   fontScale: number;
+  /** Whether the text is so large for the screen that decorative icons must make room. */
+  isCompact: boolean;
 }
 
-export function createTheme(isDark: boolean, fontScale: number): Theme {
+export function createTheme(isDark: boolean, fontScale: number, isCompact: boolean): Theme {
   return {
     colors: isDark ? darkColors : lightColors,
     tones,
     heatmap: isDark ? heatmaps.dark : heatmaps.light,
     isDark,
     fontScale,
+    isCompact,
   };
 }
 
-export const ThemeContext = createContext(createTheme(false, 1));
+export const ThemeContext = createContext(createTheme(false, 1, false));
 
 export function useTheme(): Theme {
   return use(ThemeContext);

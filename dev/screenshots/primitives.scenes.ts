@@ -1,0 +1,30 @@
+import type { Page } from '@playwright/test';
+import { defineScenes, type Scene } from './defineScenes';
+
+function openDialog(buttonName: RegExp): Scene['prepare'] {
+  return async (page: Page) => {
+    await page.getByRole('button', { name: buttonName }).first().click();
+    await page.getByRole('dialog').waitFor();
+  };
+}
+
+defineScenes('primitives', [
+  { name: 'date-picker', login: 'member', path: '/results/edit', prepare: openDialog(/경기 날짜/) },
+  {
+    name: 'time-picker',
+    login: 'coach',
+    path: '/gyms/gym-gangnam/coach/class',
+    prepare: openDialog(/시작/),
+  },
+  { name: 'action-sheet', login: 'member', path: '/compose', prepare: openDialog(/사진 추가/) },
+  {
+    name: 'photo-viewer',
+    login: 'guest',
+    path: '/posts/post-first-sparring',
+    prepare: async (page) => {
+      await page.getByRole('button', { name: '사진 1 / 3' }).click();
+      await page.getByRole('button', { name: '다음 사진' }).click();
+      await page.getByRole('dialog').getByText('2 / 3').waitFor();
+    },
+  },
+]);
