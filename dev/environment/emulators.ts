@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createWriteStream, watch, writeFileSync } from 'node:fs';
+import { createWriteStream, renameSync, watch, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { startMediaServer } from '../fakes/mediaServer';
@@ -29,8 +29,10 @@ function writeFirebaseConfig(directory: string, host: string): void {
     },
   };
   writeFileSync(path.join(directory, 'firebase.json'), JSON.stringify(config));
-  const writeRules = (): void =>
-    writeFileSync(path.join(directory, 'firestore.rules'), readRules());
+  const writeRules = (): void => {
+    writeFileSync(path.join(directory, 'rules.tmp'), readRules());
+    renameSync(path.join(directory, 'rules.tmp'), path.join(directory, 'firestore.rules'));
+  };
   writeRules();
   watch(RULES_DIRECTORY, () => setTimeout(writeRules, 500));
 }

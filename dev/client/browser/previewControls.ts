@@ -15,10 +15,21 @@ declare global {
 /** As on a phone, Korean breaks by word and a multiline input grows with its text. */
 const PHONE_CSS = 'body { word-break: keep-all } textarea { field-sizing: content }';
 
+let stopOverriding: (() => void) | undefined;
+
+/** Applies `overrides` again whenever stored settings replace them. */
+function overrideSettings(overrides: Partial<Settings>): void {
+  stopOverriding?.();
+  useSettingsStore.setState(overrides);
+  stopOverriding = useSettingsStore.subscribe(() =>
+    queueMicrotask(() => overrideSettings(overrides)),
+  );
+}
+
 /** Handles `?login={uid}` and `?login=guest`, which skip onboarding and sign-in. */
 export async function applyPreviewControls(services: Services): Promise<void> {
   document.head.append(Object.assign(document.createElement('style'), { textContent: PHONE_CSS }));
-  window.overrideSettings = (settings) => useSettingsStore.setState(settings);
+  window.overrideSettings = overrideSettings;
   window.openPath = (path) => router.push(path as Href);
 
   const url = new URL(window.location.href);

@@ -3,12 +3,17 @@ import { AppProviders } from '@onetwo/frontend/AppProviders';
 import type { Services } from '@onetwo/frontend/lib/ports';
 import { onlineManager } from '@tanstack/react-query';
 import { act, waitFor } from '@testing-library/react-native';
-import { renderRouter, screen } from 'expo-router/testing-library';
+import { getMockContext, renderRouter, screen } from 'expo-router/testing-library';
 import { disableNetwork, enableNetwork } from 'firebase/firestore';
 import { prepareSession } from '../../client/prepareSession';
 import { ROOT_DIRECTORY } from '../../environment/paths';
 import { createDevice, stopServices, type Device } from './device';
 import { resetStores } from './stores';
+
+const ROUTES_DIRECTORY = path.join(ROOT_DIRECTORY, 'frontend/app');
+const routes = getMockContext(ROUTES_DIRECTORY);
+// With a cold cache, transforming the routes takes longer than the first test's timeout.
+for (const routePath of routes.keys()) routes(routePath);
 
 interface LaunchOptions {
   /** The route to open. */
@@ -39,7 +44,7 @@ export async function launchApp({
   Object.assign(services, overrideServices?.(services));
   await setOnline(services, isOnline);
 
-  const view = renderRouter(path.join(ROOT_DIRECTORY, 'frontend/app'), {
+  const view = renderRouter(ROUTES_DIRECTORY, {
     initialUrl: url,
     wrapper: ({ children }) => <AppProviders services={services}>{children}</AppProviders>,
   });
