@@ -18,3 +18,7 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
   await page.context().setOffline(isOffline);
   await page.evaluate("navigator.connection?.dispatchEvent(new Event('change'))");
 }
+
+export function pressButton(page: Page, name: string | RegExp): Promise<void> {
+  return page.getByRole('button', { name, exact: true }).click();
+}

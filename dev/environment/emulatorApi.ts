@@ -1,7 +1,8 @@
 import { getLoopbackUrl, PROJECT_ID } from './ports';
 
 async function sendEmulatorRequest(method: string, url: string): Promise<void> {
-  const response = await fetch(url, { method });
+  // A kept-alive socket goes stale while Jest spends a long time loading the next test file.
+  const response = await fetch(url, { method, headers: { Connection: 'close' } });
   if (!response.ok) throw new Error(`${method} ${url} returned status ${response.status}`);
 }
 

@@ -1,10 +1,6 @@
 import type { Page } from '@playwright/test';
-import { setOffline } from '../environment/browser';
+import { pressButton, setOffline } from '../environment/browser';
 import { defineScenes } from './defineScenes';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 async function openSignUp(page: Page): Promise<void> {
   await pressButton(page, '카카오 로그인');

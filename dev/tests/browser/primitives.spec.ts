@@ -1,11 +1,7 @@
 import { PHOTO_ENCODING, THUMBNAIL_ENCODING } from '@onetwo/domain/media/photoEncoding';
-import { expect, test, type Page } from '@playwright/test';
+import { expect, test } from '@playwright/test';
 import sharp from 'sharp';
-import { openApp } from '../../environment/browser';
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
+import { openApp, pressButton } from '../../environment/browser';
 
 /** Coarse noise survives downscaling, which makes it the hardest kind of photo to compress. */
 async function createNoisyPhoto() {

@@ -18,7 +18,7 @@ export function SignUpGymField({ gymId, onChange }: SignUpGymFieldProps): ReactE
       <PickerField
         label={t('account.signUp.gym')}
         placeholder={t('account.signUp.gymPlaceholder')}
-        hint={t('account.signUp.gymHint')}
+        hint={t(gymId === null ? 'account.signUp.gymHint' : 'gyms.membership.sharing')}
         text={gym?.name ?? null}
         onPress={() => setIsOpen(true)}
         onClear={() => onChange(null)}

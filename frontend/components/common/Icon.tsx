@@ -1,6 +1,6 @@
 import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { ReactElement } from 'react';
-import { View, type StyleProp, type TextStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type TextStyle } from 'react-native';
 import type { IconName as MaterialIconName } from '../../lib/iconName';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/useTheme';
@@ -20,11 +20,7 @@ export function Icon({ name, size = 20, color = 'text', style }: IconProps): Rea
   const { colors } = useTheme();
   // MaterialIcons' only glove is the fingerless kind, which boxers do not wear.
   if (name === 'sports-mma') {
-    return (
-      <View aria-hidden style={style}>
-        <GloveIcon size={size} fill={colors[color]} />
-      </View>
-    );
+    return <GloveIcon size={size} fill={StyleSheet.flatten(style)?.color ?? colors[color]} />;
   }
   return <MaterialIcons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
 }
