@@ -27,8 +27,8 @@ function createCameraPhoto() {
 }
 
 async function fillPost(page: Page, title: string) {
-  await page.getByText('장비', { exact: true }).last().click();
   await page.getByRole('textbox', { name: '제목' }).fill(title);
+  await page.getByRole('radio', { name: '장비' }).click();
   await page.getByRole('textbox', { name: '내용' }).fill('오늘 도착했어요.');
 }
 

@@ -24,7 +24,7 @@ export function PostArticle({ post }: { post: Post }): ReactElement {
   const hiddenKind = post.status === 'removed' ? 'removed' : 'hidden';
 
   return (
-    <Column gap="lg">
+    <Column testID="post-body" gap="lg">
       {post.status !== 'visible' && (
         <Notice
           tone={hiddenKind === 'removed' ? 'danger' : 'warning'}

@@ -89,9 +89,9 @@ export function usePostForm(options: PostFormOptions): PostForm {
         setUploadedCount(count);
       }),
     onMutate: () => setUploadedCount(0),
-    onSuccess: async (_result, { photos }) => {
+    onSuccess: (_result, { photos }) => {
       void refreshPostLists(queryClient);
-      await discardDraft(photos);
+      void discardDraft(photos);
     },
     onSettled: () => {
       isSubmittingRef.current = false;

@@ -25,7 +25,7 @@ jest.mock('expo-image-manipulator', () => {
 });
 
 async function fillRequiredFields() {
-  fireEvent.press(await screen.findByText('Gear'));
+  fireEvent.press(await screen.findByRole('radio', { name: 'Gear' }));
   await typeText('Title', 'New gloves');
   await typeText('Text', 'They arrived today.');
 }
