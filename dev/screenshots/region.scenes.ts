@@ -19,7 +19,7 @@ async function detectRegion(page: Page, expectedText: string): Promise<void> {
 }
 
 defineScenes('region', [
-  createScene('list', (page) => page.getByText('종로구').waitFor()),
+  createScene('list', (page) => page.getByText('강동구').waitFor()),
   createScene('search', (page) => page.getByRole('searchbox').fill('중구')),
   createScene('no-results', (page) => page.getByRole('searchbox').fill('역삼동')),
   createScene('detected', async (page) => {
@@ -31,14 +31,10 @@ defineScenes('region', [
     await page.context().grantPermissions([]);
     await detectRegion(page, '위치 권한이 꺼져 있어요');
   }),
-  {
-    name: 'saved',
-    login: 'member',
-    path: '/',
-    async prepare(page) {
-      await page.getByRole('button', { name: '내 지역' }).click();
-      await page.getByRole('button', { name: '지역 바꾸기' }).click();
-      await page.getByText('지금 설정된 지역').waitFor();
-    },
-  },
+  createScene('saved', async (page) => {
+    await page.getByRole('radio', { name: '경기' }).click();
+    await page.getByRole('button', { name: '과천시' }).click();
+    await page.getByRole('button', { name: '지역 바꾸기' }).click();
+    await page.getByText('지금 설정된 지역').waitFor();
+  }),
 ]);

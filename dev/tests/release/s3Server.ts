@@ -70,13 +70,13 @@ function createS3App() {
 
 /** Uses the real server at `TEST_S3_BUCKET_URL` if that is set, and starts a small one if not. */
 export async function startS3Server() {
-  const { TEST_S3_BUCKET_URL, TEST_S3_ACCESS_KEY_ID, TEST_S3_SECRET_ACCESS_KEY } = process.env;
-  const server = TEST_S3_BUCKET_URL ? null : await startLocalServer(createS3App());
+  const bucketUrl = process.env.TEST_S3_BUCKET_URL;
+  const server = bucketUrl ? null : await startLocalServer(createS3App());
   return {
     variables: {
-      S3_BUCKET_URL: TEST_S3_BUCKET_URL ?? `${server?.url}/bucket`,
-      S3_ACCESS_KEY_ID: TEST_S3_ACCESS_KEY_ID ?? CREDENTIALS.accessKeyId,
-      S3_SECRET_ACCESS_KEY: TEST_S3_SECRET_ACCESS_KEY ?? CREDENTIALS.secretAccessKey,
+      S3_BUCKET_URL: bucketUrl ?? `${server?.url}/bucket`,
+      S3_ACCESS_KEY_ID: process.env.TEST_S3_ACCESS_KEY_ID ?? CREDENTIALS.accessKeyId,
+      S3_SECRET_ACCESS_KEY: process.env.TEST_S3_SECRET_ACCESS_KEY ?? CREDENTIALS.secretAccessKey,
     },
     stop: () => server?.stop(),
   };

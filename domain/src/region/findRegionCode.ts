@@ -8,7 +8,7 @@ interface Boundary {
 }
 
 function loadBoundaries(): Boundary[] {
-  // eslint-disable-next-line @typescript-eslint/no-require-imports -- evaluated on first use, not at launch
+  // Unlike an import, this is evaluated on first use and not at launch.
   return require('./boundaries.generated.json');
 }
 

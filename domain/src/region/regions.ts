@@ -9,7 +9,7 @@ export interface Region {
 }
 
 /** By the first two digits of a region's code, in the order that lists show. */
-const PROVINCES = [
+export const PROVINCES = [
   { code: '11', ko: '서울', en: 'Seoul' },
   { code: '41', ko: '경기', en: 'Gyeonggi' },
   { code: '28', ko: '인천', en: 'Incheon' },
@@ -42,4 +42,9 @@ export function getRegionName(code: string, locale: Locale): string | null {
   // Sejong is a province of one city.
   if (name.ko === '세종시') return name[locale];
   return locale === 'ko' ? `${province.ko} ${name.ko}` : `${name.en}, ${province.en}`;
+}
+
+/** Returns the province that a picker shows first: that of the saved region, or Seoul. */
+export function getInitialProvinceCode(regionCode: string | null): string {
+  return PROVINCES.find(({ code }) => regionCode?.startsWith(code))?.code ?? '11';
 }

@@ -1,5 +1,5 @@
 import { REGIONS } from './regions';
-import { searchRegions } from './searchRegions';
+import { listProvinceRegions, searchRegions } from './searchRegions';
 
 function searchCodes(query: string): string[] {
   return searchRegions(query).map(({ code }) => code);
@@ -19,5 +19,16 @@ describe('searchRegions', () => {
 
   it('lists every region for an empty query', () => {
     expect(searchRegions('')).toEqual(REGIONS);
+  });
+});
+
+describe('listProvinceRegions', () => {
+  it.each([
+    ['ko', ['서귀포시', '제주시']],
+    ['en', ['Jeju-si', 'Seogwipo-si']],
+  ] as const)('sorts by the name in %s', (locale, expectedNames) => {
+    expect(listProvinceRegions('50', locale).map(({ name }) => name[locale])).toEqual(
+      expectedNames,
+    );
   });
 });

@@ -1,4 +1,5 @@
-import { searchRegions } from '@onetwo/domain/region/searchRegions';
+import { getInitialProvinceCode } from '@onetwo/domain/region/regions';
+import { listProvinceRegions, searchRegions } from '@onetwo/domain/region/searchRegions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateSettings } from '../../hooks/account/useUpdateSettings';
@@ -9,6 +10,7 @@ import { EmptyState } from '../common/EmptyState';
 import { ListRow } from '../common/ListRow';
 import { ListSheet } from '../common/ListSheet';
 import { SearchField } from '../common/SearchField';
+import { ProvinceChips } from './ProvinceChips';
 import { RegionDetector } from './RegionDetector';
 
 interface RegionSheetProps {
@@ -36,7 +38,10 @@ function OpenRegionSheet({ onClose, onSelect }: Omit<RegionSheetProps, 'isOpen'>
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const locale = useSettingsStore((settings) => settings.locale);
+  const savedCode = useSettingsStore((settings) => settings.regionCode);
+  const [provinceCode, setProvinceCode] = useState(getInitialProvinceCode(savedCode));
   const updateSettings = useUpdateSettings();
+  const isSearching = query.trim() !== '';
 
   function selectRegion(regionCode: string): void {
     updateSettings({ regionCode });
@@ -53,20 +58,20 @@ function OpenRegionSheet({ onClose, onSelect }: Omit<RegionSheetProps, 'isOpen'>
         <SearchField value={query} onChangeText={setQuery} placeholder={t('region.search')} />
       }
       ListHeaderComponent={
-        query === '' ? (
+        !isSearching ? (
           <>
             <RegionDetector onConfirm={selectRegion} />
             <SavedRegionRow onClear={() => updateSettings({ regionCode: null })} />
+            <ProvinceChips selectedCode={provinceCode} onSelect={setProvinceCode} />
           </>
         ) : null
       }
-      data={searchRegions(query)}
+      data={isSearching ? searchRegions(query) : listProvinceRegions(provinceCode, locale)}
       keyExtractor={({ code }) => code}
       renderItem={({ item: { code, name, province } }) => (
         <ListRow
           title={name[locale]}
-          value={province[locale]}
-          trailing={null}
+          value={isSearching ? province[locale] : undefined}
           onPress={() => selectRegion(code)}
         />
       )}

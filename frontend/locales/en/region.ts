@@ -1,6 +1,7 @@
 export const region = {
   title: 'My region',
   search: 'Search cities and districts',
+  province: 'Province',
   detect: 'Use current location',
   privacy: 'Your location stays on this phone. Only the district is saved.',
   detected: 'Is this where you are?',

@@ -1,6 +1,7 @@
 export const region = {
   title: '내 지역',
   search: '시·군·구 검색',
+  province: '시·도',
   detect: '현재 위치로 찾기',
   privacy: '위치는 휴대폰 안에서만 쓰고, 시·군·구만 저장해요.',
   detected: '지금 계신 곳이 여기인가요?',
