@@ -11,7 +11,8 @@ import { useUid } from '../account/useSession';
 import { useServices } from '../common/useServices';
 import { usePagePersister } from '../community/usePagePersister';
 
-type AlbumQuery = UseInfiniteQueryResult<InfiniteData<NewestPage<AlbumItem>>>;
+type AlbumPage = NewestPage<AlbumItem>;
+type AlbumQuery = UseInfiniteQueryResult<InfiniteData<AlbumPage>>;
 
 export function getAlbumQueryKey(userId: string): QueryKey {
   return ['album', userId];
@@ -20,13 +21,13 @@ export function getAlbumQueryKey(userId: string): QueryKey {
 function useAlbumPages(userId: string, kind: AlbumItem['kind']): AlbumQuery {
   const services = useServices();
   const viewerId = useUid();
-  const persister = usePagePersister<NewestPage<AlbumItem>, PageCursor | null>();
+  const persister = usePagePersister<AlbumPage, PageCursor | null>();
   // Another member can hide their videos at any time, so those are neither stored nor reused.
   const isCacheable = kind === 'photo' || viewerId === userId;
-  return useInfiniteQuery({
+  return useInfiniteQuery<AlbumPage, Error, InfiniteData<AlbumPage>, QueryKey, PageCursor | null>({
     queryKey: [...getAlbumQueryKey(userId), kind, viewerId],
     queryFn: ({ pageParam }) => fetchAlbumPage(services, userId, kind, pageParam),
-    initialPageParam: null as PageCursor | null,
+    initialPageParam: null,
     getNextPageParam: ({ nextCursor }) => nextCursor,
     ...(isCacheable ? { persister } : { gcTime: 0, staleTime: 0 }),
   });
