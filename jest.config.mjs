@@ -72,6 +72,7 @@ export default {
       displayName: 'functions',
       testMatch: ['<rootDir>/dev/tests/functions/**/*.test.ts'],
     },
+    { ...nodeProject, displayName: 'build', testMatch: ['<rootDir>/dev/tests/build/**/*.test.ts'] },
     createFlowProject('ios'),
     createFlowProject('android'),
   ],
