@@ -1,11 +1,20 @@
+import { createUploadsFunctions } from '@onetwo/backend/uploads/functions';
 import { createComment, createPost } from '../../seed/moderationDocuments';
 import {
   callAs,
+  context,
   createMember,
   functions,
   getRefusalReason,
   writeDocuments,
 } from '../support/functions';
+
+// Only the production entry deploys this group, because the fake media store needs no signature.
+for (const [name, definition] of Object.entries(
+  createUploadsFunctions(context, { signUpload: jest.fn() }),
+)) {
+  Object.assign(functions, { [`uploads-${name}`]: definition });
+}
 
 /** `suspended` has every role, so only the suspension can stop them. */
 const CALLERS = ['guest', 'member', 'coach', 'wrongCoach', 'suspended', 'operator'] as const;
@@ -48,6 +57,7 @@ const MATRIX: Record<string, MatrixRow> = {
   },
 
   'profile-removeFollower': ACTIVE_MEMBER,
+  'uploads-createUpload': SIGNED_IN,
 
   'gyms-leaveGym': SIGNED_IN,
   'gyms-decideMemberships': createCoachRow({ userIds: ['member'], status: 'verified' }),
