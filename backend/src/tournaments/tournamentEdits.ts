@@ -3,11 +3,11 @@ import { AppError } from '@onetwo/domain/common/errors';
 import type { Bout } from '@onetwo/domain/tournaments/bout';
 import type { OperatorInput, TournamentFields } from '@onetwo/domain/tournaments/operatorInputs';
 import {
-  addCalendarDays,
   countDaysBetween,
   tournamentSchema,
   type Tournament,
 } from '@onetwo/domain/tournaments/tournament';
+import { addCalendarDays } from '@onetwo/domain/training/days';
 import { Timestamp, type DocumentData } from 'firebase-admin/firestore';
 import type { BackendContext } from '../common/context';
 import { parseSnapshot } from '../common/documents';

@@ -2,6 +2,13 @@ import { CORNERS, getAdvancingEntrant, getOppositeCorner, type Bout, type Corner
 import { getCategoryKey, getLabelKey, groupByKey } from './labels';
 import type { ImportRow } from './operatorInputs';
 
+/**
+ * Tried in order: names and gyms, which tell namesakes apart; names alone, for a corrected gym; then,
+ * for a corner that the sheet leaves undecided, one that an operator filled in or a bout decides.
+ */
+const STRICTNESS_LEVELS = ['gyms', 'names', 'filledIn', 'sourced'] as const;
+type Strictness = (typeof STRICTNESS_LEVELS)[number];
+
 /** Returns `bout` with its corners exchanged. The same boxer remains the winner. */
 function swapCorners(bout: Bout): Bout {
   const swappedFields = Object.entries(bout).map(([field, value]) => [
@@ -36,12 +43,21 @@ export function matchImportRows(storedBouts: Bout[], rows: ImportRow[]): Map<num
   const matches = new Map<number, Bout>();
   const matchedIds = new Set<string>();
 
-  function isSameCorner(row: ImportRow, bout: Bout, corner: Corner): boolean {
+  function isSameCorner(
+    row: ImportRow,
+    bout: Bout,
+    corner: Corner,
+    strictness: Strictness,
+  ): boolean {
     const { name, sourceRow } = row[corner];
     const storedName = bout[`${corner}Name`];
     if (name !== null) return storedName !== null && getLabelKey(name) === getLabelKey(storedName);
     const storedSourceId = bout[`${corner}SourceBoutId`];
-    if (sourceRow === null) return storedName === null || storedSourceId !== null;
+    if (sourceRow === null) {
+      if (storedSourceId !== null) return strictness === 'sourced';
+      const isSameStage = row.date === bout.date && row.round === bout.round;
+      return storedName === null || (strictness === 'filledIn' && isSameStage);
+    }
     const source = matches.get(sourceRow);
     if (!source) return false;
     return (
@@ -50,7 +66,7 @@ export function matchImportRows(storedBouts: Bout[], rows: ImportRow[]): Map<num
   }
 
   /** Returns whether any row was newly matched. */
-  function matchRemainingRows(requiresSameGyms: boolean): boolean {
+  function matchRemainingRows(strictness: Strictness): boolean {
     const previousCount = matches.size;
     for (const row of rows.filter((candidate) => !matches.has(candidate.row))) {
       const match = candidatesByCategory
@@ -58,8 +74,8 @@ export function matchImportRows(storedBouts: Bout[], rows: ImportRow[]): Map<num
         ?.find(
           (bout) =>
             !matchedIds.has(bout.id) &&
-            CORNERS.every((corner) => isSameCorner(row, bout, corner)) &&
-            (!requiresSameGyms || hasSameGyms(row, bout)),
+            CORNERS.every((corner) => isSameCorner(row, bout, corner, strictness)) &&
+            (strictness !== 'gyms' || hasSameGyms(row, bout)),
         );
       if (!match) continue;
       matches.set(row.row, match);
@@ -68,9 +84,8 @@ export function matchImportRows(storedBouts: Bout[], rows: ImportRow[]): Map<num
     return matches.size > previousCount;
   }
 
-  // Gyms tell namesakes apart, but a corrected gym name must still match. A row can match only
-  // after its source rows, which may come later in the sheet, so the passes repeat.
+  // A row can match only after its source rows, which may come later, so the passes repeat.
   let hasProgress = true;
-  while (hasProgress) hasProgress = matchRemainingRows(true) || matchRemainingRows(false);
+  while (hasProgress) hasProgress = STRICTNESS_LEVELS.some(matchRemainingRows);
   return matches;
 }

@@ -79,6 +79,11 @@ it('matches a bout whose gym name was corrected', () => {
   });
 });
 
+it('matches an undecided corner that an operator has since filled in', () => {
+  const { bouts } = importRows(storedBouts, ['1,A,-65kg,가,강남복싱,미정,', ...LINES.slice(1)]);
+  expect(bouts).toEqual(storedBouts);
+});
+
 describe('a new pairing', () => {
   const linkedBouts = storedBouts.map((bout) =>
     bout.id === 'old-3' ? { ...bout, redUserId: 'kim' } : bout,

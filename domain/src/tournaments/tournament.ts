@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { calendarDateSchema, getSeoulInstant } from '../common/calendar';
 import { idSchema, instantSchema } from '../common/document';
+import { addCalendarDays, getDayIndex } from '../training/days';
 
 export const DAY_MS = 24 * 60 * 60_000;
 export const TOURNAMENT_MAX_DAYS = 14;
@@ -39,14 +40,8 @@ export function getTournamentPhase(tournament: Tournament, today: string): Tourn
   return today > tournament.endDate ? 'finished' : 'live';
 }
 
-// A calendar date parses as midnight UTC, where every day has the same length.
-
-export function addCalendarDays(calendarDate: string, dayCount: number): string {
-  return new Date(Date.parse(calendarDate) + dayCount * DAY_MS).toISOString().slice(0, 10);
-}
-
 export function countDaysBetween(fromDate: string, toDate: string): number {
-  return (Date.parse(toDate) - Date.parse(fromDate)) / DAY_MS;
+  return getDayIndex(toDate) - getDayIndex(fromDate);
 }
 
 export function listTournamentDates({

@@ -1,22 +1,24 @@
 import { getSeoulDate } from '@onetwo/domain/common/calendar';
 import { boutSchema, type Bout } from '@onetwo/domain/tournaments/bout';
 import {
-  addCalendarDays,
   TOURNAMENT_MAX_DAYS,
   tournamentSchema,
   type Tournament,
 } from '@onetwo/domain/tournaments/tournament';
+import { addCalendarDays } from '@onetwo/domain/training/days';
 import {
   collection,
   doc,
   limit,
+  onSnapshot,
   orderBy,
   query,
   where,
   type QueryConstraint,
+  type QuerySnapshot,
 } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
-import { fetchDocuments, watchDocument, watchDocuments, type Subscribe } from '../common/documents';
+import { fetchDocuments, parseSnapshot, watchDocument, type Subscribe } from '../common/documents';
 
 /** A month's grid also shows up to 6 days of the month before and of the month after. */
 const GRID_MARGIN_DAYS = 6;
@@ -72,9 +74,23 @@ export function watchTournament(
   return watchDocument(doc(firestore, 'tournaments', tournamentId), tournamentSchema);
 }
 
+/** Parses only the changed documents: a result would otherwise parse all of a tournament's bouts. */
 export function watchBouts(
   { firestore }: FirebaseClients,
   tournamentId: string,
 ): Subscribe<Bout[]> {
-  return watchDocuments(collection(firestore, 'tournaments', tournamentId, 'bouts'), boutSchema);
+  return (onData, onError) => {
+    const boutsById = new Map<string, Bout>();
+    function applySnapshot(snapshot: QuerySnapshot): void {
+      for (const { type, doc: changed } of snapshot.docChanges()) {
+        const bout = type === 'removed' ? null : parseSnapshot(changed, boutSchema);
+        if (bout) boutsById.set(changed.id, bout);
+        else boutsById.delete(changed.id);
+      }
+      // Offline, the first snapshot is empty and would erase the cached bouts.
+      if (!snapshot.metadata.fromCache) onData([...boutsById.values()]);
+    }
+    const reference = collection(firestore, 'tournaments', tournamentId, 'bouts');
+    return onSnapshot(reference, { includeMetadataChanges: true }, applySnapshot, onError);
+  };
 }

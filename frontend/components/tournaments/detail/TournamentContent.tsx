@@ -46,6 +46,7 @@ export function TournamentContent({ tournament, bouts }: TournamentData): ReactE
   const { requestPermission } = useNotificationPermission();
   const [segment, setSegment] = useState<Segment>(bouts.length > 0 ? 'bouts' : 'info');
   const [query, setQuery] = useState('');
+  const [isSearchFocused, setIsSearchFocused] = useState(false);
   const [isGymOnly, setIsGymOnly] = useState(false);
   const [chosenRingDay, setChosenRingDay] = useState<RingDay | null>(null);
   const [selectedBoutId, setSelectedBoutId] = useState<string | null>(null);
@@ -63,17 +64,21 @@ export function TournamentContent({ tournament, bouts }: TournamentData): ReactE
     query.trim() === '' && !isGymOnly
       ? null
       : (bout: Bout) => matchesQuery(bout) && (!isGymOnly || isGymBout(bout, viewer));
+  // The cards above the search field make way, so that the matches fit above the keyboard.
+  const isSearching = isSearchFocused || query !== '';
   const showsClaimHint =
     ownBouts.length === 0 && bouts.some((bout) => isBoutPending(tournament, bout, today));
 
   function selectSegment(nextSegment: Segment): void {
     setSegment(nextSegment);
     setIsScrolled(false);
+    setIsSearchFocused(false);
   }
 
   function claimEntrant(entrantId: string | null): void {
     setSelectedBoutId(null);
     setChosenRingDay(null);
+    setQuery('');
     requireMember((uid) =>
       saveClaim.mutate({ uid, entrantId }, { onSuccess: () => entrantId && requestPermission() }),
     );
@@ -89,16 +94,18 @@ export function TournamentContent({ tournament, bouts }: TournamentData): ReactE
         {tournament.status === 'cancelled' && (
           <Notice tone="danger" message={t('tournaments.info.cancelled')} />
         )}
-        <OwnBoutSection
-          tournament={tournament}
-          index={index}
-          viewer={viewer}
-          ownBouts={ownBouts}
-          nextBout={nextBout}
-          now={now}
-          onSelectBout={setSelectedBoutId}
-        />
-        {showsClaimHint && (
+        {!isSearching && (
+          <OwnBoutSection
+            tournament={tournament}
+            index={index}
+            viewer={viewer}
+            ownBouts={ownBouts}
+            nextBout={nextBout}
+            now={now}
+            onSelectBout={setSelectedBoutId}
+          />
+        )}
+        {showsClaimHint && !isSearching && (
           <Notice tone="primary" icon="sports-mma" message={t('tournaments.claim.hint')} />
         )}
         <Segments
@@ -111,6 +118,8 @@ export function TournamentContent({ tournament, bouts }: TournamentData): ReactE
             <SearchField
               value={query}
               onChangeText={setQuery}
+              onFocus={() => setIsSearchFocused(true)}
+              onBlur={() => setIsSearchFocused(false)}
               placeholder={t('tournaments.filters.search')}
               style={styles.fill}
             />

@@ -3,7 +3,8 @@ import {
   BOUT_MINUTES_RANGE,
   TOURNAMENT_TEXT_MAX_LENGTH,
 } from '@onetwo/domain/tournaments/operatorInputs';
-import type { Tournament } from '@onetwo/domain/tournaments/tournament';
+import { countDaysBetween, type Tournament } from '@onetwo/domain/tournaments/tournament';
+import { addCalendarDays } from '@onetwo/domain/training/days';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
@@ -26,7 +27,7 @@ function TournamentForm({ tournament }: { tournament: Tournament | null }): Reac
   const newId = useNewDocumentId();
   const saveTournament = useOperatorAction('saveTournament');
   const [expectedRevision, setExpectedRevision] = useState(tournament?.revision ?? 0);
-  const { control, formState, handleSubmit, reset } = useForm({
+  const { control, formState, getValues, handleSubmit, reset, setValue } = useForm({
     resolver: zodResolver(tournamentFormSchema),
     defaultValues: getTournamentFormValues(tournament),
   });
@@ -39,6 +40,13 @@ function TournamentForm({ tournament }: { tournament: Tournament | null }): Reac
       { onSuccess: () => leave(tournament ? undefined : openCreated) },
     );
   });
+
+  /** Keeps the number of days, so that a postponement is one change. */
+  function changeStartDate(startDate: string): void {
+    const dayCount = countDaysBetween(getValues('startDate'), getValues('endDate'));
+    setValue('startDate', startDate, { shouldDirty: true });
+    setValue('endDate', addCalendarDays(startDate, Math.max(0, dayCount)), { shouldDirty: true });
+  }
 
   function loadLatest(latest: Tournament): void {
     reset(getTournamentFormValues(latest), { keepDirtyValues: true });
@@ -76,7 +84,7 @@ function TournamentForm({ tournament }: { tournament: Tournament | null }): Reac
             <DateField
               label={t(`tournaments.form.${name}`)}
               value={field.value}
-              onChange={field.onChange}
+              onChange={name === 'startDate' ? changeStartDate : field.onChange}
               error={fieldState.error?.message}
             />
           )}

@@ -3,7 +3,8 @@ import {
   tournamentFieldsSchema,
   type TournamentFields,
 } from '@onetwo/domain/tournaments/operatorInputs';
-import { addCalendarDays, type Tournament } from '@onetwo/domain/tournaments/tournament';
+import { type Tournament } from '@onetwo/domain/tournaments/tournament';
+import { addCalendarDays } from '@onetwo/domain/training/days';
 import * as z from 'zod';
 
 /** The form edits both lists as comma-separated text. */
