@@ -54,7 +54,10 @@ export function TournamentCard({
             {tournament.name}
           </Text>
           <Text variant="caption" color="textSecondary" numberOfLines={2}>
-            {formatDateRange(formatter, tournament)} · {tournament.venue}
+            {formatDateRange(formatter, tournament)}
+          </Text>
+          <Text variant="caption" color="textSecondary" numberOfLines={1}>
+            {tournament.venue}
           </Text>
         </Column>
       </Touchable>

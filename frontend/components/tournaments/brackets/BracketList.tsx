@@ -27,12 +27,11 @@ function PodiumRow({ bracket }: { bracket: Bracket }): ReactElement | null {
         label={`${t('tournaments.brackets.champion')} ${champion.name}`}
       />
       {runnerUp && <Pill label={`${t('tournaments.brackets.runnerUp')} ${runnerUp.name}`} />}
-      {thirds.map(({ id, name }) => (
+      {thirds.length > 0 && (
         <Pill
-          key={id}
-          label={`${t(thirds.length > 1 ? 'tournaments.brackets.jointThird' : 'tournaments.brackets.third')} ${name}`}
+          label={`${t(thirds.length > 1 ? 'tournaments.brackets.jointThird' : 'tournaments.brackets.third')} ${thirds.map(({ name }) => name).join(' · ')}`}
         />
-      ))}
+      )}
     </Row>
   );
 }

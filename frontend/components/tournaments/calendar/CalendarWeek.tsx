@@ -12,6 +12,8 @@ import { PHASE_COLORS } from '../phaseColors';
 
 const DAY_SIZE = 26;
 const LANE_HEIGHT = 18;
+/** A bar has room for a few characters, which "제12회" or "2027" would use up. */
+const EDITION_PREFIX = /^(\d{4}년?\s+)?(제\s?\d+회\s+)?/;
 
 interface CalendarWeekProps {
   week: string[];
@@ -101,7 +103,7 @@ export function CalendarWeek({
                 numberOfLines={1}
                 style={phase === 'cancelled' && styles.cancelled}
               >
-                {tournament.name}
+                {tournament.name.replace(EDITION_PREFIX, '')}
               </Text>
             </View>
           </View>

@@ -9,8 +9,8 @@ import { useFavoriteIds } from '../../../hooks/tournaments/useFavorites';
 import { useNow } from '../../../hooks/tournaments/useNow';
 import { useTournaments } from '../../../hooks/tournaments/useTournaments';
 import { getSeoulMonth } from '../../../services/tournaments/tournaments';
-import { Chip } from '../../common/Chip';
 import { EmptyState } from '../../common/EmptyState';
+import { IconButton } from '../../common/IconButton';
 import { List } from '../../common/List';
 import { ListSkeleton } from '../../common/ListSkeleton';
 import { QueryView } from '../../common/QueryView';
@@ -72,15 +72,13 @@ export function TournamentCalendarScreen(): ReactElement {
       isTab
       header={
         <TabHeader title={t('tournaments.title')}>
-          <View style={styles.filter}>
-            <Chip
-              size="small"
-              icon={isStarredOnly ? 'star' : 'star-border'}
-              label={t('tournaments.calendar.favorites')}
-              isSelected={isStarredOnly}
-              onPress={() => setIsStarredOnly(!isStarredOnly)}
-            />
-          </View>
+          <IconButton
+            icon={isStarredOnly ? 'star' : 'star-border'}
+            variant={isStarredOnly ? 'filled' : 'plain'}
+            label={t('tournaments.calendar.favorites')}
+            isSelected={isStarredOnly}
+            onPress={() => setIsStarredOnly(!isStarredOnly)}
+          />
         </TabHeader>
       }
     >
@@ -141,6 +139,5 @@ export function TournamentCalendarScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  filter: { marginRight: spacing.sm },
   section: { paddingTop: spacing.lg },
 });

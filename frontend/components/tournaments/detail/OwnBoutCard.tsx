@@ -10,6 +10,7 @@ import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
 import { createStyles } from '../../theme/createStyles';
 import { radius, spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import type { BoutIndex } from '../boutIndex';
 import { formatBoutTitle, formatCornerName, formatSlot } from '../boutLabels';
 import { CornerTag } from '../bouts/CornerTag';
@@ -38,6 +39,7 @@ export function OwnBoutCard({
 }: OwnBoutCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { fontScale } = useTheme();
   const { formatDate } = useFormat();
   const { remainingCount, time, basis, isInProgress } = useBoutCountdown({
     tournament,
@@ -56,7 +58,7 @@ export function OwnBoutCard({
           </Text>
           {` · ${formatBoutTitle(t, bout, index.roundSizes.get(bout.id))}`}
         </Text>
-        <Text variant="display" color="onBand">
+        <Text variant={fontScale > 1 ? 'title' : 'display'} color="onBand">
           {formatSlot(t, bout)}
         </Text>
         {isInProgress ? (

@@ -114,14 +114,14 @@ export function TournamentContent({ tournament, bouts }: TournamentData): ReactE
           onChange={selectSegment}
         />
         {segment !== 'info' && bouts.length > 0 && (
-          <Row gap="sm">
+          <Row isWrapping style={styles.filters}>
             <SearchField
               value={query}
               onChangeText={setQuery}
               onFocus={() => setIsSearchFocused(true)}
               onBlur={() => setIsSearchFocused(false)}
               placeholder={t('tournaments.filters.search')}
-              style={styles.fill}
+              style={styles.search}
             />
             {viewer.gymIds.length > 0 && (
               <Chip
@@ -187,6 +187,8 @@ export function TournamentContent({ tournament, bouts }: TournamentData): ReactE
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
+  filters: { columnGap: spacing.sm },
+  search: { flexGrow: 1, flexBasis: 220 },
   header: { paddingVertical: spacing.xs },
   gutter: { paddingHorizontal: GUTTER },
 });

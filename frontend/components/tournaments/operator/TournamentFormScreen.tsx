@@ -113,6 +113,7 @@ function TournamentForm({ tournament }: { tournament: Tournament | null }): Reac
           label={t(`tournaments.form.${name}`)}
           hint={t(`tournaments.form.${name}Hint`)}
           autoCapitalize="none"
+          multiline={name === 'weightClasses'}
           // An error of one list item has no message at the field's own path.
           error={formState.errors[name] && 'tournaments.errors.invalidListItem'}
         />
