@@ -268,7 +268,7 @@ export const tournaments = {
     wholeSheet: 'The whole sheet',
     added: 'New',
     matched: 'Matched',
-    removed: 'Removed',
+    removed: 'Remove',
     addedBouts: 'Bouts to add',
     removedBouts: 'No longer on the sheet, to be removed',
     retainedBouts: 'Not on the sheet, but kept',

@@ -6,7 +6,7 @@ import { parseBoutSheet } from '@onetwo/domain/tournaments/parseBoutSheet';
 import { planImport } from '@onetwo/domain/tournaments/planImport';
 import { getDefaultRingDay } from '@onetwo/domain/tournaments/ringSchedule';
 import type { SheetError } from '@onetwo/domain/tournaments/sheet/sheetError';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
@@ -37,7 +37,7 @@ function ImportForm({ tournament, bouts }: TournamentData): ReactElement {
   const [defaults, setDefaults] = useState<RingDay>(() =>
     getDefaultRingDay(tournament, getSeoulDate(Date.now())),
   );
-  const text = useDeferredValue(file?.text ?? pastedText);
+  const text = file?.text ?? pastedText;
   const hasInput = file !== null || text.trim() !== '';
   const { leave } = useDiscardGuard(hasInput);
 
