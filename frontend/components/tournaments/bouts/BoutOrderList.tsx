@@ -49,13 +49,18 @@ export function BoutOrderList({
 }: BoutOrderListProps): ReactElement {
   const { t } = useTranslation();
   const { formatShortDate } = useFormat();
-  const [showsEarlierBouts, setShowsEarlierBouts] = useState(false);
+  // The hidden bouts follow the results until the user scrolls, after which no row may shift.
+  const [hiddenLimits, setHiddenLimits] = useState<Record<string, number>>({});
+  const ringDayKey = `${ringDay.date}|${ringDay.ring}`;
   const bouts = isMatch
     ? index.bouts.filter(isMatch).sort(compareBouts)
     : listRingBouts(index.bouts, ringDay);
   const currentBout = isMatch ? null : findBoutInProgress(tournament, bouts, now);
   const currentIndex = currentBout ? bouts.indexOf(currentBout) : 0;
-  const hiddenCount = showsEarlierBouts ? 0 : Math.max(0, currentIndex - RECENT_RESULT_COUNT);
+  const hiddenCount = Math.min(
+    Math.max(0, currentIndex - RECENT_RESULT_COUNT),
+    hiddenLimits[ringDayKey] ?? Infinity,
+  );
   const items: Item[] = [
     ...(hiddenCount > 0 ? (['earlierBouts'] as const) : []),
     ...bouts
@@ -63,6 +68,10 @@ export function BoutOrderList({
       .flatMap((bout): Item[] => (bout === currentBout ? ['inProgress', bout] : [bout])),
   ];
   const showsDates = isMatch !== null && tournament.startDate !== tournament.endDate;
+
+  function limitHiddenCount(limit: number): void {
+    if (currentBout) setHiddenLimits({ ...hiddenLimits, [ringDayKey]: limit });
+  }
 
   function renderItem({ item }: { item: Item }): ReactElement {
     if (item === 'inProgress') return <InProgressMarker />;
@@ -73,7 +82,7 @@ export function BoutOrderList({
           size="small"
           icon="unfold-more"
           label={t('tournaments.bouts.showEarlier', { count: hiddenCount })}
-          onPress={() => setShowsEarlierBouts(true)}
+          onPress={() => limitHiddenCount(0)}
         />
       );
     }
@@ -97,6 +106,7 @@ export function BoutOrderList({
       keyExtractor={(item) => (typeof item === 'string' ? item : `bout-${item.id}`)}
       getItemType={(item) => (typeof item === 'string' ? item : 'bout')}
       renderItem={renderItem}
+      onScrollBeginDrag={() => limitHiddenCount(hiddenCount)}
       ListHeaderComponent={header}
       ListEmptyComponent={
         isMatch ? (
