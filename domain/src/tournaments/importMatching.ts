@@ -1,4 +1,11 @@
-import { CORNERS, getAdvancingEntrant, getOppositeCorner, type Bout, type Corner } from './bout';
+import {
+  CORNERS,
+  getAdvancingEntrant,
+  getOppositeCorner,
+  type Bout,
+  type Category,
+  type Corner,
+} from './bout';
 import { getCategoryKey, getLabelKey, groupByKey } from './labels';
 import type { ImportRow } from './operatorInputs';
 
@@ -23,6 +30,25 @@ function swapCorners(bout: Bout): Bout {
   };
 }
 
+/** Indexes the bouts, both ways round, so that a row is compared only with its boxer's bouts. */
+function createCandidateFinder(storedBouts: Bout[]): (row: ImportRow) => Bout[] {
+  const bouts = storedBouts.flatMap((bout) => [bout, swapCorners(bout)]);
+  const getBoxerKey = (category: Category, name: string | null): string =>
+    `${getCategoryKey(category)}|${getLabelKey(name ?? '')}`;
+  const boutsByCategory = groupByKey(bouts, getCategoryKey);
+  const boutsByBoxer = {
+    red: groupByKey(bouts, (bout) => getBoxerKey(bout, bout.redName)),
+    blue: groupByKey(bouts, (bout) => getBoxerKey(bout, bout.blueName)),
+  };
+  return (row) => {
+    const corner = CORNERS.find((candidate) => row[candidate].name !== null);
+    const candidates = corner
+      ? boutsByBoxer[corner].get(getBoxerKey(row, row[corner].name))
+      : boutsByCategory.get(getCategoryKey(row));
+    return candidates ?? [];
+  };
+}
+
 function hasSameGyms(row: ImportRow, bout: Bout): boolean {
   return CORNERS.every(
     (corner) =>
@@ -36,10 +62,8 @@ function hasSameGyms(row: ImportRow, bout: Bout): boolean {
  * row has them. Ring and order are ignored, because a revised sheet renumbers its bouts.
  */
 export function matchImportRows(storedBouts: Bout[], rows: ImportRow[]): Map<number, Bout> {
-  const candidatesByCategory = groupByKey(
-    storedBouts.flatMap((bout) => [bout, swapCorners(bout)]),
-    getCategoryKey,
-  );
+  const findCandidates = createCandidateFinder(storedBouts);
+  const searches = rows.map((row) => ({ row, candidates: findCandidates(row) }));
   const matches = new Map<number, Bout>();
   const matchedIds = new Set<string>();
 
@@ -68,15 +92,14 @@ export function matchImportRows(storedBouts: Bout[], rows: ImportRow[]): Map<num
   /** Returns whether any row was newly matched. */
   function matchRemainingRows(strictness: Strictness): boolean {
     const previousCount = matches.size;
-    for (const row of rows.filter((candidate) => !matches.has(candidate.row))) {
-      const match = candidatesByCategory
-        .get(getCategoryKey(row))
-        ?.find(
-          (bout) =>
-            !matchedIds.has(bout.id) &&
-            CORNERS.every((corner) => isSameCorner(row, bout, corner, strictness)) &&
-            (strictness !== 'gyms' || hasSameGyms(row, bout)),
-        );
+    for (const { row, candidates } of searches) {
+      if (matches.has(row.row)) continue;
+      const match = candidates.find(
+        (bout) =>
+          !matchedIds.has(bout.id) &&
+          CORNERS.every((corner) => isSameCorner(row, bout, corner, strictness)) &&
+          (strictness !== 'gyms' || hasSameGyms(row, bout)),
+      );
       if (!match) continue;
       matches.set(row.row, match);
       matchedIds.add(match.id);
