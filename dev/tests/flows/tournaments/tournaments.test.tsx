@@ -64,7 +64,7 @@ describe('a boxer', () => {
     await pressButton('Add to my record');
     await pressButton('Add');
 
-    await waitFor(() => expect(screen.queryByText('Add to my record')).toBeNull());
+    await waitFor(() => expect(screen.queryByText('Add to my record')).not.toBeOnTheScreen());
     expect(await readCollection('users/kim/fightResults')).toMatchObject([
       { tournamentName: 'River Cup', date, outcome: 'win', method: 'KO', opponentName: 'Blue B14' },
     ]);
@@ -102,7 +102,7 @@ describe('a star', () => {
     await setOnline(services, false);
     await pressButton('Star River Cup');
     await screen.findByText(/reach the server/);
-    await waitFor(() => expect(screen.queryByLabelText('Unstar River Cup')).toBeNull());
+    await waitFor(() => expect(screen.queryByLabelText('Unstar River Cup')).not.toBeOnTheScreen());
     expect(await readDocument('users/kim/favoriteTournaments/cup')).toBeUndefined();
   });
 });
