@@ -15,7 +15,7 @@ import {
   type UseInfiniteQueryResult,
   type UseMutationResult,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef } from 'react';
+import { useEffect, useRef } from 'react';
 import { createDocumentId } from '../../services/common/documents';
 import {
   createComment,
@@ -66,13 +66,12 @@ export function useComments(post: Post, focusedCommentId: string | null): Commen
 
   // The post is live, so its count announces new comments. A long thread waits for a refresh.
   const seenCountRef = useRef(post.commentCount);
-  const reloadShortThread = useEffectEvent(() => {
-    if (query.data?.pages.length === 1 && !query.hasNextPage) void query.refetch();
-  });
+  const isShortThread = query.data?.pages.length === 1 && !query.hasNextPage;
+  const { refetch } = query;
   useEffect(() => {
-    if (seenCountRef.current !== post.commentCount) reloadShortThread();
+    if (seenCountRef.current !== post.commentCount && isShortThread) void refetch();
     seenCountRef.current = post.commentCount;
-  }, [post.commentCount]);
+  }, [post.commentCount, isShortThread, refetch]);
 
   const loadedComments = query.data?.pages.flatMap(({ items }) => items) ?? [];
   const comments = filterBlocked(loadedComments, blockedUserIds, ({ authorId }) => authorId);

@@ -7,7 +7,7 @@ import {
   type ValidPostDraft,
 } from '@onetwo/domain/community/postDraft';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { logError } from '../../lib/logError';
 import {
@@ -65,21 +65,19 @@ export function usePostForm(options: PostFormOptions): PostForm {
     );
   }
 
-  const storeDraft = useEffectEvent((draft: PostDraft) => {
-    if (!hasDraftContent(draft)) {
-      setDraftStatus('unchanged');
-      void discardDraft([]);
-      return;
+  useEffect(() => {
+    function storeDraft({ values }: { values: PostDraft }): void {
+      const hasContent = hasDraftContent(values);
+      const storing = hasContent
+        ? writeDraft(services, owner, values)
+        : deleteDraft(services, owner, []);
+      storing.then(
+        () => setDraftStatus(hasContent ? 'stored' : 'unchanged'),
+        () => setDraftStatus(hasContent ? 'failed' : 'unchanged'),
+      );
     }
-    writeDraft(services, owner, draft).then(
-      () => setDraftStatus('stored'),
-      () => setDraftStatus('failed'),
-    );
-  });
-  useEffect(
-    () => subscribe({ formState: { values: true }, callback: ({ values }) => storeDraft(values) }),
-    [subscribe],
-  );
+    return subscribe({ formState: { values: true }, callback: storeDraft });
+  }, [subscribe, services, owner]);
 
   const publishing = useMutation({
     mutationFn: (draft: ValidPostDraft) =>
