@@ -5,23 +5,27 @@ import { getLoopbackUrl } from '../environment/ports';
 import { createFakeMediaStore } from '../fakes/mediaStore';
 import type { SeedContext } from './context';
 import { renderIllustration } from './illustrations';
+import { seedCommunity } from './community';
+import { seedGyms } from './gyms';
 import { seedMembers } from './members';
+import { seedMessages } from './messages';
+import { seedModeration } from './moderation';
+import { seedNotifications } from './notifications';
+import { seedProfile } from './profile';
+import { seedTournaments } from './tournaments';
+import { seedTraining } from './training';
 
-// PLACEHOLDER: static imports once every area has landed.
+/** In order: a seed may read what an earlier one wrote. */
 const SEEDS = [
   seedMembers,
-  ...[
-    'gyms',
-    'community',
-    'training',
-    'tournaments',
-    'profile',
-    'messages',
-    'notifications',
-    'moderation',
-  ]
-    .filter((area) => require('node:fs').existsSync(`${__dirname}/${area}.ts`))
-    .map((area) => require(`./${area}.ts`)[`seed${area[0]?.toUpperCase()}${area.slice(1)}`]),
+  seedGyms,
+  seedCommunity,
+  seedTraining,
+  seedTournaments,
+  seedProfile,
+  seedMessages,
+  seedNotifications,
+  seedModeration,
 ];
 
 const BATCH_SIZE = 500;

@@ -2,6 +2,9 @@ import 'react-native-gesture-handler/jestSetup';
 
 // Firestore's React Native build talks over XMLHttpRequest, which Node lacks.
 globalThis.XMLHttpRequest = class extends require('xhr2') {
+  // The emulator closes idle sockets, which fails a request that reuses one at that moment.
+  nodejsHttpAgent = new (require('node:http').Agent)({ keepAlive: false });
+
   // xhr2 logs a warning for the empty body that Firestore passes to a GET request.
   send(body: unknown) {
     super.send(body || null);
