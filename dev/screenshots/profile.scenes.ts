@@ -38,7 +38,7 @@ defineScenes('profile', [
     path: '/members/boxerkim',
     prepare: async (page) => {
       await page.getByRole('tab', { name: '게시글' }).click();
-      await page.getByTestId('post-row').first().waitFor();
+      await page.getByTestId('post-row').filter({ visible: true }).first().waitFor();
     },
   },
   {

@@ -1,7 +1,7 @@
 import { getConversationId } from '@onetwo/domain/messages/conversation';
 import type { Message } from '@onetwo/domain/messages/message';
 import type { OutboxMessage } from '@onetwo/domain/messages/outbox';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useMessageHistory, type MessageHistory } from './useMessageHistory';
 import { useOutbox, type Outbox } from './useOutbox';
 import { useReadMarkers } from './useReadMarkers';
@@ -35,10 +35,10 @@ export function useThread(uid: string, peerId: string): Thread {
   const lateMessage = outbox.messages.find(
     (message) => message.status === 'failed' && isConfirmed(message),
   );
-  const removeMessage = useEffectEvent(outbox.remove);
+  const removeMessage = outbox.remove;
   useEffect(() => {
     if (lateMessage) void removeMessage(lateMessage);
-  }, [lateMessage]);
+  }, [lateMessage, removeMessage]);
 
   return {
     conversationId,

@@ -1,5 +1,5 @@
 import { router, type Href } from 'expo-router';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { logError } from '../../lib/logError';
 import { registerDevice } from '../../services/notifications/devices';
 import { markPathRead } from '../../services/notifications/notifications';
@@ -22,12 +22,15 @@ export function usePushNotifications(): void {
     );
   }, [services, uid, status, isOnline]);
 
-  const openTarget = useEffectEvent((path: string) => {
-    router.navigate(path as Href);
-    if (uid === null) return;
-    markPathRead(services, uid, path).catch((error) =>
-      logError('Marking a tapped notification as read failed', error),
-    );
-  });
-  useEffect(() => services.notifier.subscribeToTaps((path) => openTarget(path)), [services]);
+  useEffect(
+    () =>
+      services.notifier.subscribeToTaps((path) => {
+        router.navigate(path as Href);
+        if (uid === null) return;
+        markPathRead(services, uid, path).catch((error) =>
+          logError('Marking a tapped notification as read failed', error),
+        );
+      }),
+    [services, uid],
+  );
 }
