@@ -1,5 +1,4 @@
-// Synthesizes the round timer's sounds. Run from the repository root:
-//   npx tsx dev/scripts/generateSounds.ts
+// Synthesizes the round timer's sounds: `npm run sounds`.
 import { writeFileSync } from 'node:fs';
 import { WaveFile } from 'wavefile';
 
