@@ -12,6 +12,9 @@ jest.mock('@onetwo/frontend/services/training/exactAlarms', () => ({
   needsExactAlarmPermission: () => false,
 }));
 
+// The library's own mock, which expo-router's testing library installs, lacks this hook.
+Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => false });
+
 const UID = 'boxer';
 const PREPARATION_SEC = 10;
 const getRealTime = Date.now;
