@@ -73,7 +73,7 @@ export function advanceEntrants(bouts: Bout[]): Bout[] {
   return bouts.map(resolveBout);
 }
 
-export interface ResultChange {
+interface ResultChange {
   bouts: Bout[];
   /** The later bouts, as they were, whose entered results the change clears. */
   clearedBouts: Bout[];

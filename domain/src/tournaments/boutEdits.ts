@@ -19,7 +19,7 @@ export function getNextOrder(bouts: Bout[], ringDay: RingDay): number {
 }
 
 /** Returns whether the schedule shows that `source` cannot be over before `bout` starts. */
-export function isScheduledTooEarly(bout: BoutSlot, source: BoutSlot): boolean {
+function isScheduledTooEarly(bout: BoutSlot, source: BoutSlot): boolean {
   return isSameRingDay(bout, source) ? bout.order <= source.order : bout.date < source.date;
 }
 

@@ -51,7 +51,7 @@ export function countEntrants({ rounds }: Bracket): number {
   return rounds.flat().length + 1;
 }
 
-export interface Podium {
+interface Podium {
   champion: Entrant;
   runnerUp: Entrant | null;
   /** Both losing semifinalists: third is shared. */

@@ -1,6 +1,6 @@
 import type { Tournament } from './tournament';
 
-export interface CalendarBar {
+interface CalendarBar {
   tournament: Tournament;
   firstColumn: number;
   columnCount: number;

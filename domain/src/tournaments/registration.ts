@@ -1,13 +1,12 @@
 import { getSeoulDate } from '../common/calendar';
 import { countDaysBetween, DAY_MS, type Tournament } from './tournament';
 
-export const CLOSING_ALERT_LEAD_MS = DAY_MS;
+const CLOSING_ALERT_LEAD_MS = DAY_MS;
 /** iOS holds 64 pending notifications, and the round timer needs the rest. */
 const MAX_SCHEDULED_ALERTS = 30;
 
 /** `dayCount` is the number of Seoul calendar days until registration opens or closes. */
-export type RegistrationStatus =
-  { state: 'upcoming' | 'open'; dayCount: number } | { state: 'closed' };
+type RegistrationStatus = { state: 'upcoming' | 'open'; dayCount: number } | { state: 'closed' };
 
 export function getRegistrationStatus(tournament: Tournament, now: number): RegistrationStatus {
   if (now >= tournament.regClosesAt) return { state: 'closed' };

@@ -10,7 +10,7 @@ const FORMULA_ERROR_PATTERN = /^#(N\/A|[A-Z/0]+[!?]|#+)$/;
 /** The latest value of each column whose cells organisers merge downwards. */
 export type MergedValues = Partial<Record<(typeof MERGED_FIELDS)[number], string>>;
 
-export type RowValues = Partial<Record<SheetField, string>>;
+type RowValues = Partial<Record<SheetField, string>>;
 
 export interface SheetRow extends Category {
   row: number;

@@ -8,7 +8,7 @@ import { addCalendarDays } from '@onetwo/domain/training/days';
 import * as z from 'zod';
 
 /** The form edits both lists as comma-separated text. */
-export interface TournamentFormValues extends Omit<TournamentFields, 'weightClasses' | 'rings'> {
+interface TournamentFormValues extends Omit<TournamentFields, 'weightClasses' | 'rings'> {
   weightClasses: string;
   rings: string;
 }
