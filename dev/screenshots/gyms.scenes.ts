@@ -13,12 +13,12 @@ function pressButton(page: Page, name: string): Promise<void> {
 function openSegment(name: string, expectedText: string): (page: Page) => Promise<void> {
   return async (page) => {
     await page.getByRole('tab', { name }).click();
-    await page.getByText(expectedText).first().waitFor();
+    await waitForText(expectedText)(page);
   };
 }
 
 function waitForText(text: string): (page: Page) => Promise<void> {
-  return (page) => page.getByText(text).first().waitFor();
+  return (page) => page.getByText(text).filter({ visible: true }).first().waitFor();
 }
 
 defineScenes('gyms', [
@@ -57,8 +57,10 @@ defineScenes('gyms', [
     login: 'member',
     path: GYM_PATH,
     async prepare(page) {
-      await page.getByText('사우스포민').waitFor();
-      await page.getByText('시간표').evaluate((heading) => heading.scrollIntoView());
+      await waitForText('사우스포민')(page);
+      await page
+        .getByText('시간표', { exact: true })
+        .evaluate((heading) => heading.scrollIntoView());
     },
   },
   { name: 'detail-pending', login: 'boxer-18', path: GYM_PATH, prepare: waitForText('신청 취소') },

@@ -32,7 +32,7 @@ export function GymRow({ gym, trailing }: GymRowProps): ReactElement {
             </View>
           )}
         </Row>
-        <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+        <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
           {gym.neighbourhood}
         </Text>
       </Column>

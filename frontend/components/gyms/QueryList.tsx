@@ -3,6 +3,8 @@ import { EmptyState } from '../common/EmptyState';
 import { List } from '../common/List';
 import { ListSkeleton } from '../common/ListSkeleton';
 import { QueryView } from '../common/QueryView';
+import { createStyles } from '../theme/createStyles';
+import { spacing } from '../theme/tokens';
 
 interface QueryListProps<Item> extends Pick<
   ComponentProps<typeof List<Item>>,
@@ -22,12 +24,14 @@ export function QueryList<Item>({
   emptyState,
   ...listProps
 }: QueryListProps<Item>): ReactElement {
+  const styles = useStyles();
   return (
     <QueryView query={query} skeleton={<ListSkeleton rowCount={3} variant="card" />}>
       {(items) => (
         <List
           hasGutter
           gap="md"
+          contentContainerStyle={styles.content}
           {...listProps}
           data={items}
           keyExtractor={getKey}
@@ -38,3 +42,5 @@ export function QueryList<Item>({
     </QueryView>
   );
 }
+
+const useStyles = createStyles(() => ({ content: { paddingTop: spacing.sm } }));

@@ -39,6 +39,6 @@ export function StaffScreen({
 }
 
 const useStyles = createStyles(() => ({
-  controls: { paddingHorizontal: GUTTER, paddingTop: spacing.lg, paddingBottom: spacing.md },
-  spacer: { height: spacing.lg },
+  controls: { paddingHorizontal: GUTTER, paddingTop: spacing.lg, paddingBottom: spacing.xs },
+  spacer: { height: spacing.sm },
 }));

@@ -12,10 +12,11 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { Icon } from '../common/Icon';
+import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { createStyles } from '../theme/createStyles';
-import { radius, spacing } from '../theme/tokens';
+import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 
 interface WeekdayTabProps {
   weekday: Weekday;
@@ -87,7 +88,7 @@ export function WeekTimetable({ slots, onPressSlot }: WeekTimetableProps): React
   const selectedSlots = listSlotsOfWeekday(slots, selectedWeekday);
 
   return (
-    <Card isPadded={false}>
+    <Column gap="sm">
       <View role="tablist" style={styles.tabs}>
         {WEEKDAYS.map((weekday) => (
           <WeekdayTab
@@ -100,29 +101,33 @@ export function WeekTimetable({ slots, onPressSlot }: WeekTimetableProps): React
           />
         ))}
       </View>
-      {selectedSlots.map((slot) => (
-        <Fragment key={slot.id}>
-          <Divider />
-          <SlotRow slot={slot} onPress={onPressSlot && (() => onPressSlot(slot))} />
-        </Fragment>
-      ))}
-      {selectedSlots.length === 0 && (
-        <>
-          <Divider />
+      <Card isPadded={false}>
+        {selectedSlots.map((slot, index) => (
+          <Fragment key={slot.id}>
+            {index > 0 && <Divider />}
+            <SlotRow slot={slot} onPress={onPressSlot && (() => onPressSlot(slot))} />
+          </Fragment>
+        ))}
+        {selectedSlots.length === 0 && (
           <Text variant="bodySmall" color="textSecondary" align="center" style={styles.empty}>
             {t('gyms.timetable.noClasses')}
           </Text>
-        </>
-      )}
-    </Card>
+        )}
+      </Card>
+    </Column>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  tabs: { flexDirection: 'row', padding: spacing.sm },
+  // On the narrowest phones the row extends into the gutter, so that each day stays a full target.
+  tabs: {
+    flexDirection: 'row',
+    alignSelf: 'center',
+    width: '100%',
+    minWidth: WEEKDAYS.length * MIN_TOUCH_SIZE,
+  },
   tab: {
     flex: 1,
-    minWidth: 0,
     alignItems: 'center',
     justifyContent: 'center',
     paddingVertical: spacing.sm,

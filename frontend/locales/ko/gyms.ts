@@ -25,13 +25,13 @@ export const gyms = {
   },
   roles: { coach: '관장님', verified: '인증 관원', pending: '승인 대기' },
   detail: {
-    notFound: '이 체육관을 찾을 수 없어요.',
+    notFound: '없는 체육관이에요. 체육관 탭에서 검색해 보세요.',
     members: '인증 관원',
     message: '체육관에 쪽지',
     noCoach: '아직 인증된 관장님이 없어 쪽지를 보낼 수 없어요.',
     coachUnreachable: '지금은 이 체육관에 쪽지를 보낼 수 없어요.',
     people: '관장님과 관원',
-    noMembers: '아직 인증된 관원이 없어요.',
+    noMembers: '아직 인증된 관원이 없어요',
     guestRoster_other:
       '인증 관원 {{count, number}}명이 운동하고 있어요. 로그인하면 명단을 볼 수 있어요.',
   },

@@ -173,7 +173,7 @@ it('searches the directory after a restart without a network', async () => {
   await killApp();
 
   await launchApp({ device, url: '/gyms', isOnline: false });
-  await fillField('Gym name or neighbourhood', 'ㄱㄴㅂㅅ');
+  await fillField('Name or area', 'ㄱㄴㅂㅅ');
 
   await waitFor(() => expect(listGymNames()).toEqual(['강남복싱']));
 });

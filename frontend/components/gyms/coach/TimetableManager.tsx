@@ -9,7 +9,7 @@ import { FloatingButton } from '../../common/FloatingButton';
 import { ListSkeleton } from '../../common/ListSkeleton';
 import { QueryView } from '../../common/QueryView';
 import { createStyles } from '../../theme/createStyles';
-import { FLOATING_BUTTON_CLEARANCE, GUTTER } from '../../theme/tokens';
+import { FLOATING_BUTTON_CLEARANCE, GUTTER, spacing } from '../../theme/tokens';
 import { WeekTimetable } from '../WeekTimetable';
 
 export function TimetableManager({ gym }: { gym: Gym }): ReactElement {
@@ -48,5 +48,9 @@ export function TimetableManager({ gym }: { gym: Gym }): ReactElement {
 }
 
 const useStyles = createStyles(() => ({
-  content: { paddingHorizontal: GUTTER, paddingBottom: FLOATING_BUTTON_CLEARANCE },
+  content: {
+    paddingHorizontal: GUTTER,
+    paddingTop: spacing.sm,
+    paddingBottom: FLOATING_BUTTON_CLEARANCE,
+  },
 }));
