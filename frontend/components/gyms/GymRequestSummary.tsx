@@ -20,15 +20,15 @@ export function GymRequestSummary({ request }: { request: GymRequest }): ReactEl
     <Row gap="md">
       <IconTile icon="add-business" tone={tone} size={48} />
       <Column gap="xxs" style={styles.details}>
+        <Row gap="sm" isWrapping>
+          <Pill tone={tone} label={t(`gyms.request.status.${request.status}`)} />
+          <Text variant="caption" color="textSecondary">
+            {formatRelativeTime(request.createdAt)}
+          </Text>
+        </Row>
         <Text variant="subheading">{request.name}</Text>
         <Text variant="bodySmall" color="textSecondary">
           {request.neighbourhood}
-        </Text>
-      </Column>
-      <Column gap="xs" style={styles.status}>
-        <Pill tone={tone} label={t(`gyms.request.status.${request.status}`)} />
-        <Text variant="caption" color="textSecondary">
-          {formatRelativeTime(request.createdAt)}
         </Text>
       </Column>
     </Row>
@@ -37,5 +37,4 @@ export function GymRequestSummary({ request }: { request: GymRequest }): ReactEl
 
 const useStyles = createStyles(() => ({
   details: { flex: 1 },
-  status: { alignItems: 'flex-end' },
 }));

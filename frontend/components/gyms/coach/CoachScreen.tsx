@@ -3,9 +3,11 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClassSlots } from '../../../hooks/gyms/useGymContent';
 import { useMemberships } from '../../../hooks/gyms/useMemberships';
+import { Chip } from '../../common/Chip';
 import { Segments } from '../../common/Segments';
 import { Row } from '../../common/Stack';
 import { StatTile } from '../../common/StatTile';
+import { useTheme } from '../../theme/useTheme';
 import { StaffScreen } from '../StaffScreen';
 import { MemberList } from './MemberList';
 import { NoticeManager } from './NoticeManager';
@@ -21,52 +23,64 @@ const PANELS = {
 
 export function CoachScreen({ gym }: { gym: Gym }): ReactElement {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   const [segment, setSegment] = useState<keyof typeof PANELS>('requests');
   const pendingCount = useMemberships(gym.id, 'pending').data?.length;
   const classCount = useClassSlots(gym.id).data?.length;
   const Panel = PANELS[segment];
+  const options = [
+    { value: 'requests', label: t('gyms.coach.requests'), count: pendingCount || undefined },
+    { value: 'members', label: t('gyms.coach.members') },
+    { value: 'notices', label: t('gyms.notices.title') },
+    { value: 'timetable', label: t('gyms.timetable.title') },
+  ] as const;
+
+  // Large text on a narrow screen would cut four segments short and leave no room under the tiles.
+  const compactControls = (
+    <Row gap="sm" isWrapping>
+      {options.map(({ value, label }) => (
+        <Chip
+          key={value}
+          label={label}
+          isSelected={value === segment}
+          onPress={() => setSegment(value)}
+        />
+      ))}
+    </Row>
+  );
 
   return (
     <StaffScreen
       title={t('gyms.coach.title')}
       subtitle={gym.name}
       controls={
-        <>
-          <Row gap="sm">
-            <StatTile
-              icon="hourglass-top"
-              tone="warning"
-              label={t('gyms.roles.pending')}
-              value={pendingCount ?? '–'}
-            />
-            <StatTile
-              icon="groups"
-              tone="primary"
-              label={t('gyms.detail.members')}
-              value={gym.memberCount}
-            />
-            <StatTile
-              icon="schedule"
-              tone="info"
-              label={t('gyms.coach.weeklyClasses')}
-              value={classCount ?? '–'}
-            />
-          </Row>
-          <Segments
-            value={segment}
-            onChange={setSegment}
-            options={[
-              {
-                value: 'requests',
-                label: t('gyms.coach.requests'),
-                count: pendingCount || undefined,
-              },
-              { value: 'members', label: t('gyms.coach.members') },
-              { value: 'notices', label: t('gyms.notices.title') },
-              { value: 'timetable', label: t('gyms.timetable.title') },
-            ]}
-          />
-        </>
+        isCompact ? (
+          compactControls
+        ) : (
+          <>
+            <Row gap="sm">
+              <StatTile
+                icon="hourglass-top"
+                tone="warning"
+                label={t('gyms.roles.pending')}
+                value={pendingCount ?? '–'}
+              />
+              <StatTile
+                icon="groups"
+                tone="primary"
+                label={t('gyms.detail.members')}
+                value={gym.memberCount}
+              />
+              <StatTile
+                icon="schedule"
+                tone="info"
+                label={t('gyms.coach.weeklyClasses')}
+                value={classCount ?? '–'}
+              />
+            </Row>
+            <Segments value={segment} onChange={setSegment} options={options} />
+          </>
+        )
       }
     >
       <Panel gym={gym} />
