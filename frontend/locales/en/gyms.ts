@@ -206,7 +206,7 @@ export const gyms = {
   },
   operator: {
     gymsTitle: 'Manage gyms',
-    gymsSubtitle: 'Review requests and edit details',
+    gymsSubtitle: 'Requests and details',
     requests: 'Requests',
     noRequestsTitle: 'No requests waiting',
     noRequestsMessage: "Members' requests for new gyms appear here.",

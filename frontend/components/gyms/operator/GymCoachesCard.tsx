@@ -1,19 +1,22 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useProfile } from '../../../hooks/account/useProfile';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
 import { confirmAction } from '../../../store/dialogStore';
-import { MemberLabel } from '../../account/MemberLabel';
+import { Avatar } from '../../account/Avatar';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { Divider } from '../../common/Divider';
 import { Column, Row } from '../../common/Stack';
+import { Text } from '../../common/Text';
 import { createStyles } from '../../theme/createStyles';
 import { GymRow } from '../GymRow';
 
 function CoachRow({ gym, userId }: { gym: Gym; userId: string }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { data: coach } = useProfile(userId);
   const revokeCoach = useGymMutation('revokeCoach', t('gyms.operator.revoked'));
 
   async function confirmRevocation(): Promise<void> {
@@ -28,9 +31,10 @@ function CoachRow({ gym, userId }: { gym: Gym; userId: string }): ReactElement {
 
   return (
     <Row gap="sm">
-      <Column style={styles.coach}>
-        <MemberLabel userId={userId} showsAvatar />
-      </Column>
+      <Avatar userId={userId} size={32} />
+      <Text variant="label" style={styles.coach}>
+        {coach?.nickname}
+      </Text>
       <Button
         size="small"
         variant="danger"
