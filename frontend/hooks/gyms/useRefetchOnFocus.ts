@@ -1,14 +1,13 @@
 import { useIsFocused } from '@react-navigation/native';
-import type { UseQueryResult } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useQueryClient, type QueryKey } from '@tanstack/react-query';
+import { useEffect } from 'react';
 
 /** A tab stays mounted, so a return to it would not otherwise refresh a stale query. */
-export function useRefetchOnFocus(query: UseQueryResult<unknown>): void {
+export function useRefetchOnFocus(queryKey: QueryKey): void {
+  const queryClient = useQueryClient();
   const isFocused = useIsFocused();
-  const refetchIfStale = useEffectEvent(() => {
-    if (query.isStale && !query.isFetching) void query.refetch();
-  });
   useEffect(() => {
-    if (isFocused) refetchIfStale();
-  }, [isFocused]);
+    if (isFocused)
+      void queryClient.refetchQueries({ queryKey, stale: true }, { cancelRefetch: false });
+  }, [isFocused, queryClient, queryKey]);
 }

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
 import { useOwnMembership } from '../../../hooks/gyms/useMemberships';
 import { confirmAction } from '../../../store/dialogStore';
-import { showToast } from '../../../store/toastStore';
 import { Button } from '../../common/Button';
 
 /** Renders nothing unless the member is verified at `gym`. */

@@ -9,7 +9,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUid } from '../../../hooks/account/useSession';
 import { useDistanceSort } from '../../../hooks/gyms/useDistanceSort';
-import { useGymDirectory } from '../../../hooks/gyms/useGymDirectory';
+import { GYM_DIRECTORY_QUERY_KEY, useGymDirectory } from '../../../hooks/gyms/useGymDirectory';
 import { useRefetchOnFocus } from '../../../hooks/gyms/useRefetchOnFocus';
 import { requireMember } from '../../../store/signInPromptStore';
 import { Button } from '../../common/Button';
@@ -35,7 +35,7 @@ export function GymsScreen(): ReactElement {
   const isMember = useUid() !== null;
   const [searchText, setSearchText] = useState('');
   const directory = useGymDirectory();
-  useRefetchOnFocus(directory);
+  useRefetchOnFocus(GYM_DIRECTORY_QUERY_KEY);
   const distanceSort = useDistanceSort();
   const { origin } = distanceSort;
 
