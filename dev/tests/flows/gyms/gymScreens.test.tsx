@@ -6,6 +6,7 @@ import { launchApp, setOnline } from '../../support/app';
 import { buildGym, buildMembership, buildSharedEntry } from '../../support/gymsDocuments';
 
 const DEVICE_POSITION = { latitude: 35.163847, longitude: 129.158291 };
+const MULTI_LAUNCH_TIMEOUT_MS = 180_000;
 const NAME_ORDER = ['강남복싱', '마포 챔프', '해운대 파도'];
 
 jest.mock('expo-location', () => ({
@@ -108,18 +109,22 @@ beforeEach(async () => {
   ]);
 });
 
-it('acceptance 11: an approved member appears among the verified members and is notified', async () => {
-  await writeDocuments({ 'gyms/gym/memberships/boxer': buildMembership('boxer', 'pending') });
-  const coachApp = await launchApp({ login: 'coach', url: '/gyms/gym/coach' });
-  await pressButton('Approve');
-  await screen.findByText('No new requests');
-  await coachApp.killApp();
+it(
+  'acceptance 11: an approved member appears among the verified members and is notified',
+  async () => {
+    await writeDocuments({ 'gyms/gym/memberships/boxer': buildMembership('boxer', 'pending') });
+    const coachApp = await launchApp({ login: 'coach', url: '/gyms/gym/coach' });
+    await pressButton('Approve');
+    await screen.findByText('No new requests');
+    await coachApp.killApp();
 
-  await launchApp({ login: 'boxer', url: '/gyms/gym/members' });
-  expect(await screen.findByText('boxer')).toBeOnTheScreen();
-  act(() => router.push('/notifications'));
-  expect(await screen.findByText('Your gym membership was approved.')).toBeOnTheScreen();
-});
+    await launchApp({ login: 'boxer', url: '/gyms/gym/members' });
+    expect(await screen.findByText('boxer')).toBeOnTheScreen();
+    act(() => router.push('/notifications'));
+    expect(await screen.findByText('Your gym membership was approved.')).toBeOnTheScreen();
+  },
+  MULTI_LAUNCH_TIMEOUT_MS,
+);
 
 it('acceptance 12: with location denied, Distance is disabled and gyms are sorted by name', async () => {
   setLocationPermission('denied');
@@ -162,9 +167,9 @@ it("sends the device's coordinates in no request", async () => {
 });
 
 it('searches the directory after a restart without a network', async () => {
-  const { device, killApp } = await launchApp({ login: 'guest', url: '/gyms' });
+  const { device, services, killApp } = await launchApp({ login: 'guest', url: '/gyms' });
   await screen.findByText('마포 챔프');
-  const database = await device.startServices().then(({ databases }) => databases.open(null));
+  const database = await services.databases.open(null);
   await waitFor(async () =>
     expect(
       await database.getAllAsync("SELECT 1 FROM query_cache WHERE key LIKE '%gymDirectory%'", []),
@@ -195,70 +200,74 @@ it('keeps a notice that fails to send, and posts it once on the retry', async ()
   expect(await readCollection('gyms/gym/notices')).toHaveLength(1);
 });
 
-it('goes from a gym request through coach and member approval to feedback', async () => {
-  await Promise.all([
-    createMember('owner'),
-    createMember('operator', { roles: ['member', 'operator'] }),
-  ]);
-  async function runAs(login: string, url: string, runSteps: () => Promise<unknown>) {
-    const { killApp } = await launchApp({ login, url });
-    await runSteps();
-    await killApp();
-  }
+it(
+  'goes from a gym request through coach and member approval to feedback',
+  async () => {
+    await Promise.all([
+      createMember('owner'),
+      createMember('operator', { roles: ['member', 'operator'] }),
+    ]);
+    async function runAs(login: string, url: string, runSteps: () => Promise<unknown>) {
+      const { killApp } = await launchApp({ login, url });
+      await runSteps();
+      await killApp();
+    }
 
-  await runAs('owner', '/gyms/request', async () => {
-    await fillField('Gym name', '판교 복싱');
-    await fillField('Neighbourhood', '삼평동');
-    await pressButton('Send request');
-    await screen.findByText('In review');
-  });
-  await runAs('operator', '/operator/gyms', async () => {
-    await pressButton('Review');
-    await fillField('Address', '판교역로 230');
-    await fillField('Coordinates (latitude, longitude)', '37.4012, 127.1086');
-    await pressButton('Approve and add');
-    await screen.findByText('No requests waiting');
-  });
-  const [{ id: gymId }] = (await readCollection('gymRequests')) as [{ id: string }];
+    await runAs('owner', '/gyms/request', async () => {
+      await fillField('Gym name', '판교 복싱');
+      await fillField('Neighbourhood', '삼평동');
+      await pressButton('Send request');
+      await screen.findByText('In review');
+    });
+    await runAs('operator', '/operator/gyms', async () => {
+      await pressButton('Review');
+      await fillField('Address', '판교역로 230');
+      await fillField('Coordinates (latitude, longitude)', '37.4012, 127.1086');
+      await pressButton('Approve and add');
+      await screen.findByText('No requests waiting');
+    });
+    const [{ id: gymId }] = (await readCollection('gymRequests')) as [{ id: string }];
 
-  await runAs('owner', `/gyms/${gymId}`, async () => {
-    fireEvent.press(await screen.findByText("I am this gym's head coach"));
-    await pressButton('Add a photo');
-    fireEvent.press(await screen.findByText('Choose from library'));
-    await screen.findByLabelText('Remove photo 1');
-    await pressButton('Apply');
-    await screen.findByText('Your coach application is in review');
-  });
-  await runAs('operator', '/operator/coaches', async () => {
-    await pressButton('Approve');
-    await confirmDialog('Approve');
-    await screen.findByText('No applications waiting');
-  });
+    await runAs('owner', `/gyms/${gymId}`, async () => {
+      fireEvent.press(await screen.findByText("I am this gym's head coach"));
+      await pressButton('Add a photo');
+      fireEvent.press(await screen.findByText('Choose from library'));
+      await screen.findByLabelText('Remove photo 1');
+      await pressButton('Apply');
+      await screen.findByText('Your coach application is in review');
+    });
+    await runAs('operator', '/operator/coaches', async () => {
+      await pressButton('Approve');
+      await confirmDialog('Approve');
+      await screen.findByText('No applications waiting');
+    });
 
-  await runAs('boxer', `/gyms/${gymId}`, async () => {
-    await pressButton('Request membership');
-    await screen.findByText('Coaches will see your training log');
-    await fillField('Real name', '김원투');
-    await pressButton('Send request');
-    await screen.findByText("Waiting for the coach's approval");
-  });
-  await waitForNotification('owner', 'membershipRequested');
-  await writeDocuments({ 'trainingEntries/entry': buildSharedEntry('boxer') });
+    await runAs('boxer', `/gyms/${gymId}`, async () => {
+      await pressButton('Request membership');
+      await screen.findByText('Coaches will see your training log');
+      await fillField('Real name', '김원투');
+      await pressButton('Send request');
+      await screen.findByText("Waiting for the coach's approval");
+    });
+    await waitForNotification('owner', 'membershipRequested');
+    await writeDocuments({ 'trainingEntries/entry': buildSharedEntry('boxer') });
 
-  await runAs('owner', `/gyms/${gymId}/coach`, async () => {
-    await screen.findByText('김원투');
-    await pressButton('Approve');
-    await screen.findByText('No new requests');
-    fireEvent.press(screen.getByRole('tab', { name: 'Members' }));
-    fireEvent.press(await screen.findByText('Awaits feedback'));
-    await pressButton('Leave feedback');
-    await fillField('Feedback', 'Keep your guard up');
-    await pressButton('Send');
-    await screen.findByText('Feedback sent.');
-  });
+    await runAs('owner', `/gyms/${gymId}/coach`, async () => {
+      await screen.findByText('김원투');
+      await pressButton('Approve');
+      await screen.findByText('No new requests');
+      fireEvent.press(screen.getByRole('tab', { name: 'Members' }));
+      fireEvent.press(await screen.findByText('Awaits feedback'));
+      await pressButton('Leave feedback');
+      await fillField('Feedback', 'Keep your guard up');
+      await pressButton('Send');
+      await screen.findByText('Feedback sent.');
+    });
 
-  await waitForNotification('boxer', 'feedback');
-  await launchApp({ login: 'boxer', url: '/entries/entry' });
-  expect(await screen.findByText('Keep your guard up')).toBeOnTheScreen();
-  expect(await readDocument('users/boxer')).toMatchObject({ gymIds: [gymId] });
-}, 180_000);
+    await waitForNotification('boxer', 'feedback');
+    await launchApp({ login: 'boxer', url: '/entries/entry' });
+    expect(await screen.findByText('Keep your guard up')).toBeOnTheScreen();
+    expect(await readDocument('users/boxer')).toMatchObject({ gymIds: [gymId] });
+  },
+  MULTI_LAUNCH_TIMEOUT_MS,
+);
