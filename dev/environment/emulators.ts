@@ -1,6 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { createWriteStream, renameSync, watch, writeFileSync } from 'node:fs';
+import { createWriteStream, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { startMediaServer } from '../fakes/mediaServer';
@@ -9,12 +9,12 @@ import { watchFunctionsBundle } from './functionsBundle';
 import { getRuntimeDirectory } from './paths';
 import { getPorts, PROJECT_ID } from './ports';
 import { requireEmulatorTools, requireFreePorts, SetupError } from './prerequisites';
-import { readRules, RULES_DIRECTORY } from './rules';
+import { RULES_PATH } from './rules';
 
 function writeFirebaseConfig(directory: string, host: string): void {
   const ports = getPorts();
   const config = {
-    firestore: { rules: 'firestore.rules' },
+    firestore: { rules: RULES_PATH },
     functions: { source: 'functions' },
     emulators: {
       auth: { host, port: ports.auth },
@@ -29,12 +29,6 @@ function writeFirebaseConfig(directory: string, host: string): void {
     },
   };
   writeFileSync(path.join(directory, 'firebase.json'), JSON.stringify(config));
-  const writeRules = (): void => {
-    writeFileSync(path.join(directory, 'rules.tmp'), readRules());
-    renameSync(path.join(directory, 'rules.tmp'), path.join(directory, 'firestore.rules'));
-  };
-  writeRules();
-  watch(RULES_DIRECTORY, () => setTimeout(writeRules, 500));
 }
 
 async function startFirebaseCli(directory: string): Promise<void> {
