@@ -76,7 +76,7 @@ defineScenes('account', [
   {
     name: 'sign-out',
     login: 'member',
-    path: '/my',
+    path: '/settings',
     prepare: async (page) => {
       await pressButton(page, '로그아웃');
       await page.getByRole('alertdialog').waitFor();

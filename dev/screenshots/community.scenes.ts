@@ -24,13 +24,6 @@ defineScenes('community', [
     prepare: (page) => waitForText(page, '검토 중'),
   },
   {
-    name: 'feed-loading',
-    login: 'guest',
-    path: '/',
-    arrange: (page) => page.route('**/google.firestore.v1.Firestore/**', () => undefined),
-    prepare: (page) => page.locator('[aria-busy=true]').first().waitFor(),
-  },
-  {
     name: 'feed-offline',
     login: 'guest',
     path: '/',

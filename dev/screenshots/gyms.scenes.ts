@@ -141,6 +141,8 @@ defineScenes('gyms', [
     path: '/operator/gyms/requests/request-seongsu',
     prepare: waitForText('이름이 비슷한'),
   },
+  { name: 'operator-new-gym', login: 'operator', path: '/operator/gyms/new' },
+  { name: 'operator-gym', login: 'operator', path: '/operator/gyms/gym-gangnam' },
   {
     name: 'operator-applications',
     login: 'operator',

@@ -88,6 +88,7 @@ defineScenes('tournaments', [
     await clickButton(page, '수정');
     await expect(page.getByLabel('선수 이름')).toHaveCount(2);
   }),
+  createOperatorScene('new-bout', `${RINGSIDE}/bout`),
   createOperatorScene('bracket', '/operator/tournaments/tournament-upcoming/bracket', (page) =>
     page.getByLabel('출전 선수').fill('김민준, 강남복싱\n이서준, 강남복싱\n박도윤, 청솔복싱'),
   ),

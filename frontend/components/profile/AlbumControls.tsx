@@ -1,19 +1,20 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { usePhotoPicker } from '../../hooks/media/usePhotoPicker';
 import { useAlbumUploads } from '../../hooks/profile/useAlbumUploads';
 import { requireMember } from '../../store/signInPromptStore';
 import { Button } from '../common/Button';
+import { Chip } from '../common/Chip';
 import { Notice } from '../common/Notice';
 import { Column, Row } from '../common/Stack';
+import { spacing } from '../theme/tokens';
 import { AlbumVideoSheet } from './AlbumVideoSheet';
 
 const PHOTOS_PER_UPLOAD = 10;
-const FILL_STYLE = { flex: 1 };
 
 interface AlbumControlsProps {
   uid: string;
-
   hasItems: boolean;
   isEditing: boolean;
   onEditingChange: (isEditing: boolean) => void;
@@ -43,10 +44,10 @@ export function AlbumControls({
           <Button
             label={t('common.actions.cancel')}
             variant="secondary"
-            style={FILL_STYLE}
+            style={styles.fill}
             onPress={uploads.discard}
           />
-          <Button label={t('common.actions.retry')} style={FILL_STYLE} onPress={uploads.retry} />
+          <Button label={t('common.actions.retry')} style={styles.fill} onPress={uploads.retry} />
         </Row>
       </Column>
     );
@@ -57,29 +58,28 @@ export function AlbumControls({
     );
   }
   return (
-    <Row gap="sm">
-      <Button
+    <Row gap="xs" isWrapping style={styles.controls}>
+      <Chip
         label={t('profile.album.addPhotos')}
-        variant="tonal"
+        icon="add-photo-alternate"
         size="small"
-        isLoading={isPreparing}
-        style={FILL_STYLE}
+        disabled={isPreparing}
         onPress={() =>
           requireMember(async () => uploads.upload(await pickPhotos(PHOTOS_PER_UPLOAD)))
         }
       />
-      <Button
+      <Chip
         label={t('profile.album.addVideo')}
-        variant="tonal"
+        icon="video-call"
         size="small"
-        style={FILL_STYLE}
         onPress={() => requireMember(() => setIsVideoSheetOpen(true))}
       />
       {hasItems && (
         <Button
           label={t(isEditing ? 'common.actions.done' : 'profile.album.edit')}
-          variant={isEditing ? 'primary' : 'secondary'}
+          variant="ghost"
           size="small"
+          style={styles.editButton}
           onPress={() => onEditingChange(!isEditing)}
         />
       )}
@@ -91,3 +91,10 @@ export function AlbumControls({
     </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  // The touch targets are taller than the chips.
+  controls: { marginVertical: -spacing.sm },
+  editButton: { marginLeft: 'auto' },
+});

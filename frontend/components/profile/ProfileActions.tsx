@@ -1,36 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useUid } from '../../hooks/account/useSession';
-import { useSignOut } from '../../hooks/account/useSignOut';
 import { requireMember } from '../../store/signInPromptStore';
 import { Button } from '../common/Button';
-import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stack';
 import { FollowButton } from './FollowButton';
 
 const FILL_STYLE = { flex: 1 };
 
-function OwnerActions(): ReactElement {
-  const { t } = useTranslation();
-  const signOut = useSignOut();
-  return (
-    <Row gap="sm">
-      <Button
-        label={t('profile.edit.title')}
-        icon="edit"
-        variant="secondary"
-        style={FILL_STYLE}
-        onPress={() => requireMember(() => router.push('/profile/edit'))}
-      />
-      <IconButton icon="logout" variant="outlined" label={t('profile.signOut')} onPress={signOut} />
-    </Row>
-  );
-}
-
+/** What a visitor can do on a profile. */
 export function ProfileActions({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();
-  if (useUid() === userId) return <OwnerActions />;
   return (
     <Row gap="sm">
       <FollowButton userId={userId} size="medium" style={FILL_STYLE} />

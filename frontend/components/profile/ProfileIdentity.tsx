@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat';
 import type { FollowDirection } from '../../services/profile/follows';
-import { requireSignIn } from '../../store/signInPromptStore';
+import { requireMember, requireSignIn } from '../../store/signInPromptStore';
 import { Avatar } from '../account/Avatar';
+import { IconButton } from '../common/IconButton';
 import { Pill } from '../common/Pill';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
@@ -13,6 +14,7 @@ import { Touchable } from '../common/Touchable';
 import { GymBadge } from '../gyms/GymBadge';
 import { createStyles } from '../theme/createStyles';
 import { spacing } from '../theme/tokens';
+import { BadgeShelf } from '../training/BadgeShelf';
 
 interface FollowCountProps {
   userId: string;
@@ -41,14 +43,19 @@ function FollowCount({ userId, direction, count }: FollowCountProps): ReactEleme
   );
 }
 
-export function ProfileIdentity({ profile }: { profile: Profile }): ReactElement {
+interface ProfileIdentityProps {
+  profile: Profile;
+  isOwner: boolean;
+}
+
+export function ProfileIdentity({ profile, isOwner }: ProfileIdentityProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const gymIds = [...new Set([...profile.coachedGymIds, ...profile.gymIds])];
 
   return (
     <Column gap="md">
-      <Row gap="lg">
+      <Row gap="md">
         <Avatar userId={profile.id} size={72} />
         <Column gap="xs" style={styles.names}>
           <Text variant="title" role="heading">
@@ -66,11 +73,22 @@ export function ProfileIdentity({ profile }: { profile: Profile }): ReactElement
             )}
           </Row>
         </Column>
+        {isOwner && (
+          <IconButton
+            icon="edit"
+            variant="outlined"
+            label={t('profile.edit.title')}
+            onPress={() => requireMember(() => router.push('/profile/edit'))}
+          />
+        )}
       </Row>
       {profile.bio !== '' && <Text variant="bodySmall">{profile.bio}</Text>}
-      <Row gap="lg" isWrapping style={styles.followCounts}>
-        <FollowCount userId={profile.id} direction="followers" count={profile.followerCount} />
-        <FollowCount userId={profile.id} direction="following" count={profile.followingCount} />
+      <Row justify="space-between" isWrapping style={styles.statistics}>
+        <Row gap="lg">
+          <FollowCount userId={profile.id} direction="followers" count={profile.followerCount} />
+          <FollowCount userId={profile.id} direction="following" count={profile.followingCount} />
+        </Row>
+        <BadgeShelf userId={profile.id} />
       </Row>
     </Column>
   );
@@ -79,6 +97,6 @@ export function ProfileIdentity({ profile }: { profile: Profile }): ReactElement
 const useStyles = createStyles(() => ({
   names: { flex: 1 },
   // The touch targets are taller than their text.
-  followCounts: { marginVertical: -spacing.md },
+  statistics: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
   followCount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

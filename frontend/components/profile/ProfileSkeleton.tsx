@@ -15,7 +15,7 @@ export function ProfileSkeleton(): ReactElement {
           </Column>
         </Row>
         <Skeleton width="100%" height={48} borderRadius={radius.md} />
-        <Skeleton width="100%" height={120} borderRadius={radius.lg} />
+        <Skeleton width="100%" height={86} borderRadius={radius.lg} />
         <Skeleton width="100%" height={220} borderRadius={radius.lg} />
       </Column>
     </SkeletonGroup>

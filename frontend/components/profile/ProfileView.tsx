@@ -19,7 +19,6 @@ import { Segments } from '../common/Segments';
 import { Column } from '../common/Stack';
 import { PostRow } from '../community/PostRow';
 import { spacing } from '../theme/tokens';
-import { BadgeShelf } from '../training/BadgeShelf';
 import { AlbumControls } from './AlbumControls';
 import { AlbumRow } from './AlbumRow';
 import { AlbumViewer } from './AlbumViewer';
@@ -58,10 +57,9 @@ export function ProfileView({ profile }: { profile: Profile }): ReactElement {
 
   const header = (
     <Column gap="md" style={{ paddingTop: spacing.sm, paddingBottom: spacing.md }}>
-      <ProfileIdentity profile={profile} />
-      <ProfileActions userId={profile.id} />
+      <ProfileIdentity profile={profile} isOwner={isOwner} />
+      {!isOwner && <ProfileActions userId={profile.id} />}
       <RecordCard results={content.results} onPress={() => setSection('results')} />
-      <BadgeShelf userId={profile.id} />
       {isOwner && <OwnerTools profile={profile} />}
       <Segments
         options={SECTIONS.map((value) => ({ value, label: t(`profile.sections.${value}`) }))}
@@ -71,7 +69,6 @@ export function ProfileView({ profile }: { profile: Profile }): ReactElement {
       {isOwner && section === 'album' && (
         <AlbumControls
           uid={profile.id}
-
           hasItems={content.albumItems.length > 0}
           isEditing={isEditingAlbum}
           onEditingChange={setIsEditingAlbum}

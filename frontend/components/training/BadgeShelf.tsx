@@ -1,9 +1,40 @@
-import type { ReactElement } from 'react';
+import { BADGE_TARGETS, type BadgeCode } from '@onetwo/domain/training/badges';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useBadgeCodes } from '../../hooks/training/useStatistics';
-import { BadgeRow } from './BadgeRow';
+import { Row } from '../common/Stack';
+import { Touchable } from '../common/Touchable';
+import { BadgeMedal } from './BadgeMedal';
+import { BadgeSheet } from './BadgeSheet';
 
-/** A member's badges on their profile. Renders nothing until they have earned one. */
-export function BadgeShelf({ userId }: { userId: string }): ReactElement | null {
+const MEDAL_WIDTH = 44;
+
+/** The badges that a member has earned, as small medals on their profile. */
+export function BadgeShelf({ userId }: { userId: string }): ReactElement {
+  const { t } = useTranslation();
   const { data: earnedBadges = [] } = useBadgeCodes(userId);
-  return earnedBadges.length > 0 ? <BadgeRow earnedBadges={earnedBadges} /> : null;
+  const [openCode, setOpenCode] = useState<BadgeCode | null>(null);
+
+  return (
+    <Row gap="xxs">
+      {earnedBadges.map((code) => {
+        const { unit, length } = BADGE_TARGETS[code];
+        const name = t(`training.streak.${unit}`, { count: length });
+        return (
+          <Touchable
+            key={code}
+            label={`${name}, ${t('training.badges.status.earned')}`}
+            style={styles.badge}
+            onPress={() => setOpenCode(code)}
+          >
+            <BadgeMedal code={code} isEarned width={MEDAL_WIDTH} />
+          </Touchable>
+        );
+      })}
+      {openCode && <BadgeSheet code={openCode} status="earned" onClose={() => setOpenCode(null)} />}
+    </Row>
+  );
 }
+
+const styles = StyleSheet.create({ badge: { justifyContent: 'center' } });

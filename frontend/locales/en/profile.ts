@@ -8,7 +8,6 @@ export const profile = {
   findMembers: 'Find members',
   writePost: 'Write a post',
   settings: 'Settings',
-  signOut: 'Sign out',
   coachTools: 'Coach tools',
   operatorConsole: 'Operator console',
   operatorConsoleHint: 'Reports, verification and tournaments',
