@@ -1,9 +1,9 @@
 import { serializeBout } from '@onetwo/backend/tournaments/boutStore';
 import { serializeTournament } from '@onetwo/backend/tournaments/tournamentEdits';
 import { getSeoulDate, getSeoulInstant } from '@onetwo/domain/common/calendar';
+import { addCalendarDays } from '@onetwo/domain/common/days';
 import type { Bout } from '@onetwo/domain/tournaments/bout';
 import { type Tournament } from '@onetwo/domain/tournaments/tournament';
-import { addCalendarDays } from '@onetwo/domain/training/days';
 import { DAY_MS, getTimestampBefore, MINUTE_MS, type SeedContext } from './context';
 import { createRingBouts, finishBouts } from './tournaments/rings';
 

@@ -1,6 +1,6 @@
 import { getLocalDate } from '@onetwo/domain/common/calendar';
+import { addCalendarDays } from '@onetwo/domain/common/days';
 import { listEarnedBadges } from '@onetwo/domain/training/badges';
-import { addCalendarDays } from '@onetwo/domain/training/days';
 import { countSparringRounds, type Visibility } from '@onetwo/domain/training/entry';
 import { DAY_MS, getTimestampBefore, MINUTE_MS, type SeedContext } from './context';
 import { ROUTINES, WORKOUTS } from './training/workouts';

@@ -26,6 +26,11 @@ export function isConnectionError(error: unknown): boolean {
   return ['common.errors.network', 'common.errors.timeout'].includes(getErrorReason(error));
 }
 
+/** Returns whether the rules or a callable refused the caller. */
+export function isPermissionDenied(error: unknown): boolean {
+  return getErrorReason(error) === 'common.errors.forbidden';
+}
+
 /** Translates an error reason or a schema's message, which is one. */
 export function translateReason(reason: string, t: TFunction = i18n.t): string {
   const key = isErrorReason(reason) ? (reason as ParseKeys) : 'common.errors.invalidInput';

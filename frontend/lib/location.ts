@@ -13,7 +13,7 @@ import type { PermissionStatus } from './ports';
 const POSITION_TIMEOUT_MS = 15_000;
 const POSITION_MAX_AGE_MS = 5 * 60_000;
 
-export type PositionResult =
+type PositionResult =
   | { status: 'granted'; position: Position }
   | { status: 'denied' }
   /** Permission was given, but location services are off or found no position in time. */

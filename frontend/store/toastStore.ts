@@ -1,7 +1,7 @@
 import { create } from 'zustand';
 import { getErrorMessage } from '../lib/errors';
 
-export interface Toast {
+interface Toast {
   tone: 'success' | 'error' | 'info';
   message: string;
 }

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@onetwo/domain/common/durations';
 import { likeTargetSchema, type LikeTarget } from '@onetwo/domain/community/like';
 import { postSchema } from '@onetwo/domain/community/post';
 import { calculateScore } from '@onetwo/domain/community/score';
@@ -5,8 +6,6 @@ import type { BackendContext } from '../common/context';
 import { countDocuments, fetchDocument, parseSnapshot } from '../common/documents';
 import { reconcileFields } from '../common/reconcileFields';
 import type { DocumentChange } from '../common/triggers';
-
-const MINUTE_MS = 60_000;
 
 function countLikes({ firestore }: BackendContext, target: LikeTarget): Promise<number> {
   return countDocuments(

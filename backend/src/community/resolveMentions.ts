@@ -1,5 +1,5 @@
 import { profileSchema } from '@onetwo/domain/account/profile';
-import { IN_QUERY_MAX_COUNT, splitIntoChunks } from '@onetwo/domain/community/chunks';
+import { IN_QUERY_MAX_COUNT, splitIntoChunks } from '@onetwo/domain/common/chunks';
 import { findMentions, listMentionCandidates } from '@onetwo/domain/community/mentions';
 import type { BackendContext } from '../common/context';
 import { fetchDocuments } from '../common/documents';

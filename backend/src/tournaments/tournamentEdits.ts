@@ -1,4 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
+import { addCalendarDays } from '@onetwo/domain/common/days';
 import { AppError } from '@onetwo/domain/common/errors';
 import type { Bout } from '@onetwo/domain/tournaments/bout';
 import type { OperatorInput, TournamentFields } from '@onetwo/domain/tournaments/operatorInputs';
@@ -7,7 +8,6 @@ import {
   tournamentSchema,
   type Tournament,
 } from '@onetwo/domain/tournaments/tournament';
-import { addCalendarDays } from '@onetwo/domain/training/days';
 import { Timestamp, type DocumentData } from 'firebase-admin/firestore';
 import type { BackendContext } from '../common/context';
 import { parseSnapshot } from '../common/documents';

@@ -1,6 +1,6 @@
 import { getSeoulInstant } from '@onetwo/domain/common/calendar';
+import { DAY_MS } from '@onetwo/domain/common/durations';
 import { buildTournament, RED_WINS } from '@onetwo/domain/tournaments/fixtures';
-import { DAY_MS } from '@onetwo/domain/tournaments/tournament';
 import {
   createMember,
   readCollection,

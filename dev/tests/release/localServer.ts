@@ -17,7 +17,7 @@ export async function startLocalServer(listener: RequestListener) {
   };
 }
 
-export interface RecordedRequest {
+interface RecordedRequest {
   path: string;
   authorization: string | undefined;
   body: Record<string, unknown>;

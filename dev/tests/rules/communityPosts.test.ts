@@ -1,3 +1,4 @@
+import { DAY_MS } from '@onetwo/domain/common/durations';
 import { POLL_OPTION_MAX_COUNT, POLL_OPTION_MAX_LENGTH } from '@onetwo/domain/community/poll';
 import {
   boardSchema,
@@ -30,7 +31,6 @@ import {
   seedDocuments,
 } from '../support/rules';
 
-const DAY_MS = 86_400_000;
 const VIDEO_PATH = 'posts/post/attachments/video';
 const VIDEO = { youtubeId: 'aB3_x-9Zq0K' };
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@onetwo/domain/common/durations';
 import { ENTRY_LIMITS } from '@onetwo/domain/training/entry';
 import { ROUTINE_LIMITS } from '@onetwo/domain/training/routine';
 import {
@@ -21,7 +22,6 @@ import {
   seedDocuments,
 } from '../support/rules';
 
-const DAY_MS = 86_400_000;
 const createdAt = new Date('2026-01-05T10:00:00Z');
 
 function canWrite(path: string, data: DocumentData, uid = 'owner') {

@@ -14,7 +14,7 @@ export const OWNER_NICKNAME = 'SouthpawSky';
 /** The keys of the photos that `createAccountDocuments` refers to. */
 export const OWNER_PHOTO_KEYS = [...'0123456'].map((digit) => `owner/${digit.repeat(32)}`);
 
-export const OTHER_POST = createTarget('post', 'otherPost', 'other');
+const OTHER_POST = createTarget('post', 'otherPost', 'other');
 export const OWN_REPORT_PATH = getReportPath('owner', OTHER_POST);
 
 /**

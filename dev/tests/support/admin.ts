@@ -1,5 +1,4 @@
 import {
-  deleteDoc,
   doc,
   getDocFromServer,
   collection,
@@ -26,10 +25,6 @@ export async function writeDocuments(documents: Record<string, DocumentData>) {
     batch.set(doc(adminFirestore, path), data, { merge: true });
   }
   await batch.commit();
-}
-
-export function deleteDocument(path: string) {
-  return deleteDoc(doc(adminFirestore, path));
 }
 
 /** Creates a member who reads English, and whose nickname is `uid` unless `options` names one. */

@@ -1,6 +1,6 @@
 import { NICKNAME_MAX_LENGTH, NICKNAME_MIN_LENGTH, normalizeNickname } from '../account/nickname';
 
-export const MENTION_MAX_COUNT = 10;
+const MENTION_MAX_COUNT = 10;
 
 /** An at sign that does not continue a Latin word, a masked word or a link. */
 const AT_SIGN = String.raw`(?<![\w!#$%&*@＠]|\.[A-Za-z]{2,6}/)[@＠]`;
@@ -14,7 +14,7 @@ const DOMAIN_ENDING_PATTERN = /^[\w-]*\.[A-Za-z]{2,}/;
 const SUFFIX_PATTERN =
   /^(?:[님씨형쌤아야이가은는을를의에께도만과와랑로요두네]|한테|하고|보다|처럼|부터|까지|으로|라고|라면|입니|예요|였|누나|언니|오빠|선수|선배|후배|코치|관장|회원)/;
 
-export interface MentionRange {
+interface MentionRange {
   /** The index of the at sign. */
   start: number;
   end: number;

@@ -3,6 +3,7 @@ import { calendarDateSchema } from '../common/calendar';
 import { idSchema } from '../common/document';
 import { createRequiredTextSchema } from '../common/text';
 import { draftPhotoSchema } from '../media/photo';
+import { parseYouTubeId } from '../media/youtube';
 import { applyContentFilter } from '../moderation/contentFilter';
 import { POLL_OPTION_MAX_COUNT, POLL_OPTION_MAX_LENGTH, POLL_OPTION_MIN_COUNT } from './poll';
 import {
@@ -11,7 +12,6 @@ import {
   POST_PHOTO_MAX_COUNT,
   POST_TITLE_MAX_LENGTH,
 } from './post';
-import { parseYouTubeId } from './youtube';
 
 /** What the compose form holds and the device stores. Unlike a post, it may break the limits. */
 export const postDraftSchema = z.object({

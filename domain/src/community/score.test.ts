@@ -1,6 +1,5 @@
+import { HOUR_MS } from '../common/durations';
 import { calculateScore } from './score';
-
-const HOUR_MS = 3_600_000;
 
 it('counts a comment as two likes and divides by the age', () => {
   expect(calculateScore({ likeCount: 2, commentCount: 3, createdAt: 0 }, 2 * HOUR_MS)).toBe(1);

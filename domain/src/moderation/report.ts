@@ -1,12 +1,13 @@
 import * as z from 'zod';
 import { idSchema, instantSchema } from '../common/document';
+import { HOUR_MS } from '../common/durations';
 import { createOptionalTextSchema } from '../common/text';
 import { getPostPath } from '../community/comment';
 import { mediaKeySchema } from '../media/mediaKey';
 
 export const REPORT_NOTE_MAX_LENGTH = 500;
 export const AUTO_HIDE_REPORTER_COUNT = 3;
-export const REVIEW_DEADLINE_MS = 24 * 60 * 60 * 1000;
+export const REVIEW_DEADLINE_MS = 24 * HOUR_MS;
 
 export const reportReasonSchema = z.enum(
   ['abuse', 'spam', 'sexual', 'childSafety', 'dangerous', 'privacy', 'impersonation', 'other'],

@@ -32,7 +32,7 @@ export type FightResultInput = z.infer<typeof fightResultInputSchema>;
 export const fightResultSchema = z.object({ id: idSchema, ...fightResultFields });
 export type FightResult = z.infer<typeof fightResultSchema>;
 
-export interface FightRecord {
+interface FightRecord {
   boutCount: number;
   winCount: number;
   lossCount: number;

@@ -26,7 +26,7 @@ const MAX_TITLE_ROW_COUNT = 50;
 /** What CP949, UTF-16 or an .xlsx file leaves when it is decoded as UTF-8. */
 const UNDECODED_PATTERN = /[\0\ufffd]/;
 
-export interface BoutSheet {
+interface BoutSheet {
   bouts: SheetBout[];
   errors: SheetError[];
 }

@@ -1,5 +1,6 @@
 import { getSeoulDate } from '../common/calendar';
-import { countDaysBetween, DAY_MS, type Tournament } from './tournament';
+import { DAY_MS } from '../common/durations';
+import { countDaysBetween, type Tournament } from './tournament';
 
 const CLOSING_ALERT_LEAD_MS = DAY_MS;
 /** iOS holds 64 pending notifications, and the round timer needs the rest. */

@@ -1,11 +1,11 @@
 import { getSeoulDate } from '../common/calendar';
+import { MINUTE_MS } from '../common/durations';
 import { compareBouts, isContested, isSameRingDay, type Bout, type RingDay } from './bout';
 import { getDayStart, type Tournament } from './tournament';
 
 /** A boxer is notified when this many bouts, or fewer, remain before theirs. */
 export const APPROACHING_BOUT_COUNT = 3;
 
-const MINUTE_MS = 60_000;
 const PACE_SAMPLE_COUNT = 5;
 /** A gap between two results of more than this many scheduled bout lengths holds a break. */
 const BREAK_FACTOR = 2.5;

@@ -1,9 +1,8 @@
 import * as z from 'zod';
 import { calendarDateSchema, getSeoulInstant } from '../common/calendar';
+import { addCalendarDays, getDayIndex } from '../common/days';
 import { idSchema, instantSchema } from '../common/document';
-import { addCalendarDays, getDayIndex } from '../training/days';
 
-export const DAY_MS = 24 * 60 * 60_000;
 export const TOURNAMENT_MAX_DAYS = 14;
 
 /** `tournaments/{id}`. Dates and `startTime` are in Asia/Seoul. */

@@ -1,10 +1,10 @@
-import { addCalendarDays, getWeekStart, listWeekDates } from './days';
+import { addCalendarDays, getWeekStart, listWeekDates } from '../common/days';
 
 export const GRID_WEEK_COUNT = 12;
 /** The least minutes of each shade of the grid after the first, which means no entry. */
 const INTENSITY_THRESHOLDS_MIN = [1, 45, 75, 105];
 
-export interface Totals {
+interface Totals {
   sessionCount: number;
   durationMin: number;
   sparringRounds: number;
@@ -14,7 +14,7 @@ export interface DayTotals extends Totals {
   date: string;
 }
 
-export interface WeeklyReport extends Totals {
+interface WeeklyReport extends Totals {
   /** Monday to Sunday. */
   days: DayTotals[];
   trainedDayCount: number;

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
+import { addCalendarDays, getWeekStart } from '../common/days';
 import { listEarnedBadges } from './badges';
-import { addCalendarDays, getWeekStart } from './days';
 import { calculateDayStreak, calculateLongestStreak, calculateWeekStreak } from './streaks';
 
 const MONDAY = '2027-01-04';

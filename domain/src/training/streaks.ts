@@ -1,4 +1,4 @@
-import { getDayIndex, getWeekIndex } from './days';
+import { getDayIndex, getWeekIndex } from '../common/days';
 
 export type StreakUnit = 'day' | 'week';
 

@@ -27,7 +27,7 @@ export const timerSchema = z.object({
 export type Timer = z.infer<typeof timerSchema>;
 
 type TimerSetup = Pick<Timer, 'entryId' | 'date' | 'routineName' | 'items' | 'preparationSec'>;
-export type Workout = Pick<LocalEntry, 'date' | 'durationMin' | 'rows' | 'sparringRounds'>;
+type Workout = Pick<LocalEntry, 'date' | 'durationMin' | 'rows' | 'sparringRounds'>;
 
 export function startTimer(setup: TimerSetup, now: number): Timer {
   const progress = { phaseIndex: 0, phaseElapsedMs: 0, activeMs: 0, skippedRoundNumbers: [] };

@@ -4,7 +4,7 @@ import {
   POST_PHOTO_MAX_COUNT,
   POST_TITLE_MAX_LENGTH,
 } from '@onetwo/domain/community/post';
-import { parseYouTubeId } from '@onetwo/domain/community/youtube';
+import { parseYouTubeId } from '@onetwo/domain/media/youtube';
 import { useState, type ReactElement } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

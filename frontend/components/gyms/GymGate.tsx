@@ -2,8 +2,8 @@ import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLiveGym } from '../../hooks/gyms/useLiveGym';
-import { QueryGate } from './QueryGate';
-import { RouteIdGate } from './RouteIdGate';
+import { QueryGate } from '../common/QueryGate';
+import { RouteIdGate } from '../common/RouteIdGate';
 
 interface GymGateProps {
   children: (gym: Gym) => ReactNode;

@@ -7,10 +7,10 @@ import { goBack } from '../../lib/navigation';
 import { BackHeader } from '../common/BackHeader';
 import { EmptyState } from '../common/EmptyState';
 import { ListSkeleton } from '../common/ListSkeleton';
+import { MemberGate } from '../common/MemberGate';
 import { NotFoundState } from '../common/NotFoundState';
 import { QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
-import { MemberGate } from './MemberGate';
 import { ReportFormScreen } from './ReportFormScreen';
 
 function MemberReportScreen({ uid, target }: { uid: string; target: ReportTarget }): ReactElement {

@@ -1,4 +1,4 @@
-import { parseYouTubeId } from '@onetwo/domain/community/youtube';
+import { parseYouTubeId } from '@onetwo/domain/media/youtube';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/common/useServices';

@@ -25,10 +25,10 @@ import {
   type CommentPageRequest,
   type NewComment,
 } from '../../services/community/comments';
+import { usePagePersister } from '../common/usePagePersister';
 import { useServices } from '../common/useServices';
 import { useBlockedUserIds } from '../moderation/useBlockedUserIds';
 import { useLikeLookup } from './useLike';
-import { usePagePersister } from './usePagePersister';
 
 type CommentData = InfiniteData<CommentPage>;
 

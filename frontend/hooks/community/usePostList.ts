@@ -7,10 +7,10 @@ import {
   type QueryKey,
   type UseInfiniteQueryResult,
 } from '@tanstack/react-query';
+import { usePagePersister } from '../common/usePagePersister';
 import { useBlockedUserIds } from '../moderation/useBlockedUserIds';
 import { POST_LIST_KEY } from './postCache';
 import { useLikeLookup } from './useLike';
-import { usePagePersister } from './usePagePersister';
 
 export interface PostList<T> {
   items: T[];

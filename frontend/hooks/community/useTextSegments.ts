@@ -1,6 +1,6 @@
 import { findMentionRanges } from '@onetwo/domain/community/mentions';
 import { find as findLinks } from 'linkifyjs';
-import { useProfiles } from './useProfiles';
+import { useProfiles } from '../account/useProfiles';
 
 export type TextTarget = { kind: 'member'; userId: string } | { kind: 'link'; url: string };
 

@@ -11,8 +11,8 @@ import {
 import { deleteLocalPhoto, uploadDraftPhotos } from '../../services/media/photos';
 import { useUid } from '../account/useSession';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { useNewDocumentId } from '../common/useNewDocumentId';
 import { useServices } from '../common/useServices';
-import { useNewDocumentId } from './useNewDocumentId';
 
 export function useLatestCoachApplication(gymId: string): CoachApplication | undefined {
   const services = useServices();

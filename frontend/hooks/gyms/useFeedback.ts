@@ -8,8 +8,8 @@ import {
 import { createFeedback, deleteFeedback, watchFeedback } from '../../services/gyms/feedback';
 import { useUid } from '../account/useSession';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { useNewDocumentId } from '../common/useNewDocumentId';
 import { useServices } from '../common/useServices';
-import { useNewDocumentId } from './useNewDocumentId';
 import { MEMBER_ACTIVITY_QUERY_KEY } from './useSharedEntries';
 
 /** All feedback for the entry's owner, and a coach's own for a coach. */

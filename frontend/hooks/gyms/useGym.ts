@@ -1,3 +1,4 @@
+import { DAY_MS } from '@onetwo/domain/common/durations';
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import {
   skipToken,
@@ -11,7 +12,7 @@ import { useQueryPersister } from '../common/useQueryPersister';
 import { useServices } from '../common/useServices';
 import { findDirectoryGym } from './useGymDirectory';
 
-const GYM_STALE_TIME_MS = 24 * 60 * 60_000;
+const GYM_STALE_TIME_MS = DAY_MS;
 
 export function getGymQueryKey(gymId: string | null): QueryKey {
   return ['gym', gymId];

@@ -13,8 +13,8 @@ import {
 } from '../../services/gyms/requests';
 import { useUid } from '../account/useSession';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { useNewDocumentId } from '../common/useNewDocumentId';
 import { useServices } from '../common/useServices';
-import { useNewDocumentId } from './useNewDocumentId';
 
 export function useOwnGymRequests(uid: string): UseQueryResult<GymRequest[]> {
   return useLiveQuery({

@@ -9,8 +9,6 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useState } from 'react';
-import { createDocumentId } from '../../services/common/documents';
 import {
   answerContactRequest,
   fetchContactRequest,
@@ -20,6 +18,7 @@ import {
 } from '../../services/moderation/contactRequests';
 import { useUid } from '../account/useSession';
 import { useLiveQuery } from '../common/useLiveQuery';
+import { useNewDocumentId } from '../common/useNewDocumentId';
 import { useServices } from '../common/useServices';
 
 export function useOwnContactRequests(uid: string): UseQueryResult<ContactRequest[]> {
@@ -33,7 +32,7 @@ export function useOwnContactRequests(uid: string): UseQueryResult<ContactReques
 
 export function useSubmitContactRequest(uid: string): UseMutationResult<void, Error, ContactForm> {
   const services = useServices();
-  const [requestId] = useState(() => createDocumentId(services.firestore));
+  const requestId = useNewDocumentId();
   return useMutation({
     mutationFn: (form) => submitContactRequest(services, uid, requestId, form),
   });

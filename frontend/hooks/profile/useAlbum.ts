@@ -8,8 +8,8 @@ import {
 import type { NewestPage, PageCursor } from '../../services/common/newestPages';
 import { fetchAlbumPage } from '../../services/profile/album';
 import { useUid } from '../account/useSession';
+import { usePagePersister } from '../common/usePagePersister';
 import { useServices } from '../common/useServices';
-import { usePagePersister } from '../community/usePagePersister';
 
 type AlbumPage = NewestPage<AlbumItem>;
 type AlbumQuery = UseInfiniteQueryResult<InfiniteData<AlbumPage>>;

@@ -1,4 +1,4 @@
-import { splitIntoChunks } from '@onetwo/domain/community/chunks';
+import { splitIntoChunks } from '@onetwo/domain/common/chunks';
 import type { Post } from '@onetwo/domain/community/post';
 import type { AlbumItem } from '@onetwo/domain/profile/albumItem';
 import type { FightResult } from '@onetwo/domain/profile/fightResult';

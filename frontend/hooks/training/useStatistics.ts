@@ -13,7 +13,7 @@ import { useQueryPersister } from '../common/useQueryPersister';
 import { useServices } from '../common/useServices';
 import { useLocalQuery } from './useLocalQuery';
 
-export interface Consistency {
+interface Consistency {
   streaks: Record<StreakUnit, number>;
   earnedBadges: BadgeCode[];
   /** The date of the oldest entry, or the reference date if that is earlier. */

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@onetwo/domain/common/durations';
 import {
   experimental_createQueryPersister,
   type PersistedQuery,
@@ -6,7 +7,7 @@ import Constants from 'expo-constants';
 import { logError } from '../logError';
 import type { Databases, SqlValue } from '../ports';
 
-const MAX_AGE_MS = 30 * 24 * 60 * 60 * 1000;
+const MAX_AGE_MS = 30 * DAY_MS;
 
 export type QueryPersister = ReturnType<typeof experimental_createQueryPersister<string>>;
 

@@ -21,6 +21,7 @@ export const common = {
     send: 'Send',
     signIn: 'Sign in',
   },
+  membersOnly: { title: 'Sign in to continue', message: 'This is for members only.' },
   errors: {
     forbidden: "You don't have permission to do that.",
     invalidDate: 'Check the date.',

@@ -10,7 +10,6 @@ export const moderation = {
     impersonation: 'Impersonation or false claims',
     other: 'Something else',
   },
-  guest: { title: 'Sign in to continue', message: 'This is for members only.' },
   report: {
     action: 'Report',
     titles: {

@@ -21,6 +21,7 @@ export const common = {
     send: '보내기',
     signIn: '로그인',
   },
+  membersOnly: { title: '로그인이 필요해요', message: '회원만 쓸 수 있는 기능이에요.' },
   errors: {
     forbidden: '권한이 없어요.',
     invalidDate: '날짜를 확인해 주세요.',

@@ -10,7 +10,6 @@ export const moderation = {
     impersonation: '사칭·허위 정보',
     other: '기타',
   },
-  guest: { title: '로그인이 필요해요', message: '회원만 쓸 수 있는 기능이에요.' },
   report: {
     action: '신고하기',
     titles: { post: '게시글 신고', comment: '댓글 신고', user: '회원 신고', message: '쪽지 신고' },

@@ -5,8 +5,8 @@ import {
   type PostDraft,
   type ValidPostDraft,
 } from '@onetwo/domain/community/postDraft';
-import { parseYouTubeId } from '@onetwo/domain/community/youtube';
 import type { DraftPhoto } from '@onetwo/domain/media/photo';
+import { parseYouTubeId } from '@onetwo/domain/media/youtube';
 import { defineStoredValue, type StoredValue } from '../../lib/database/storedValues';
 import type { Services } from '../../lib/ports';
 import { deleteLocalPhoto, uploadDraftPhotos, uploadThumbnail } from '../media/photos';

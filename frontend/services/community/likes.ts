@@ -1,4 +1,4 @@
-import { IN_QUERY_MAX_COUNT, splitIntoChunks } from '@onetwo/domain/community/chunks';
+import { IN_QUERY_MAX_COUNT, splitIntoChunks } from '@onetwo/domain/common/chunks';
 import { getLikeTargetId, type LikeTarget } from '@onetwo/domain/community/like';
 import {
   collection,

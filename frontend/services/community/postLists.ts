@@ -1,5 +1,5 @@
+import { IN_QUERY_MAX_COUNT, splitIntoChunks } from '@onetwo/domain/common/chunks';
 import { convertTimestamps } from '@onetwo/domain/common/document';
-import { IN_QUERY_MAX_COUNT, splitIntoChunks } from '@onetwo/domain/community/chunks';
 import {
   FEED_PAGE_SIZE,
   includesTrainingEntries,
@@ -29,9 +29,9 @@ import {
   type QueryConstraint,
 } from 'firebase/firestore';
 import type * as z from 'zod';
+import { isPermissionDenied } from '../../lib/errors';
 import type { FirebaseClients } from '../../lib/ports';
 import { fetchDocuments, fetchSnapshots, parseSnapshot } from '../common/documents';
-import { isPermissionDenied } from './refusals';
 
 /** The rules look up one follow for each author, and a query may make 10 lookups. */
 const ENTRY_AUTHOR_MAX_COUNT = 8;

@@ -8,15 +8,16 @@ import {
   type DocumentReference,
   type Firestore,
 } from 'firebase/firestore';
+import { isPermissionDenied } from '../../lib/errors';
 import type { FirebaseClients } from '../../lib/ports';
 import { callFunction } from '../common/callFunction';
 import { watchDocument, type Subscribe } from '../common/documents';
 import { createRateLimitedBatch } from '../common/rateLimitedBatch';
 import { sendRequest } from '../common/request';
-import { createOrFetchExisting, fetchReadableDocument, isPermissionDenied } from './refusals';
+import { createOrFetchExisting, fetchReadableDocument } from './refusals';
 
 /** What an author can edit. */
-export type PostContent = Pick<
+type PostContent = Pick<
   Post,
   'board' | 'title' | 'body' | 'photoKeys' | 'thumbnailKey' | 'regionCode'
 > & { youtubeId: string | null };

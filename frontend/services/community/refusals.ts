@@ -1,13 +1,9 @@
 import { AppError, type ErrorReason } from '@onetwo/domain/common/errors';
 import type { DocumentReference } from 'firebase/firestore';
 import type * as z from 'zod';
-import { getErrorReason } from '../../lib/errors';
+import { isPermissionDenied } from '../../lib/errors';
 import { fetchDocument } from '../common/documents';
 import { sendRequest } from '../common/request';
-
-export function isPermissionDenied(error: unknown): boolean {
-  return getErrorReason(error) === 'common.errors.forbidden';
-}
 
 /** Resolves with null if the rules deny the read, as they do for a hidden or missing document. */
 export function fetchReadableDocument<T>(

@@ -1,9 +1,9 @@
 import { feedbackSchema, type Feedback } from '@onetwo/domain/gyms/feedback';
 import { collection, deleteDoc, doc, query, where, type Query } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
+import { createDocumentOnce } from '../common/createDocumentOnce';
 import { countDocuments, watchDocuments, type Subscribe } from '../common/documents';
 import { sendRequest } from '../common/request';
-import { createDocumentOnce } from './createDocumentOnce';
 
 /** The entry's owner reads all of its feedback (`coachId` null), and a coach only their own. */
 function createFeedbackQuery(

@@ -7,8 +7,8 @@ import {
 } from '@onetwo/domain/gyms/requests';
 import { collection, doc, limit, orderBy, query, where, type Query } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
+import { createDocumentOnce } from '../common/createDocumentOnce';
 import { countDocuments, fetchDocument, watchDocuments, type Subscribe } from '../common/documents';
-import { createDocumentOnce } from './createDocumentOnce';
 
 const OWN_REQUEST_MAX_COUNT = 20;
 const QUEUE_MAX_COUNT = 100;

@@ -11,7 +11,7 @@ import {
   serverTimestamp,
   type CollectionReference,
 } from 'firebase/firestore';
-import { getErrorReason } from '../../lib/errors';
+import { isPermissionDenied } from '../../lib/errors';
 import type { FirebaseClients } from '../../lib/ports';
 import { fetchDocument, type Subscribe } from '../common/documents';
 import { fetchNewestPage, PAGE_SIZE, watchPage, type LivePage } from '../common/newestPages';
@@ -58,7 +58,7 @@ async function tryStoreMessage(
     );
     return true;
   } catch (error) {
-    if (getErrorReason(error) !== 'common.errors.forbidden') throw error;
+    if (!isPermissionDenied(error)) throw error;
     // Rules deny overwriting a message whose first acknowledgement was lost.
     return (await fetchDocument(reference, messageSchema)) !== null;
   }

@@ -7,7 +7,7 @@ import {
   type ReportTarget,
 } from '@onetwo/domain/moderation/report';
 import { doc, serverTimestamp } from 'firebase/firestore';
-import { getErrorReason } from '../../lib/errors';
+import { isPermissionDenied } from '../../lib/errors';
 import type { FirebaseClients } from '../../lib/ports';
 import { fetchDocument } from '../common/documents';
 import { createRateLimitedBatch } from '../common/rateLimitedBatch';
@@ -47,7 +47,7 @@ export async function submitReport(
   try {
     await sendRequest(() => batch.commit());
   } catch (error) {
-    if (getErrorReason(error) !== 'common.errors.forbidden') throw error;
+    if (!isPermissionDenied(error)) throw error;
     // The rules also refuse a retry whose first attempt was stored.
     if ((await fetchOwnReportStatus(clients, uid, target)) === 'none') {
       throw new AppError('moderation.errors.targetChanged');

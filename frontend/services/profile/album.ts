@@ -16,7 +16,7 @@ import {
 } from 'firebase/firestore';
 import * as z from 'zod';
 import { defineStoredValue } from '../../lib/database/storedValues';
-import { getErrorReason } from '../../lib/errors';
+import { isPermissionDenied } from '../../lib/errors';
 import type { FirebaseClients, Services } from '../../lib/ports';
 import { fetchNewestPage, type NewestPage, type PageCursor } from '../common/newestPages';
 import { sendRequest } from '../common/request';
@@ -39,7 +39,7 @@ export async function fetchAlbumPage(
   try {
     return await fetchNewestPage(itemsOfKind, albumItemSchema, cursor);
   } catch (error) {
-    if (kind !== 'video' || getErrorReason(error) !== 'common.errors.forbidden') throw error;
+    if (kind !== 'video' || !isPermissionDenied(error)) throw error;
     return { items: [], nextCursor: null };
   }
 }

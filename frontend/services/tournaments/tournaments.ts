@@ -1,11 +1,11 @@
 import { getSeoulDate } from '@onetwo/domain/common/calendar';
+import { addCalendarDays } from '@onetwo/domain/common/days';
 import { boutSchema, type Bout } from '@onetwo/domain/tournaments/bout';
 import {
   TOURNAMENT_MAX_DAYS,
   tournamentSchema,
   type Tournament,
 } from '@onetwo/domain/tournaments/tournament';
-import { addCalendarDays } from '@onetwo/domain/training/days';
 import {
   collection,
   doc,

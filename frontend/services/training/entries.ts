@@ -5,7 +5,7 @@ import {
   type TrainingEntry,
 } from '@onetwo/domain/training/entry';
 import { doc } from 'firebase/firestore';
-import { getErrorReason } from '../../lib/errors';
+import { isPermissionDenied } from '../../lib/errors';
 import type { FirebaseClients, Services, SqlValue } from '../../lib/ports';
 import { fetchDocument } from '../common/documents';
 import { selectRecords, type WithSyncStatus } from './records';
@@ -97,7 +97,7 @@ export async function fetchEntry(
   try {
     return await fetchDocument(doc(firestore, 'trainingEntries', entryId), trainingEntrySchema);
   } catch (error) {
-    if (getErrorReason(error) === 'common.errors.forbidden') return null;
+    if (isPermissionDenied(error)) return null;
     throw error;
   }
 }

@@ -1,5 +1,5 @@
 import { doc, getDocFromServer, serverTimestamp, setDoc } from 'firebase/firestore';
-import { getErrorReason, isConnectionError } from '../../lib/errors';
+import { isConnectionError, isPermissionDenied } from '../../lib/errors';
 import { logError } from '../../lib/logError';
 import type { Services } from '../../lib/ports';
 import { sendRequest } from '../common/request';
@@ -40,7 +40,7 @@ async function writeChange(
     );
     return 'synced';
   } catch (error) {
-    const isRefused = getErrorReason(error) === 'common.errors.forbidden';
+    const isRefused = isPermissionDenied(error);
     if (isRefused && (await hasTombstone(collection, id))) return 'deletedOnServer';
     throw error;
   }

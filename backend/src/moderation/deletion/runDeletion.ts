@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@onetwo/domain/common/durations';
 import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { BackendContext } from '../../common/context';
@@ -14,7 +15,7 @@ import { releaseReports } from './releaseReports';
 /** A younger job is left to its trigger. */
 const STALLED_JOB_AGE_MS = 10 * 60_000;
 /** A provider that keeps refusing must not keep the job, and the uid in it, for ever. */
-const REVOCATION_TIMEOUT_MS = 24 * 60 * 60_000;
+const REVOCATION_TIMEOUT_MS = 24 * HOUR_MS;
 
 type DeletionStep = (context: BackendContext, job: DeletionJob) => Promise<void>;
 

@@ -1,5 +1,5 @@
+import { DAY_MS } from '@onetwo/domain/common/durations';
 import { buildTournament } from '@onetwo/domain/tournaments/fixtures';
-import { DAY_MS } from '@onetwo/domain/tournaments/tournament';
 import { reconcileRegistrationAlerts } from '@onetwo/frontend/services/tournaments/registrationAlerts';
 import { createFakeNotifier, type FakeNotifier } from '../../../fakes/notifier';
 

@@ -1,6 +1,8 @@
+import { addCalendarDays } from '@onetwo/domain/common/days';
+import { DAY_MS } from '@onetwo/domain/common/durations';
 import { AppError } from '@onetwo/domain/common/errors';
-import { addCalendarDays } from '@onetwo/domain/training/days';
 import type { Services } from '@onetwo/frontend/lib/ports';
+import * as documents from '@onetwo/frontend/services/common/documents';
 import { deleteEntry, saveEntry } from '@onetwo/frontend/services/training/editEntries';
 import { findPreviousRounds, listLocalEntries } from '@onetwo/frontend/services/training/entries';
 import { deleteUnusedPhotoFiles } from '@onetwo/frontend/services/training/photoFiles';
@@ -10,13 +12,11 @@ import {
   syncTraining,
 } from '@onetwo/frontend/services/training/syncTraining';
 import { signInAs } from '../../../client/emulatorServices';
-import * as documents from '@onetwo/frontend/services/common/documents';
 import { createMember, readCollection, writeDocuments } from '../../support/admin';
 import { createDevice } from '../../support/device';
 import { createEntry, readServerNotes, withLostAcknowledgement } from '../../support/training';
 
 const UID = 'boxer';
-const DAY_MS = 86_400_000;
 const localPhoto = {
   fileName: 'photo.jpg',
   thumbnailFileName: 'thumbnail.jpg',

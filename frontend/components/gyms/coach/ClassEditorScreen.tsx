@@ -17,10 +17,10 @@ import { confirmAction } from '../../../store/dialogStore';
 import { FormScreen } from '../../common/FormScreen';
 import { FormTextField } from '../../common/FormTextField';
 import { IconButton } from '../../common/IconButton';
+import { QueryGate } from '../../common/QueryGate';
 import { Column, Row } from '../../common/Stack';
 import { TimeField } from '../../common/TimeField';
 import { createStyles } from '../../theme/createStyles';
-import { QueryGate } from '../QueryGate';
 import { WeekdayField } from './WeekdayField';
 
 const NEW_CLASS = { title: '', start: '19:00', end: '20:00', weekdays: [] };

@@ -11,11 +11,11 @@ import { Avatar } from '../../account/Avatar';
 import { Card } from '../../common/Card';
 import { Icon } from '../../common/Icon';
 import { Pill } from '../../common/Pill';
+import { QueryList } from '../../common/QueryList';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { createStyles } from '../../theme/createStyles';
 import { spacing } from '../../theme/tokens';
-import { QueryList } from '../QueryList';
 
 function MemberCard({ membership }: { membership: Membership }): ReactElement {
   const { gymId, userId } = membership;

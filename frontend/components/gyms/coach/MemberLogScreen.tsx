@@ -9,12 +9,12 @@ import { useMemberships } from '../../../hooks/gyms/useMemberships';
 import { useSharedEntries } from '../../../hooks/gyms/useSharedEntries';
 import { confirmAction, showActionSheet } from '../../../store/dialogStore';
 import { IconButton } from '../../common/IconButton';
+import { QueryGate } from '../../common/QueryGate';
+import { QueryList } from '../../common/QueryList';
 import { Column } from '../../common/Stack';
+import { StaffScreen } from '../../common/StaffScreen';
 import { EntryCard } from '../../training/EntryCard';
 import { FeedbackList } from '../feedback/FeedbackList';
-import { QueryGate } from '../QueryGate';
-import { QueryList } from '../QueryList';
-import { StaffScreen } from '../StaffScreen';
 
 function MemberLog({ membership }: { membership: Membership }): ReactElement {
   const { gymId, userId } = membership;

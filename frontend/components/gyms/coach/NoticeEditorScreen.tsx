@@ -11,15 +11,15 @@ import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
+import { useNewDocumentId } from '../../../hooks/common/useNewDocumentId';
 import { useEditedItem } from '../../../hooks/gyms/useEditedItem';
 import { useNotices } from '../../../hooks/gyms/useGymContent';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
-import { useNewDocumentId } from '../../../hooks/gyms/useNewDocumentId';
 import { FormScreen } from '../../common/FormScreen';
 import { FormTextField } from '../../common/FormTextField';
 import { ListGroup } from '../../common/ListGroup';
+import { QueryGate } from '../../common/QueryGate';
 import { SwitchRow } from '../../common/SwitchRow';
-import { QueryGate } from '../QueryGate';
 
 function NoticeForm({ gymId, notice }: { gymId: string; notice?: Notice }): ReactElement {
   const { t } = useTranslation();

@@ -8,8 +8,8 @@ import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
 import { confirmAction, showActionSheet } from '../../../store/dialogStore';
 import { FloatingButton } from '../../common/FloatingButton';
 import { IconButton } from '../../common/IconButton';
+import { QueryList } from '../../common/QueryList';
 import { NoticeCard } from '../NoticeCard';
-import { QueryList } from '../QueryList';
 
 export function NoticeManager({ gym }: { gym: Gym }): ReactElement {
   const { t } = useTranslation();

@@ -3,9 +3,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNotices } from '../../../hooks/gyms/useGymContent';
 import { BackHeader } from '../../common/BackHeader';
+import { QueryList } from '../../common/QueryList';
 import { Screen } from '../../common/Screen';
 import { NoticeCard } from '../NoticeCard';
-import { QueryList } from '../QueryList';
 
 export function NoticesScreen({ gym }: { gym: Gym }): ReactElement {
   const { t } = useTranslation();

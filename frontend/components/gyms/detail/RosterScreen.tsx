@@ -7,9 +7,9 @@ import { BackHeader } from '../../common/BackHeader';
 import { EmptyState } from '../../common/EmptyState';
 import { List } from '../../common/List';
 import { ListSkeleton } from '../../common/ListSkeleton';
+import { MemberGate } from '../../common/MemberGate';
 import { QueryView } from '../../common/QueryView';
 import { Screen } from '../../common/Screen';
-import { MemberGate } from '../MemberGate';
 
 export function RosterScreen({ gym }: { gym: Gym }): ReactElement {
   const { t } = useTranslation();

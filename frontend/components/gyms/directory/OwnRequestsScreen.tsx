@@ -6,12 +6,12 @@ import { useOwnGymRequests } from '../../../hooks/gyms/useGymRequests';
 import { requireMember } from '../../../store/signInPromptStore';
 import { BackHeader } from '../../common/BackHeader';
 import { Card } from '../../common/Card';
+import { MemberGate } from '../../common/MemberGate';
+import { QueryList } from '../../common/QueryList';
 import { Screen } from '../../common/Screen';
 import { Column } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { GymRequestSummary } from '../GymRequestSummary';
-import { MemberGate } from '../MemberGate';
-import { QueryList } from '../QueryList';
 
 function OwnRequestCard({ request }: { request: GymRequest }): ReactElement {
   const { t } = useTranslation();

@@ -10,10 +10,10 @@ import { useSharedEntry } from '../../../hooks/gyms/useSharedEntries';
 import { showToast } from '../../../store/toastStore';
 import { FormScreen } from '../../common/FormScreen';
 import { FormTextField } from '../../common/FormTextField';
+import { MemberGate } from '../../common/MemberGate';
+import { QueryGate } from '../../common/QueryGate';
+import { RouteIdGate } from '../../common/RouteIdGate';
 import { EntryCard } from '../../training/EntryCard';
-import { MemberGate } from '../MemberGate';
-import { QueryGate } from '../QueryGate';
-import { RouteIdGate } from '../RouteIdGate';
 
 function FeedbackForm({ entry, coachId }: { entry: TrainingEntry; coachId: string }): ReactElement {
   const { t } = useTranslation();

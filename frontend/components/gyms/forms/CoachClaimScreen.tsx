@@ -10,10 +10,10 @@ import { useSubmitCoachApplication } from '../../../hooks/gyms/useCoachApplicati
 import { showToast } from '../../../store/toastStore';
 import { FormScreen } from '../../common/FormScreen';
 import { FormTextField } from '../../common/FormTextField';
+import { MemberGate } from '../../common/MemberGate';
 import { Notice } from '../../common/Notice';
 import { PhotoField } from '../../media/PhotoField';
 import { GymRow } from '../GymRow';
-import { MemberGate } from '../MemberGate';
 
 function CoachClaimForm({ gym, uid }: { gym: Gym; uid: string }): ReactElement {
   const { t } = useTranslation();

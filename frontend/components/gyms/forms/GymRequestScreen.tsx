@@ -14,9 +14,9 @@ import { useSubmitGymRequest } from '../../../hooks/gyms/useGymRequests';
 import { showToast } from '../../../store/toastStore';
 import { FormScreen } from '../../common/FormScreen';
 import { FormTextField } from '../../common/FormTextField';
+import { MemberGate } from '../../common/MemberGate';
 import { Notice } from '../../common/Notice';
 import { LikelyDuplicates } from '../LikelyDuplicates';
-import { MemberGate } from '../MemberGate';
 
 function GymRequestForm({ uid }: { uid: string }): ReactElement {
   const { t } = useTranslation();

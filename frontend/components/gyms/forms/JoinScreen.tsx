@@ -18,9 +18,9 @@ import {
 import { showToast } from '../../../store/toastStore';
 import { FormScreen } from '../../common/FormScreen';
 import { FormTextField } from '../../common/FormTextField';
+import { MemberGate } from '../../common/MemberGate';
 import { Notice } from '../../common/Notice';
 import { GymRow } from '../GymRow';
-import { MemberGate } from '../MemberGate';
 
 function JoinForm({ gym, uid }: { gym: Gym; uid: string }): ReactElement {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNewDocumentId } from '../../../hooks/common/useNewDocumentId';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
-import { useNewDocumentId } from '../../../hooks/gyms/useNewDocumentId';
 import { GymForm } from './GymForm';
 
 /** Edits `gym`, or adds a gym that nobody requested. */

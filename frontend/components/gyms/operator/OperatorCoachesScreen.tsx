@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePendingCoachApplications } from '../../../hooks/gyms/useCoachApplications';
 import { useGymDirectory } from '../../../hooks/gyms/useGymDirectory';
+import { QueryList } from '../../common/QueryList';
 import { SearchField } from '../../common/SearchField';
 import { Segments } from '../../common/Segments';
-import { QueryList } from '../QueryList';
-import { StaffScreen } from '../StaffScreen';
+import { StaffScreen } from '../../common/StaffScreen';
 import { CoachApplicationCard } from './CoachApplicationCard';
 import { GymCoachesCard } from './GymCoachesCard';
 

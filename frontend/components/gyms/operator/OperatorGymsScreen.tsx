@@ -6,11 +6,11 @@ import { useGymDirectory } from '../../../hooks/gyms/useGymDirectory';
 import { usePendingGymRequests } from '../../../hooks/gyms/useGymRequests';
 import { Icon } from '../../common/Icon';
 import { IconButton } from '../../common/IconButton';
+import { QueryList } from '../../common/QueryList';
 import { SearchField } from '../../common/SearchField';
 import { Segments } from '../../common/Segments';
+import { StaffScreen } from '../../common/StaffScreen';
 import { GymCard } from '../GymCard';
-import { QueryList } from '../QueryList';
-import { StaffScreen } from '../StaffScreen';
 import { GymRequestCard } from './GymRequestCard';
 
 export function OperatorGymsScreen(): ReactElement {

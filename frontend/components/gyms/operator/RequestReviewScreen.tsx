@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
 import { useGymRequest } from '../../../hooks/gyms/useGymRequests';
-import { QueryGate } from '../QueryGate';
-import { RouteIdGate } from '../RouteIdGate';
+import { QueryGate } from '../../common/QueryGate';
+import { RouteIdGate } from '../../common/RouteIdGate';
 import { GymForm } from './GymForm';
 
 function RequestReview({ requestId }: { requestId: string }): ReactElement {

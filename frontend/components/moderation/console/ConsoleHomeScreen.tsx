@@ -2,9 +2,9 @@ import { groupReports, isOverdue } from '@onetwo/domain/moderation/report';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useNow } from '../../../hooks/common/useNow';
 import { useGymQueueCounts } from '../../../hooks/gyms/useGymQueueCounts';
 import { useContactQueue } from '../../../hooks/moderation/useContactRequests';
-import { useCurrentMinute } from '../../../hooks/moderation/useCurrentMinute';
 import { useOpenReports } from '../../../hooks/moderation/useReportQueue';
 import { getErrorMessage } from '../../../lib/errors';
 import { CountBadge } from '../../common/CountBadge';
@@ -24,7 +24,7 @@ function renderCount(count: number | undefined): ReactElement | undefined {
 
 export function ConsoleHomeScreen(): ReactElement {
   const { t } = useTranslation();
-  const now = useCurrentMinute();
+  const now = useNow();
   const reportsQuery = useOpenReports();
   const contactsQuery = useContactQueue('open');
   const gymCountsQuery = useGymQueueCounts();

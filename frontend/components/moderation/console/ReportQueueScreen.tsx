@@ -2,7 +2,7 @@ import { groupReports, isOverdue } from '@onetwo/domain/moderation/report';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useCurrentMinute } from '../../../hooks/moderation/useCurrentMinute';
+import { useNow } from '../../../hooks/common/useNow';
 import { useOpenReports } from '../../../hooks/moderation/useReportQueue';
 import { EmptyState } from '../../common/EmptyState';
 import { IconButton } from '../../common/IconButton';
@@ -15,7 +15,7 @@ import { ReportGroupCard } from './ReportGroupCard';
 
 export function ReportQueueScreen(): ReactElement {
   const { t } = useTranslation();
-  const now = useCurrentMinute();
+  const now = useNow();
   const reportsQuery = useOpenReports();
   return (
     <Screen

@@ -11,9 +11,9 @@ import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
 import { List } from '../../common/List';
 import { ListSkeleton } from '../../common/ListSkeleton';
+import { MemberGate } from '../../common/MemberGate';
 import { QueryView } from '../../common/QueryView';
 import { Screen } from '../../common/Screen';
-import { MemberGate } from '../MemberGate';
 
 function BlockedMemberRow({ block }: { block: Block }): ReactElement {
   const { t } = useTranslation();

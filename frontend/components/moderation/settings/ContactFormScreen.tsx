@@ -15,7 +15,7 @@ import { showToast } from '../../../store/toastStore';
 import { ChoiceField } from '../../common/ChoiceField';
 import { FormScreen } from '../../common/FormScreen';
 import { FormTextField } from '../../common/FormTextField';
-import { MemberGate } from '../MemberGate';
+import { MemberGate } from '../../common/MemberGate';
 
 function MemberContactForm({ uid }: { uid: string }): ReactElement {
   const { t } = useTranslation();

@@ -9,11 +9,11 @@ import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { Checkbox } from '../../common/Checkbox';
 import { Icon } from '../../common/Icon';
+import { MemberGate } from '../../common/MemberGate';
 import { Notice } from '../../common/Notice';
 import { Screen } from '../../common/Screen';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
-import { MemberGate } from '../MemberGate';
 
 const REMOVED_ITEMS = ['profile', 'training', 'messages', 'media', 'relations'] as const;
 const RETAINED_ITEMS = ['reports', 'bouts'] as const;

@@ -7,11 +7,11 @@ import { BackHeader } from '../../common/BackHeader';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { IconTile } from '../../common/IconTile';
+import { MemberGate } from '../../common/MemberGate';
 import { Notice } from '../../common/Notice';
 import { Screen } from '../../common/Screen';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
-import { MemberGate } from '../MemberGate';
 
 function ExportCard({ uid, format }: { uid: string; format: ExportFormat }): ReactElement {
   const { t } = useTranslation();

@@ -6,11 +6,11 @@ import { useUpdateSettings } from '../../../hooks/account/useUpdateSettings';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { BackHeader } from '../../common/BackHeader';
 import { ListGroup } from '../../common/ListGroup';
+import { MemberGate } from '../../common/MemberGate';
 import { Notice } from '../../common/Notice';
 import { RadioRow } from '../../common/RadioRow';
 import { Screen } from '../../common/Screen';
 import { Text } from '../../common/Text';
-import { MemberGate } from '../MemberGate';
 
 export function MessagePolicyScreen(): ReactElement {
   const { t } = useTranslation();

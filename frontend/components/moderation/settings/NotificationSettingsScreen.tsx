@@ -6,11 +6,11 @@ import { useSettingsStore } from '../../../store/settingsStore';
 import { BackHeader } from '../../common/BackHeader';
 import type { IconName } from '../../common/Icon';
 import { ListGroup } from '../../common/ListGroup';
+import { MemberGate } from '../../common/MemberGate';
 import { Screen } from '../../common/Screen';
 import { SwitchRow } from '../../common/SwitchRow';
 import { Text } from '../../common/Text';
 import { PermissionNotice } from '../../notifications/PermissionNotice';
-import { MemberGate } from '../MemberGate';
 
 const TOGGLE_ROWS: { toggle: NotificationToggle; icon: IconName }[] = [
   { toggle: 'comments', icon: 'chat-bubble-outline' },

@@ -12,8 +12,8 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
+import { useNow } from '../../../hooks/common/useNow';
 import { useNotificationPermission } from '../../../hooks/notifications/useNotificationPermission';
-import { useNow } from '../../../hooks/tournaments/useNow';
 import type { TournamentData } from '../../../hooks/tournaments/useTournament';
 import { useSaveClaim, useViewer } from '../../../hooks/tournaments/useViewer';
 import { requireMember } from '../../../store/signInPromptStore';

@@ -6,9 +6,9 @@ import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
-import { useNewDocumentId } from '../../../hooks/gyms/useNewDocumentId';
-import { useOperatorAction } from '../../../hooks/tournaments/useOperatorAction';
+import { useNewDocumentId } from '../../../hooks/common/useNewDocumentId';
 import type { TournamentData } from '../../../hooks/tournaments/useTournament';
+import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { Card } from '../../common/Card';
 import { FormScreen } from '../../common/FormScreen';
 import { FormTextField } from '../../common/FormTextField';
@@ -33,8 +33,8 @@ function BoutForm({
 }: TournamentData & { bout: Bout | null }): ReactElement {
   const { t } = useTranslation();
   const newId = useNewDocumentId();
-  const addBout = useOperatorAction('addBout');
-  const editBout = useOperatorAction('editBout');
+  const addBout = useTournamentMutation('addBout');
+  const editBout = useTournamentMutation('editBout');
   const [expectedRevision, setExpectedRevision] = useState(bout?.revision ?? 0);
   const [ringDay, setRingDay] = useState<RingDay>(() =>
     getDefaultRingDay(tournament, getSeoulDate(Date.now())),

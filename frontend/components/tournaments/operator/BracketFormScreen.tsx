@@ -11,10 +11,10 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import * as z from 'zod';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
+import { useNewDocumentId } from '../../../hooks/common/useNewDocumentId';
 import { useGymDirectory } from '../../../hooks/gyms/useGymDirectory';
-import { useNewDocumentId } from '../../../hooks/gyms/useNewDocumentId';
-import { useOperatorAction } from '../../../hooks/tournaments/useOperatorAction';
 import type { TournamentData } from '../../../hooks/tournaments/useTournament';
+import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { FormScreen } from '../../common/FormScreen';
 import { FormTextField } from '../../common/FormTextField';
 import { BracketPreview } from './BracketPreview';
@@ -39,7 +39,7 @@ function shuffleLines(text: string): string {
 function BracketForm({ tournament, bouts }: TournamentData): ReactElement {
   const { t } = useTranslation();
   const bracketId = useNewDocumentId();
-  const createBracket = useOperatorAction('createBracket');
+  const createBracket = useTournamentMutation('createBracket');
   const gymDirectory = useGymDirectory();
   const matchGym = createGymMatcher(gymDirectory.data ?? []);
   const [ringDay, setRingDay] = useState<RingDay>(() =>

@@ -12,8 +12,8 @@ import { StyleSheet } from 'react-native';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
 import { useServices } from '../../../hooks/common/useServices';
 import { useGymDirectory } from '../../../hooks/gyms/useGymDirectory';
-import { useOperatorAction } from '../../../hooks/tournaments/useOperatorAction';
 import type { TournamentData } from '../../../hooks/tournaments/useTournament';
+import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { pickSheetFile, type SheetFile } from '../../../services/tournaments/sheetFile';
 import { confirmAction } from '../../../store/dialogStore';
 import { showErrorToast, showToast } from '../../../store/toastStore';
@@ -30,7 +30,7 @@ import { TournamentLoader } from './TournamentLoader';
 function ImportForm({ tournament, bouts }: TournamentData): ReactElement {
   const { t } = useTranslation();
   const services = useServices();
-  const importBouts = useOperatorAction('importBouts');
+  const importBouts = useTournamentMutation('importBouts');
   const gymDirectory = useGymDirectory();
   const [pastedText, setPastedText] = useState('');
   const [file, setFile] = useState<SheetFile | null>(null);

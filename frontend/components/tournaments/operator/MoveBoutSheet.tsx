@@ -3,8 +3,8 @@ import { getNextOrder } from '@onetwo/domain/tournaments/boutEdits';
 import { boutOrderSchema } from '@onetwo/domain/tournaments/operatorInputs';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useOperatorAction } from '../../../hooks/tournaments/useOperatorAction';
 import type { TournamentData } from '../../../hooks/tournaments/useTournament';
+import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { Button } from '../../common/Button';
 import { Sheet } from '../../common/Sheet';
 import { TextField } from '../../common/TextField';
@@ -23,7 +23,7 @@ export function MoveBoutSheet({
   onClose,
 }: MoveBoutSheetProps): ReactElement {
   const { t } = useTranslation();
-  const moveBout = useOperatorAction('moveBout');
+  const moveBout = useTournamentMutation('moveBout');
   const [ringDay, setRingDay] = useState<RingDay>({ date: bout.date, ring: bout.ring });
   const [orderText, setOrderText] = useState(String(bout.order));
   const { data: order, error } = boutOrderSchema.safeParse(Number(orderText));

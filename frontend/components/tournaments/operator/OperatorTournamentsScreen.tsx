@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useNow } from '../../../hooks/tournaments/useNow';
+import { useNow } from '../../../hooks/common/useNow';
 import { useRecentTournaments } from '../../../hooks/tournaments/useRecentTournaments';
 import { EmptyState } from '../../common/EmptyState';
 import { FloatingButton } from '../../common/FloatingButton';

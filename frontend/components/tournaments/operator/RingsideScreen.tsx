@@ -5,7 +5,7 @@ import { getDefaultRingDay } from '@onetwo/domain/tournaments/ringSchedule';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useNow } from '../../../hooks/tournaments/useNow';
+import { useNow } from '../../../hooks/common/useNow';
 import type { TournamentData } from '../../../hooks/tournaments/useTournament';
 import { ANONYMOUS_VIEWER } from '../../../hooks/tournaments/useViewer';
 import { FloatingButton } from '../../common/FloatingButton';

@@ -10,7 +10,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { useOperatorAction } from '../../../hooks/tournaments/useOperatorAction';
+import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { playHaptic } from '../../../lib/haptics';
 import { confirmAction } from '../../../store/dialogStore';
 import { Button } from '../../common/Button';
@@ -40,8 +40,8 @@ export function RingsideSheet({
   onClose,
 }: RingsideSheetProps): ReactElement {
   const { t } = useTranslation();
-  const recordResult = useOperatorAction('recordResult');
-  const deleteBout = useOperatorAction('deleteBout');
+  const recordResult = useTournamentMutation('recordResult');
+  const deleteBout = useTournamentMutation('deleteBout');
   const boutInput = { tournamentId, boutId: bout.id };
   const tiedResult = formatTiedResult(t, bout);
 

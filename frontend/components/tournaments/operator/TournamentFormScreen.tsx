@@ -1,17 +1,17 @@
 import { zodResolver } from '@hookform/resolvers/zod';
+import { addCalendarDays } from '@onetwo/domain/common/days';
 import {
   BOUT_MINUTES_RANGE,
   TOURNAMENT_TEXT_MAX_LENGTH,
 } from '@onetwo/domain/tournaments/operatorInputs';
 import { countDaysBetween, type Tournament } from '@onetwo/domain/tournaments/tournament';
-import { addCalendarDays } from '@onetwo/domain/training/days';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
-import { useNewDocumentId } from '../../../hooks/gyms/useNewDocumentId';
-import { useOperatorAction } from '../../../hooks/tournaments/useOperatorAction';
+import { useNewDocumentId } from '../../../hooks/common/useNewDocumentId';
+import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { DateField } from '../../common/DateField';
 import { FormScreen } from '../../common/FormScreen';
 import { FormTextField } from '../../common/FormTextField';
@@ -25,7 +25,7 @@ import { TournamentLoader } from './TournamentLoader';
 function TournamentForm({ tournament }: { tournament: Tournament | null }): ReactElement {
   const { t } = useTranslation();
   const newId = useNewDocumentId();
-  const saveTournament = useOperatorAction('saveTournament');
+  const saveTournament = useTournamentMutation('saveTournament');
   const [expectedRevision, setExpectedRevision] = useState(tournament?.revision ?? 0);
   const { control, formState, getValues, handleSubmit, reset, setValue } = useForm({
     resolver: zodResolver(tournamentFormSchema),

@@ -1,10 +1,10 @@
 import { getSeoulDate, getSeoulInstant } from '@onetwo/domain/common/calendar';
+import { addCalendarDays } from '@onetwo/domain/common/days';
 import {
   tournamentFieldsSchema,
   type TournamentFields,
 } from '@onetwo/domain/tournaments/operatorInputs';
 import { type Tournament } from '@onetwo/domain/tournaments/tournament';
-import { addCalendarDays } from '@onetwo/domain/training/days';
 import * as z from 'zod';
 
 /** The form edits both lists as comma-separated text. */

@@ -1,7 +1,7 @@
 import { getTournamentPath, type Tournament } from '@onetwo/domain/tournaments/tournament';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useOperatorAction } from '../../../hooks/tournaments/useOperatorAction';
+import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { confirmAction, showActionSheet } from '../../../store/dialogStore';
 
 interface TournamentMenus {
@@ -11,7 +11,7 @@ interface TournamentMenus {
 
 export function useTournamentMenus({ id: tournamentId, status }: Tournament): TournamentMenus {
   const { t } = useTranslation();
-  const setCancelled = useOperatorAction('setCancelled');
+  const setCancelled = useTournamentMutation('setCancelled');
   const basePath = `/operator/tournaments/${tournamentId}` as const;
 
   async function cancelTournament(): Promise<void> {

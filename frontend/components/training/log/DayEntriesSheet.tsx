@@ -1,4 +1,4 @@
-import { addCalendarDays } from '@onetwo/domain/training/days';
+import { addCalendarDays } from '@onetwo/domain/common/days';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,4 +1,4 @@
-import { addCalendarDays, listWeekDates } from '@onetwo/domain/training/days';
+import { addCalendarDays, listWeekDates } from '@onetwo/domain/common/days';
 import {
   getGridStart,
   getIntensity,

@@ -1,4 +1,4 @@
-import { addCalendarDays, getWeekStart } from '@onetwo/domain/training/days';
+import { addCalendarDays, getWeekStart } from '@onetwo/domain/common/days';
 import { createWeeklyReport } from '@onetwo/domain/training/report';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';

@@ -1,9 +1,9 @@
 import { idSchema } from '@onetwo/domain/common/document';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
-import { BackHeader } from '../common/BackHeader';
-import { NotFoundState } from '../common/NotFoundState';
-import { Screen } from '../common/Screen';
+import { BackHeader } from './BackHeader';
+import { NotFoundState } from './NotFoundState';
+import { Screen } from './Screen';
 
 interface RouteIdGateProps {
   parameterName: string;

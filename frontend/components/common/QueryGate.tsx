@@ -1,9 +1,9 @@
 import type { ComponentProps, ReactNode } from 'react';
-import { BackHeader } from '../common/BackHeader';
-import { ListSkeleton } from '../common/ListSkeleton';
-import { NotFoundState } from '../common/NotFoundState';
-import { QueryView } from '../common/QueryView';
-import { Screen } from '../common/Screen';
+import { BackHeader } from './BackHeader';
+import { ListSkeleton } from './ListSkeleton';
+import { NotFoundState } from './NotFoundState';
+import { QueryView } from './QueryView';
+import { Screen } from './Screen';
 
 interface QueryGateProps<T> {
   title: string;

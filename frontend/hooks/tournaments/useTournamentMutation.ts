@@ -5,7 +5,7 @@ import { useServices } from '../common/useServices';
 import { TOURNAMENT_LISTS_QUERY_KEY } from './useTournaments';
 
 /** Calls `tournaments-{action}`. Listeners deliver changed bouts; only the lists are refetched. */
-export function useOperatorAction<Action extends OperatorAction>(
+export function useTournamentMutation<Action extends OperatorAction>(
   action: Action,
 ): UseMutationResult<void, Error, OperatorInput<Action>> {
   const services = useServices();

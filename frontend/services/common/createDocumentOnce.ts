@@ -1,5 +1,5 @@
 import { runTransaction, serverTimestamp, type DocumentReference } from 'firebase/firestore';
-import { sendRequest } from '../common/request';
+import { sendRequest } from './request';
 
 /**
  * Creates the document with a server `createdAt`, unless it exists. After a lost acknowledgement a

@@ -1,8 +1,8 @@
 import type { Profile } from '@onetwo/domain/account/profile';
 import { useQueries } from '@tanstack/react-query';
 import { fetchProfile } from '../../services/account/profiles';
-import { getProfileQueryKey } from '../account/useProfile';
 import { useServices } from '../common/useServices';
+import { getProfileQueryKey } from './useProfile';
 
 /** The profiles of `uids` that have loaded, from the same cache as `useProfile`. */
 export function useProfiles(uids: string[]): Profile[] {

@@ -1,23 +1,27 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUid } from '../../hooks/account/useSession';
-import { BackHeader } from '../common/BackHeader';
-import { GuestState } from '../common/GuestState';
-import { Screen } from '../common/Screen';
+import { BackHeader } from './BackHeader';
+import { GuestState } from './GuestState';
+import { Screen } from './Screen';
 
 interface MemberGateProps {
   title: string;
   children: (uid: string) => ReactNode;
 }
 
-/** Asks a guest who arrives by a link to sign in, and renders `children` for a member. */
+/** Renders a member's screen, or a sign-in prompt for a guest who opened its link. */
 export function MemberGate({ title, children }: MemberGateProps): ReactNode {
   const { t } = useTranslation();
   const uid = useUid();
   if (uid !== null) return children(uid);
   return (
     <Screen header={<BackHeader title={title} />}>
-      <GuestState icon="sports-mma" title={title} message={t('common.errors.signInRequired')} />
+      <GuestState
+        icon="lock-outline"
+        title={t('common.membersOnly.title')}
+        message={t('common.membersOnly.message')}
+      />
     </Screen>
   );
 }

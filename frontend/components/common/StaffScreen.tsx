@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Screen } from '../common/Screen';
-import { Column } from '../common/Stack';
-import { StaffHeader } from '../common/StaffHeader';
 import { createStyles } from '../theme/createStyles';
 import { GUTTER, spacing } from '../theme/tokens';
+import { Screen } from './Screen';
+import { Column } from './Stack';
+import { StaffHeader } from './StaffHeader';
 
 interface StaffScreenProps {
   title: string;

@@ -1,6 +1,7 @@
+import { DAY_MS } from './durations';
+
 // Calendar dates are counted in UTC, where every day has 24 hours, so no time zone affects them.
 
-const DAY_MS = 24 * 60 * 60 * 1000;
 /** 1970-01-01, day 0, was a Thursday: three days after a Monday. */
 const EPOCH_WEEKDAY = 3;
 

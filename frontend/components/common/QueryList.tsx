@@ -1,10 +1,10 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { EmptyState } from '../common/EmptyState';
-import { List } from '../common/List';
-import { ListSkeleton } from '../common/ListSkeleton';
-import { QueryView } from '../common/QueryView';
 import { createStyles } from '../theme/createStyles';
 import { spacing } from '../theme/tokens';
+import { EmptyState } from './EmptyState';
+import { List } from './List';
+import { ListSkeleton } from './ListSkeleton';
+import { QueryView } from './QueryView';
 
 interface QueryListProps<Item> extends Pick<
   ComponentProps<typeof List<Item>>,
