@@ -84,7 +84,7 @@ defineScenes('community', [
     login: 'member',
     path: '/compose',
     async prepare(page) {
-      await page.getByRole('textbox', { name: 'YouTube' }).fill('youtube.com');
+      await page.getByRole('textbox', { name: '유튜브' }).fill('youtube.com');
       await pressButton(page, '투표 추가');
       await pressButton(page, '항목 추가');
       await pressButton(page, '올리기');

@@ -11,10 +11,11 @@ import type { TextVariant } from '../theme/typography';
 interface MemberNameProps {
   userId: string | null;
   variant: TextVariant;
+  showsGym?: boolean;
 }
 
 /** The nickname and the gym badge, as children of the caller's row. */
-export function MemberName({ userId, variant }: MemberNameProps): ReactElement {
+export function MemberName({ userId, variant, showsGym = true }: MemberNameProps): ReactElement {
   const { t } = useTranslation();
   const { data: profile, isLoading } = useProfile(userId);
   if (isLoading) {
@@ -39,7 +40,7 @@ export function MemberName({ userId, variant }: MemberNameProps): ReactElement {
       >
         {profile?.nickname ?? t(isDeleted ? 'account.deletedMember' : 'account.unknownMember')}
       </Text>
-      {gymId !== undefined && <GymBadge gymId={gymId} />}
+      {showsGym && gymId !== undefined && <GymBadge gymId={gymId} />}
     </>
   );
 }

@@ -13,6 +13,7 @@ interface MemberRowProps {
   /** Null for a deleted member. */
   userId: string | null;
   subtitle?: string;
+  showsGym?: boolean;
   /** Sits beside the pressable part, so it may be a button. */
   trailing?: ReactNode;
   /** Opens the member's profile by default. */
@@ -23,6 +24,7 @@ interface MemberRowProps {
 export function MemberRow({
   userId,
   subtitle,
+  showsGym,
   trailing,
   onPress,
   style,
@@ -39,7 +41,7 @@ export function MemberRow({
         <Avatar userId={userId} />
         <Column gap="xxs" style={styles.text}>
           <Row style={styles.name}>
-            <MemberName userId={userId} variant="subheading" />
+            <MemberName userId={userId} variant="subheading" showsGym={showsGym} />
           </Row>
           {subtitle ? (
             <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>

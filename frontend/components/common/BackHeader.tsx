@@ -59,5 +59,5 @@ export function BackHeader({
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, paddingHorizontal: spacing.sm },
-  title: { flex: 1, paddingHorizontal: spacing.xs },
+  title: { flex: 1, padding: spacing.xs },
 });

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Tone } from '../theme/colors';
 import { spacing } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 import { Card } from './Card';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
@@ -26,10 +27,11 @@ export function StatTile({
   caption,
   onPress,
 }: StatTileProps): ReactElement {
+  const { isCompact } = useTheme();
   return (
     <Card onPress={onPress} style={styles.tile}>
       <Row gap="xs" justify="space-between" isWrapping>
-        {icon && <IconTile icon={icon} tone={tone} size={28} />}
+        {icon && !isCompact && <IconTile icon={icon} tone={tone} size={28} />}
         <Text variant="numeral" color={tone === 'danger' ? 'danger' : 'text'}>
           {value}
         </Text>

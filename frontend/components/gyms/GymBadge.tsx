@@ -28,7 +28,9 @@ const useStyles = createStyles(({ colors }) => ({
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
-    flexShrink: 1,
+    // Shrinks before the nickname beside it does, down to its icon.
+    flexShrink: 100,
+    minWidth: spacing.xxl,
     gap: spacing.xxs,
     paddingHorizontal: spacing.xs + spacing.xxs,
     paddingVertical: spacing.xxs,

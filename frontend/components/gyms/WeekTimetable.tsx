@@ -18,6 +18,8 @@ import { Touchable } from '../common/Touchable';
 import { createStyles } from '../theme/createStyles';
 import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
 
+const MAX_DOT_COUNT = 5;
+
 interface WeekdayTabProps {
   weekday: Weekday;
   slotCount: number;
@@ -37,6 +39,8 @@ function WeekdayTab({
   const { formatWeekday } = useFormat();
   const styles = useStyles();
   const name = formatWeekday(weekday % 7);
+  // Dots, because a number under a weekday reads as a date.
+  const slotDots = '•'.repeat(Math.min(slotCount, MAX_DOT_COUNT)) || '–';
   const restingColor = isToday ? 'primaryText' : 'textSecondary';
   const color = isSelected ? 'onPrimary' : restingColor;
 
@@ -52,7 +56,7 @@ function WeekdayTab({
         {name}
       </Text>
       <Text variant="micro" color={color} fontSize={11} numberOfLines={1}>
-        {isToday ? t('gyms.timetable.today') : slotCount || '–'}
+        {isToday ? t('gyms.timetable.today') : slotDots}
       </Text>
     </Touchable>
   );

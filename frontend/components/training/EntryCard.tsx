@@ -43,7 +43,14 @@ export function EntryCard({ entry, showsAuthor = false, onOpen }: EntryCardProps
 
   return (
     <Card testID="entry-card" onPress={openEntry} style={styles.card}>
-      {showsAuthor && !isOwn && <MemberLabel userId={entry.userId} showsAvatar isLink={false} />}
+      {showsAuthor && !isOwn && (
+        <Row gap="sm" justify="space-between">
+          <MemberLabel userId={entry.userId} showsAvatar />
+          <Text variant="caption" color="primaryText" isBold>
+            {t('training.title')}
+          </Text>
+        </Row>
+      )}
       <Row gap="md">
         <Column gap="xxs" style={styles.summary}>
           <Row gap="sm" isWrapping>

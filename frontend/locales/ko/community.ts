@@ -39,7 +39,7 @@ export const community = {
     notFound: '삭제되었거나 볼 수 없는 글이에요.',
     videoUnavailable: '작성자가 영상을 잠시 숨겨 두었어요.',
     videoHiddenFromOthers:
-      '대회 모드라서 이 영상은 나에게만 보여요. YouTube에 공개된 영상은 그곳에서 계속 볼 수 있어요.',
+      '대회 모드라서 이 영상은 나에게만 보여요. 유튜브에 공개된 영상은 그곳에서 계속 볼 수 있어요.',
     deleteTitle: '글을 삭제할까요?',
     deleteMessage: '사진과 댓글도 더 이상 볼 수 없고, 되돌릴 수 없어요.',
     deleted: '글을 삭제했어요.',
@@ -79,7 +79,7 @@ export const community = {
     bodyPlaceholder: '자유롭게 적어 주세요. @닉네임으로 회원을 부를 수 있어요.',
     photos: '사진',
     photosHint: '사진의 위치 정보는 올리기 전에 지워져요.',
-    videoLink: 'YouTube 링크 (선택)',
+    videoLink: '유튜브 링크 (선택)',
     region: '지역 (선택)',
     regionPlaceholder: '지역 없이 올리기',
     regionHint: '글에 지역이 표시되고, 같은 지역 회원의 ‘내 지역’에 보여요.',

@@ -10,7 +10,7 @@ export const notifications = {
   },
   guest: {
     title: '내 소식을 놓치지 마세요',
-    message: '로그인하면 댓글과 체육관, 대회 소식을 알려드려요.',
+    message: '로그인하면 댓글과 체육관, 대회 소식을 알려 드려요.',
   },
   permission: {
     undetermined: '알림을 켜면 댓글과 쪽지, 대회 접수 소식을 바로 받을 수 있어요.',
@@ -18,6 +18,6 @@ export const notifications = {
     denied: '휴대폰 알림이 꺼져 있어서 새 소식은 앱을 열어야 볼 수 있어요.',
     refusedTitle: '알림이 꺼져 있어요',
     refusedMessage:
-      '쪽지와 대회 소식을 제때 알려드릴 수 없어요. 휴대폰 설정에서 알림을 켤 수 있어요.',
+      '쪽지와 대회 소식을 제때 알려 드릴 수 없어요. 휴대폰 설정에서 알림을 켤 수 있어요.',
   },
 };

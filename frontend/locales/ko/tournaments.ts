@@ -3,7 +3,7 @@ export const tournaments = {
   calendar: {
     favorites: '관심 대회',
     thisMonth: '이달의 대회',
-    later: '그다음 대회',
+    later: '다가오는 대회',
     finished: '끝난 대회',
     showAll: '예정된 대회 모두 보기',
     empty: {
@@ -53,7 +53,7 @@ export const tournaments = {
     search: '이름, 소속, 경기 번호',
     ownGym: '우리 체육관',
     noMatch: {
-      title: '맞는 경기가 없어요',
+      title: '찾는 경기가 없어요',
       message: '이름이나 소속을 짧게 쓰거나 경기 번호로 찾아보세요.',
     },
   },
@@ -166,7 +166,7 @@ export const tournaments = {
       cancelled: '취소',
     },
     empty: {
-      title: '여기에는 대회가 없어요',
+      title: '해당하는 대회가 없어요',
       message: '새 대회를 만들면 달력에 바로 올라가요.',
     },
     viewPublic: '회원 화면으로 보기',
@@ -199,7 +199,7 @@ export const tournaments = {
     finished: '끝난 경기',
     remaining: '남은 경기',
     add: '경기 등록',
-    addBout: '경기 하나 추가',
+    addBout: '한 경기만 추가',
     editBout: '경기 수정',
     createBracket: '대진표 만들기',
     importSheet: '경기순서표 가져오기',
@@ -236,7 +236,7 @@ export const tournaments = {
   memberPicker: {
     search: '닉네임 검색',
     prompt: '닉네임을 입력해 주세요',
-    noMatch: '그런 닉네임이 없어요',
+    noMatch: '일치하는 닉네임이 없어요',
     explanation: '연결된 회원에게는 내 경기가 고정되고 알림이 가요.',
   },
   bracketForm: {
@@ -253,7 +253,7 @@ export const tournaments = {
     placeholder: '엑셀이나 구글 시트에서 머리글까지 복사해 붙여 넣어요.',
     file: 'CSV 파일',
     pickFile: '파일 고르기',
-    helpTitle: '이런 표를 읽어요',
+    helpTitle: '이런 표를 가져올 수 있어요',
     help: '순번, 체급, 홍코너, 청코너 열이 있으면 돼요. 링, 일자, 부별, 소속과 “12경기 승자”도 읽어요. 수정본을 다시 가져와도 입력한 결과는 남아요.',
     errors: '고쳐야 가져올 수 있어요',
     row: '{{row}}행',

@@ -25,7 +25,7 @@ export function NoticeSection({ gymId }: { gymId: string }): ReactElement {
       >
         {(items) =>
           items.length === 0 ? (
-            <SectionMessage message={t('gyms.notices.emptyTitle')} />
+            <SectionMessage icon="campaign" message={t('gyms.notices.emptyTitle')} />
           ) : (
             items.map((notice) => (
               <NoticeCard key={notice.id} notice={notice} onPress={openNotices} />

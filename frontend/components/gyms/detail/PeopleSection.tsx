@@ -7,12 +7,12 @@ import { useUid } from '../../../hooks/account/useSession';
 import { useRoster } from '../../../hooks/gyms/useRoster';
 import { useBlockedUserIds } from '../../../hooks/moderation/useBlockedUserIds';
 import { openSignInPrompt } from '../../../store/signInPromptStore';
-import { MemberRow } from '../../account/MemberRow';
 import { ListGroup } from '../../common/ListGroup';
 import { ListSkeleton } from '../../common/ListSkeleton';
 import { Notice } from '../../common/Notice';
 import { Pill } from '../../common/Pill';
 import { QueryView } from '../../common/QueryView';
+import { RosterRow } from './RosterRow';
 import { Section, SectionMessage } from './Section';
 
 const PREVIEW_COUNT = 5;
@@ -28,11 +28,11 @@ function RosterPreview({ gym }: { gym: Gym }): ReactElement {
     >
       {() =>
         userIds.length === 0 ? (
-          <SectionMessage message={t('gyms.detail.noMembers')} />
+          <SectionMessage icon="groups" message={t('gyms.detail.noMembers')} />
         ) : (
           <ListGroup>
             {userIds.map((userId) => (
-              <MemberRow key={userId} userId={userId} />
+              <RosterRow key={userId} userId={userId} />
             ))}
           </ListGroup>
         )
@@ -43,7 +43,8 @@ function RosterPreview({ gym }: { gym: Gym }): ReactElement {
 
 function GuestRoster({ memberCount }: { memberCount: number }): ReactElement {
   const { t } = useTranslation();
-  if (memberCount === 0) return <SectionMessage message={t('gyms.detail.noMembers')} />;
+  if (memberCount === 0)
+    return <SectionMessage icon="groups" message={t('gyms.detail.noMembers')} />;
   return (
     <Notice
       tone="neutral"
@@ -68,7 +69,7 @@ export function PeopleSection({ gym }: { gym: Gym }): ReactElement {
       {coachIds.length > 0 && (
         <ListGroup>
           {coachIds.map((coachId) => (
-            <MemberRow
+            <RosterRow
               key={coachId}
               userId={coachId}
               trailing={<Pill tone="primary" label={t('gyms.roles.coach')} />}

@@ -1,9 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card } from '../../common/Card';
+import type { IconName } from '../../common/Icon';
+import { Notice } from '../../common/Notice';
 import { SectionHeader } from '../../common/SectionHeader';
 import { Column } from '../../common/Stack';
-import { Text } from '../../common/Text';
 
 interface SectionProps {
   title: string;
@@ -24,12 +24,12 @@ export function Section({ title, onSeeAll, children }: SectionProps): ReactEleme
   );
 }
 
-export function SectionMessage({ message }: { message: string }): ReactElement {
-  return (
-    <Card>
-      <Text variant="bodySmall" color="textSecondary">
-        {message}
-      </Text>
-    </Card>
-  );
+export function SectionMessage({
+  icon,
+  message,
+}: {
+  icon: IconName;
+  message: string;
+}): ReactElement {
+  return <Notice tone="neutral" icon={icon} message={message} />;
 }

@@ -18,7 +18,7 @@ export function TimetableSection({ gymId }: { gymId: string }): ReactElement {
       >
         {(slots) =>
           slots.length === 0 ? (
-            <SectionMessage message={t('gyms.timetable.emptyTitle')} />
+            <SectionMessage icon="schedule" message={t('gyms.timetable.emptyTitle')} />
           ) : (
             <WeekTimetable slots={slots} />
           )

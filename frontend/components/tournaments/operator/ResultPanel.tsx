@@ -85,7 +85,7 @@ export function ResultPanel({
             key={method}
             size="small"
             label={t(`tournaments.methodNames.${method}`)}
-            variant={winner ? 'primary' : 'secondary'}
+            variant={winner ? 'tonal' : 'secondary'}
             disabled={winner === null || isSaving}
             isLoading={pendingOutcome?.result === winner && pendingOutcome?.method === method}
             onPress={() => onSubmit({ ...NO_OUTCOME, result: winner, method })}
