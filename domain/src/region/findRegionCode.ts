@@ -1,10 +1,12 @@
+import { decodeRing } from './ringEncoding';
+
 /** Boundaries are integers in ten-thousandths of a degree, about 10 metres. */
 export const UNITS_PER_DEGREE = 10_000;
 
 interface Boundary {
   code: string;
-  /** Closed rings, outlines and holes alike, each as `[x0, y0, x1, y1, …]`. */
-  rings: number[][];
+  /** Closed rings, outlines and holes alike, each from `encodeRing`. */
+  rings: string[];
 }
 
 function loadBoundaries(): Boundary[] {
@@ -28,7 +30,8 @@ export function findRegionCode(latitude: number, longitude: number): string | nu
   const x = longitude * UNITS_PER_DEGREE;
   const y = latitude * UNITS_PER_DEGREE;
   const boundary = loadBoundaries().find(
-    ({ rings }) => rings.reduce((total, ring) => total + countCrossings(ring, x, y), 0) % 2 === 1,
+    ({ rings }) =>
+      rings.reduce((total, ring) => total + countCrossings(decodeRing(ring), x, y), 0) % 2 === 1,
   );
   return boundary?.code ?? null;
 }
