@@ -15,7 +15,11 @@ interface TextSegment {
   target: TextTarget | null;
 }
 
+/** Most texts have no link, and linkify builds its table of top-level domains on first use. */
+const POSSIBLE_LINK = /\S\.\S|:\/\//;
+
 function findLinkRanges(text: string): TargetRange[] {
+  if (!POSSIBLE_LINK.test(text)) return [];
   return findLinks(text, 'url', { defaultProtocol: 'https' })
     .filter(({ href }) => /^https?:/i.test(href))
     .map(({ start, end, href }) => ({ start, end, target: { kind: 'link', url: href } }));
