@@ -74,11 +74,16 @@ async function startFirebaseCli(directory: string): Promise<void> {
 }
 
 /** Starts the Firebase emulators and the media server on `host`, until the command ends. */
-export async function startEmulators(host: string): Promise<void> {
+export async function startEmulators(
+  host: string,
+  functionsEntryPath = 'functions/index.ts',
+): Promise<void> {
   requireEmulatorTools();
   await requireFreePorts(host);
   const directory = getRuntimeDirectory();
-  registerCleanup(await watchFunctionsBundle(path.join(directory, 'functions')));
+  registerCleanup(
+    await watchFunctionsBundle(functionsEntryPath, path.join(directory, 'functions')),
+  );
   writeFirebaseConfig(directory, host);
   await startMediaServer(host, getPorts().media);
   await startFirebaseCli(directory);

@@ -4,8 +4,11 @@ import { context } from 'esbuild';
 import { DEV_DIRECTORY } from './paths';
 import { getPortOffset } from './ports';
 
-/** Bundles the dev entry of the Functions, and again on each change until it is disposed. */
-export async function watchFunctionsBundle(outputDirectory: string): Promise<() => Promise<void>> {
+/** Bundles `entryPath`, relative to `dev/`, and again on each change until it is disposed. */
+export async function watchFunctionsBundle(
+  entryPath: string,
+  outputDirectory: string,
+): Promise<() => Promise<void>> {
   await mkdir(outputDirectory, { recursive: true });
   const manifest = {
     main: 'index.js',
@@ -15,7 +18,7 @@ export async function watchFunctionsBundle(outputDirectory: string): Promise<() 
   await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest));
 
   const bundler = await context({
-    entryPoints: [path.join(DEV_DIRECTORY, 'functions/index.ts')],
+    entryPoints: [path.join(DEV_DIRECTORY, entryPath)],
     outfile: path.join(outputDirectory, 'index.js'),
     bundle: true,
     platform: 'node',
