@@ -11,7 +11,7 @@ async function waitForContent(page: Page): Promise<void> {
 }
 
 async function waitForText(page: Page, text: string): Promise<void> {
-  await page.getByText(text).first().waitFor();
+  await page.getByText(text).filter({ visible: true }).first().waitFor();
   await waitForContent(page);
 }
 
