@@ -31,6 +31,7 @@ export async function runTool(
   toolArguments: string[],
   options: { cwd: string; env?: Record<string, string> },
 ): Promise<number> {
+  if (stopping) throw new Error(`The command is stopping, so ${modulePath} was not started`);
   const tool = spawn(process.execPath, [require.resolve(modulePath), ...toolArguments], {
     cwd: options.cwd,
     env: { ...process.env, ...options.env },

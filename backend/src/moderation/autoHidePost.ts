@@ -5,8 +5,8 @@ import {
   countReporters,
   reportSchema,
   type Report,
-  type Target,
 } from '@onetwo/domain/moderation/report';
+import { GrpcStatus, type DocumentSnapshot } from 'firebase-admin/firestore';
 import type { BackendContext } from '../common/context';
 import { fetchDocuments, parseSnapshot } from '../common/documents';
 import { createNotification } from '../notifications/createNotification';
@@ -19,26 +19,41 @@ function getOldestReport(reports: Report[]): Report {
   );
 }
 
+/**
+ * Hides the post unless it changed after `postSnapshot`. Returns false if an operator has resolved
+ * `report`. The post is not read in the transaction: concurrent reports would deadlock on it.
+ */
+async function tryHidingPost(
+  { firestore }: BackendContext,
+  postSnapshot: DocumentSnapshot,
+  report: Report,
+): Promise<boolean> {
+  try {
+    return await firestore.runTransaction(async (transaction) => {
+      const reportSnapshot = await transaction.get(firestore.doc(`reports/${report.id}`));
+      if (reportSnapshot.get('status') !== 'open') return false;
+      const precondition = { lastUpdateTime: postSnapshot.updateTime };
+      transaction.update(postSnapshot.ref, { status: 'auto_hidden' }, precondition);
+      return true;
+    });
+  } catch (error) {
+    if ((error as { code?: GrpcStatus }).code === GrpcStatus.FAILED_PRECONDITION) return true;
+    throw error;
+  }
+}
+
 /** Hides a post that enough distinct members have open reports on, and tells those concerned. */
-export async function autoHidePost(context: BackendContext, target: Target): Promise<void> {
-  const snapshot = await context.firestore.doc(`posts/${target.targetId}`).get();
+export async function autoHidePost(context: BackendContext, report: Report): Promise<void> {
+  const snapshot = await context.firestore.doc(`posts/${report.targetId}`).get();
   const post = parseSnapshot(snapshot, postSchema);
   if (post?.status !== 'visible' && post?.status !== 'auto_hidden') return;
-  const reports = await fetchDocuments(queryOpenReports(context.firestore, target), reportSchema);
+  const reports = await fetchDocuments(queryOpenReports(context.firestore, report), reportSchema);
   if (countReporters(reports) < AUTO_HIDE_REPORTER_COUNT) return;
 
   if (post.status === 'visible') {
-    // The reports are read again in the transaction, so that an operator's decision always wins.
-    const isHidden = await context.firestore.runTransaction(async (transaction) => {
-      const current = await transaction.get(snapshot.ref);
-      if (current.get('status') !== 'visible') return current.get('status') === 'auto_hidden';
-      const openReports = await transaction.get(
-        queryOpenReports(context.firestore, target).limit(1),
-      );
-      if (!openReports.empty) transaction.update(snapshot.ref, { status: 'auto_hidden' });
-      return !openReports.empty;
-    });
-    if (!isHidden) return;
+    // The next call sees the post hidden, or decides again on what has changed meanwhile.
+    if (await tryHidingPost(context, snapshot, report)) await autoHidePost(context, report);
+    return;
   }
 
   // Every trigger of one round of reports derives the same cause, so each recipient hears once.
