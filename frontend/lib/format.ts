@@ -1,6 +1,5 @@
-import { tz } from '@date-fns/tz';
 import type { Locale } from '@onetwo/domain/account/settings';
-import { SEOUL_TIME_ZONE } from '@onetwo/domain/common/calendar';
+import { getSeoulTime } from '@onetwo/domain/common/calendar';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { enUS } from 'date-fns/locale/en-US';
@@ -86,7 +85,7 @@ export function createFormatter(locale: Locale): Formatter {
     formatMonth: (date) => applyPattern(date, patterns.month),
     formatShortMonth: (date) => applyPattern(date, 'MMM'),
     formatTime: (instant) => applyPattern(instant, 'HH:mm'),
-    formatSeoulTime: (instant) => format(instant, 'HH:mm', { in: tz(SEOUL_TIME_ZONE) }),
+    formatSeoulTime: getSeoulTime,
     formatDateTime: (instant) => `${formatShortDate(instant)} ${applyPattern(instant, 'HH:mm')}`,
     formatWeekday: (weekday) => applyPattern(setDay(0, weekday).getTime(), 'EEE'),
     formatNumber: (value) => value.toLocaleString(locale),

@@ -1,7 +1,7 @@
-import { tz } from '@date-fns/tz';
 import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 import * as z from 'zod';
-import { SEOUL_TIME_ZONE } from '../common/calendar';
+import { getSeoulDate } from '../common/calendar';
 import { idSchema } from '../common/document';
 import { createRequiredTextSchema } from '../common/text';
 import { gymIdInputSchema } from './gym';
@@ -55,5 +55,5 @@ export function listSlotsOfWeekday(slots: ClassSlot[], weekday: Weekday): ClassS
 }
 
 export function getSeoulWeekday(instant: number): Weekday {
-  return weekdaySchema.parse(getISODay(instant, { in: tz(SEOUL_TIME_ZONE) }));
+  return weekdaySchema.parse(getISODay(parseISO(getSeoulDate(instant))));
 }
