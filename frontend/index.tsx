@@ -8,6 +8,7 @@ import { createDeviceServices } from './lib/adapters/deviceServices';
 import { createProviderAuthorizer } from './lib/adapters/providerAuthorizer';
 import { createSecurePersistence } from './lib/adapters/secureStorage';
 import { createFirebaseClients } from './lib/firebase';
+import { keepFirestoreConnected } from './lib/firestoreReconnection';
 import type { Services } from './lib/ports';
 import { createSignedUploadStore } from './services/uploads/signedUploadStore';
 
@@ -19,6 +20,7 @@ const firebaseApp = initializeApp({
   appId: settings.EXPO_PUBLIC_FIREBASE_APP_ID,
 });
 const firebaseClients = createFirebaseClients(firebaseApp, createSecurePersistence());
+keepFirestoreConnected(firebaseClients.firestore);
 
 const services: Services = {
   ...firebaseClients,

@@ -1,5 +1,6 @@
 import { createDeviceServices } from '@onetwo/frontend/lib/adapters/deviceServices';
 import { createSecurePersistence } from '@onetwo/frontend/lib/adapters/secureStorage';
+import { keepFirestoreConnected } from '@onetwo/frontend/lib/firestoreReconnection';
 import type { Services } from '@onetwo/frontend/lib/ports';
 import Constants from 'expo-constants';
 import { getPortsForAppPort } from '../environment/ports';
@@ -9,13 +10,15 @@ import { testAccountAuthorizer } from './TestAccountPicker';
 /** The emulators run on the computer that serves the bundle. */
 export function createPhoneServices(): Services {
   const { hostname, port } = new URL(`http://${Constants.expoConfig?.hostUri}`);
+  const emulatorServices = createEmulatorServices({
+    host: hostname,
+    ports: getPortsForAppPort(Number(port)),
+    persistence: createSecurePersistence(),
+  });
+  keepFirestoreConnected(emulatorServices.firestore);
   return {
     ...createDeviceServices(),
-    ...createEmulatorServices({
-      host: hostname,
-      ports: getPortsForAppPort(Number(port)),
-      persistence: createSecurePersistence(),
-    }),
+    ...emulatorServices,
     providerAuthorizer: testAccountAuthorizer,
   };
 }
