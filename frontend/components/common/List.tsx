@@ -1,9 +1,18 @@
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import type { ReactElement, Ref } from 'react';
-import { RefreshControl, View } from 'react-native';
+import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { RefreshControl, View, type ScrollViewProps } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, spacing } from '../theme/tokens';
 import { PagingFooter, type Paging } from './PagingFooter';
 import { useRefreshControl } from './useRefreshControl';
+
+/** Keeps the first results in view between a search field and the keyboard. */
+const RESULTS_CLEARANCE = 200;
+
+function renderSearchScrollView(props: ScrollViewProps): ReactElement {
+  return <KeyboardAwareScrollView {...props} bottomOffset={RESULTS_CLEARANCE} />;
+}
 
 interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   ref?: Ref<FlashListRef<Item>>;
@@ -14,17 +23,27 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   /** The space between items. */
   gap?: keyof typeof spacing | number;
   hasFloatingButton?: boolean;
+  /** The header holds a search field, which must scroll clear of the keyboard. */
+  hasSearchHeader?: boolean;
 }
 
 export function List<Item>({
+  ref,
   onRefresh,
   paging,
   hasGutter = false,
   gap,
   hasFloatingButton = false,
+  hasSearchHeader = false,
   contentContainerStyle,
   ...props
 }: ListProps<Item>): ReactElement {
+  const listRef = useRef<FlashListRef<Item>>(null);
+  useImperativeHandle<FlashListRef<Item> | null, FlashListRef<Item> | null>(
+    ref,
+    () => listRef.current,
+  );
+  useScrollToTop(listRef);
   const refreshProps = useRefreshControl(onRefresh);
   const gapHeight = typeof gap === 'string' ? spacing[gap] : gap;
   const renderSeparator = (): ReactElement => <View style={{ height: gapHeight }} />;
@@ -37,10 +56,12 @@ export function List<Item>({
 
   return (
     <FlashList
+      ref={listRef}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       // FlashList's default would keep an item that is added at the top out of view.
       maintainVisibleContentPosition={{ disabled: true }}
+      renderScrollComponent={hasSearchHeader ? renderSearchScrollView : undefined}
       refreshControl={refreshProps && <RefreshControl {...refreshProps} />}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}

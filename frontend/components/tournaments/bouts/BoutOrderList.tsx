@@ -107,6 +107,7 @@ export function BoutOrderList({
       getItemType={(item) => (typeof item === 'string' ? item : 'bout')}
       renderItem={renderItem}
       onScrollBeginDrag={() => limitHiddenCount(hiddenCount)}
+      hasSearchHeader
       ListHeaderComponent={header}
       ListEmptyComponent={
         isMatch ? (

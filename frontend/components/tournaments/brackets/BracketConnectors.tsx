@@ -2,25 +2,27 @@ import { getAdvancingEntrant } from '@onetwo/domain/tournaments/bout';
 import type { BracketLink, BracketNode } from '@onetwo/domain/tournaments/bracketLayout';
 import { findOwnCorner, isOwnEntrant, type Viewer } from '@onetwo/domain/tournaments/viewer';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../theme/useTheme';
 import { COLUMN_GAP, getColumnLeft, getCornerOffset, type BracketMetrics } from './bracketMetrics';
 
 const BEND_RADIUS = 6;
+/** Room for the stroke above and below a connector's ends. */
+const STROKE_MARGIN = 2;
 
 /** The viewer has come this way, may still go this way, or neither. */
 type PathState = 'taken' | 'ahead' | 'other';
 
-/** Draws from (`x`, `fromY`) across one column gap to `toY`, with rounded bends. */
-function createElbowPath(x: number, fromY: number, toY: number): string {
-  const middleX = x + COLUMN_GAP / 2;
+/** Draws from `fromY` across one column gap to `toY`, with rounded bends. */
+function createElbowPath(fromY: number, toY: number): string {
+  const middleX = COLUMN_GAP / 2;
   const bend = Math.min(BEND_RADIUS, Math.abs(toY - fromY) / 2);
   const bendY = Math.sign(toY - fromY) * bend;
   return [
-    `M${x} ${fromY}H${middleX - bend}`,
+    `M0 ${fromY}H${middleX - bend}`,
     `Q${middleX} ${fromY} ${middleX} ${fromY + bendY}V${toY - bendY}`,
-    `Q${middleX} ${toY} ${middleX + bend} ${toY}H${x + COLUMN_GAP}`,
+    `Q${middleX} ${toY} ${middleX + bend} ${toY}H${COLUMN_GAP}`,
   ].join('');
 }
 
@@ -41,18 +43,18 @@ interface BracketConnectorsProps {
   links: BracketLink[];
   metrics: BracketMetrics;
   viewer: Viewer;
-  width: number;
-  height: number;
 }
 
+/**
+ * Each connector is its own small SVG. Android draws an SVG into one bitmap and crashes on one
+ * above 100 MB, which a whole bracket of 64 entrants exceeds.
+ */
 export function BracketConnectors({
   nodes,
   links,
   metrics,
   viewer,
-  width,
-  height,
-}: BracketConnectorsProps): ReactElement {
+}: BracketConnectorsProps): ReactElement[] {
   const { colors } = useTheme();
 
   function renderConnector(node: BracketNode): ReactElement {
@@ -61,21 +63,22 @@ export function BracketConnectors({
     // The final has no link: its line runs straight to the champion.
     const toY = link ? link.target.centerY + getCornerOffset(metrics, link.corner) : fromY;
     const state = getPathState(node, links, viewer);
+    const left = getColumnLeft(metrics, node.column) + metrics.nodeWidth;
+    const top = Math.min(fromY, toY) - STROKE_MARGIN;
     return (
-      <Path
-        key={node.id}
-        d={createElbowPath(getColumnLeft(metrics, node.column) + metrics.nodeWidth, fromY, toY)}
-        fill="none"
-        stroke={state === 'other' ? colors.borderStrong : colors.primary}
-        strokeWidth={state === 'other' ? 1.25 : 2.5}
-        strokeDasharray={state === 'ahead' ? '4 3' : undefined}
-      />
+      <View key={node.id} aria-hidden style={{ position: 'absolute', left, top }}>
+        <Svg width={COLUMN_GAP} height={Math.ceil(Math.abs(toY - fromY)) + 2 * STROKE_MARGIN}>
+          <Path
+            d={createElbowPath(fromY - top, toY - top)}
+            fill="none"
+            stroke={state === 'other' ? colors.borderStrong : colors.primary}
+            strokeWidth={state === 'other' ? 1.25 : 2.5}
+            strokeDasharray={state === 'ahead' ? '4 3' : undefined}
+          />
+        </Svg>
+      </View>
     );
   }
 
-  return (
-    <Svg aria-hidden width={width} height={height} style={StyleSheet.absoluteFill}>
-      {nodes.map(renderConnector)}
-    </Svg>
-  );
+  return nodes.map(renderConnector);
 }

@@ -75,6 +75,7 @@ export function BracketDiagram({
     <ScrollView
       horizontal
       showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}
     >
       <View>
@@ -94,14 +95,7 @@ export function BracketDiagram({
           ))}
         </Row>
         <View style={{ width, height }}>
-          <BracketConnectors
-            nodes={nodes}
-            links={links}
-            metrics={metrics}
-            viewer={viewer}
-            width={width}
-            height={height}
-          />
+          <BracketConnectors nodes={nodes} links={links} metrics={metrics} viewer={viewer} />
           {nodes.map(renderNode)}
           <View style={[styles.frame, championFrame]}>
             <ChampionNode

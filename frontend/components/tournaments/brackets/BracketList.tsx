@@ -58,6 +58,7 @@ export function BracketList({
       keyExtractor={({ final }) => final.id}
       getItemType={({ rounds }) => rounds.length}
       onScroll={onScroll}
+      hasSearchHeader
       ListHeaderComponent={header}
       ListEmptyComponent={
         isMatch ? (
