@@ -5,15 +5,27 @@ import { logError } from '../../lib/logError';
 import type { Services } from '../../lib/ports';
 import { pickPhotoUris, type PhotoSource } from '../../services/media/pickPhotoUris';
 import { preparePhoto } from '../../services/media/preparePhoto';
-import { explainDeniedPermission, showActionSheet } from '../../store/dialogStore';
+import {
+  explainDeniedPermission,
+  showActionSheet,
+  type SheetAction,
+} from '../../store/dialogStore';
+import { takeRecoveredPhotoUris, useRecoveredPhotoStore } from '../../store/recoveredPhotoStore';
 import { showToast } from '../../store/toastStore';
 import { useServices } from '../common/useServices';
 
-function askForSource(): Promise<PhotoSource | null> {
-  return new Promise((resolve) =>
+function askForSource(): Promise<PhotoSource | 'recovered' | null> {
+  const hasRecoveredPhotos = useRecoveredPhotoStore.getState().uris.length > 0;
+  return new Promise((resolve) => {
+    const recoveryAction: SheetAction = {
+      label: i18n.t('media.recovered.use'),
+      icon: 'history',
+      onPress: () => resolve('recovered'),
+    };
     showActionSheet({
       title: i18n.t('media.addPhoto'),
       actions: [
+        ...(hasRecoveredPhotos ? [recoveryAction] : []),
         {
           label: i18n.t('media.chooseFromLibrary'),
           icon: 'photo-library',
@@ -26,8 +38,8 @@ function askForSource(): Promise<PhotoSource | null> {
         },
       ],
       onCancel: () => resolve(null),
-    }),
-  );
+    });
+  });
 }
 
 function reportPhotoFailure(error: unknown): never[] {
@@ -39,6 +51,7 @@ function reportPhotoFailure(error: unknown): never[] {
 async function askForPhotoUris(maxCount: number, isSquare: boolean): Promise<string[]> {
   const source = await askForSource();
   if (source === null) return [];
+  if (source === 'recovered') return takeRecoveredPhotoUris(maxCount);
   const uris = await pickPhotoUris(source, maxCount, isSquare).catch(reportPhotoFailure);
   if (uris !== 'denied') return uris;
   await explainDeniedPermission(

@@ -11,6 +11,10 @@ export const media = {
   photoNumber: 'Photo {{number}}',
   playVideo: 'Play video',
   previousPhoto: 'Previous photo',
+  recovered: {
+    notice: 'The app restarted. The photo you just picked will be there when you add a photo.',
+    use: 'Use the photo I just picked',
+  },
   removePhoto: 'Remove photo {{number}}',
   takePhoto: 'Take a photo',
   videoFailed: "This video can't play in the app.",

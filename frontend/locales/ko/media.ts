@@ -11,6 +11,10 @@ export const media = {
   photoNumber: '사진 {{number}}',
   playVideo: '영상 재생',
   previousPhoto: '이전 사진',
+  recovered: {
+    notice: '앱이 다시 시작됐어요. 방금 고른 사진은 사진을 추가할 때 다시 쓸 수 있어요.',
+    use: '방금 고른 사진 쓰기',
+  },
   removePhoto: '사진 {{number}} 삭제',
   takePhoto: '카메라로 찍기',
   videoFailed: '앱에서 재생할 수 없는 영상이에요.',

@@ -1,4 +1,5 @@
 import {
+  getPendingResultAsync,
   launchCameraAsync,
   launchImageLibraryAsync,
   requestCameraPermissionsAsync,
@@ -23,4 +24,11 @@ export async function pickPhotoUris(
   });
   // Some Android pickers ignore selectionLimit.
   return (assets ?? []).slice(0, maxCount).map((asset) => asset.uri);
+}
+
+/** Resolves, once, with what was picked if Android killed the app while the picker was open. */
+export async function readPendingPhotoUris(): Promise<string[]> {
+  const result = await getPendingResultAsync();
+  const assets = result && 'assets' in result ? result.assets : null;
+  return (assets ?? []).map((asset) => asset.uri);
 }
