@@ -8,6 +8,7 @@ import { createStyles } from '../theme/createStyles';
 import { GUTTER, radius, shadows, spacing, TRANSITION_DURATION_MS } from '../theme/tokens';
 import { Button } from './Button';
 import { IconTile } from './IconTile';
+import { OverlayTarget } from './OverlayTarget';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -69,25 +70,16 @@ function ConfirmDialog({ confirmation }: { confirmation: Confirmation }): ReactE
 
 /** Shows the question that `confirmAction` is waiting on, above `children`. */
 export function ConfirmDialogHost({ children }: { children: ReactNode }): ReactElement {
-  const styles = useStyles();
   const confirmation = useDialogStore((state) => state.confirmation);
   return (
     <>
-      {/* Android ignores aria-modal, so TalkBack would read the screen under the dialog. */}
-      <View
-        collapsable={false}
-        importantForAccessibility={confirmation ? 'no-hide-descendants' : 'auto'}
-        style={styles.app}
-      >
-        {children}
-      </View>
+      <OverlayTarget isCovered={confirmation !== null}>{children}</OverlayTarget>
       {confirmation && <ConfirmDialog confirmation={confirmation} />}
     </>
   );
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  app: { flex: 1 },
   scrim: {
     ...StyleSheet.absoluteFillObject,
     alignItems: 'center',

@@ -1,15 +1,24 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, Platform } from 'react-native';
 import { translateReason } from '../../lib/errors';
 import { Text } from './Text';
 
 /** Shows an error reason, such as a schema's message, under its control. */
 export function FieldError({ reason }: { reason?: string }): ReactElement | null {
   const { t } = useTranslation();
-  if (!reason) return null;
+  const message = reason ? translateReason(reason, t) : null;
+
+  useEffect(() => {
+    // iOS ignores aria-live.
+    if (message === null || Platform.OS !== 'ios') return;
+    AccessibilityInfo.announceForAccessibilityWithOptions(message, { queue: true });
+  }, [message]);
+
+  if (message === null) return null;
   return (
     <Text role="alert" aria-live="polite" variant="caption" isBold color="danger">
-      {translateReason(reason, t)}
+      {message}
     </Text>
   );
 }

@@ -12,6 +12,7 @@ import { useBackButton } from '../../hooks/common/useBackButton';
 import { createStyles } from '../theme/createStyles';
 import { GUTTER, radius, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';
+import { SheetLayer } from './SheetLayers';
 import { Row } from './Stack';
 import { Text } from './Text';
 
@@ -71,6 +72,7 @@ export function SheetModal({ onClose, height, children }: SheetModalProps): Reac
       topInset={insets.top + spacing.xxl}
       keyboardBehavior={height ? 'extend' : 'interactive'}
       keyboardBlurBehavior="restore"
+      containerComponent={SheetLayer}
       backdropComponent={Backdrop}
       backgroundComponent={Background}
       handleComponent={Handle}

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useFirstLaunch } from '../../hooks/account/useFirstLaunch';
 import { useSignInNavigation } from '../../hooks/account/useSignInNavigation';
+import { usePhotoRecovery } from '../../hooks/media/usePhotoRecovery';
 import { useBlockSync } from '../../hooks/moderation/useBlocks';
 import { usePushNotifications } from '../../hooks/notifications/usePushNotifications';
 import { useRegistrationAlerts } from '../../hooks/tournaments/useRegistrationAlerts';
@@ -13,6 +14,7 @@ import { useTrainingSync } from '../../hooks/training/useTrainingSync';
 import { SignInSheet } from '../account/SignInSheet';
 import { ActionSheetHost } from '../common/ActionSheetHost';
 import { ConfirmDialogHost } from '../common/ConfirmDialogHost';
+import { ScreenLayer } from '../common/SheetLayers';
 import { ToastHost } from '../common/ToastHost';
 import { ThemeProvider } from '../theme/ThemeProvider';
 
@@ -23,6 +25,7 @@ function BackgroundTasks(): null {
   useBlockSync();
   useTrainingSync();
   useTimerRestore();
+  usePhotoRecovery();
   useRegistrationAlerts();
   usePushNotifications();
   return null;
@@ -35,10 +38,13 @@ export function RootLayout(): ReactElement {
         <ThemeProvider>
           <ConfirmDialogHost>
             <BottomSheetModalProvider>
-              <Stack screenOptions={{ headerShown: false }}>
-                <Stack.Screen name="(tabs)" />
-                <Stack.Screen name="onboarding" options={{ animation: 'none' }} />
-              </Stack>
+              <ScreenLayer>
+                <Stack screenOptions={{ headerShown: false }}>
+                  <Stack.Screen name="(tabs)" />
+                  <Stack.Screen name="onboarding" options={{ animation: 'none' }} />
+                  <Stack.Screen name="timer" options={{ gestureEnabled: false }} />
+                </Stack>
+              </ScreenLayer>
               <SignInSheet />
               <ActionSheetHost />
               <BackgroundTasks />
