@@ -9,6 +9,7 @@ import { findButton, pressButton, typeText } from '../../support/communityScreen
 const VIDEO_ID = 'aB3_x-9Zq0K';
 
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: async () => null,
   launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///camera/gps.jpg' }] }),
 }));
 // A file's bytes are its URI here. The browser test runs the real encoder on a real photo.

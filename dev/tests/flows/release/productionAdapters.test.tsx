@@ -23,6 +23,7 @@ jest.mock('expo-crypto', () => ({
     require('node:crypto').hash('sha256', text, options?.encoding ?? 'hex'),
 }));
 jest.mock('expo-image-picker', () => ({
+  getPendingResultAsync: async () => null,
   launchImageLibraryAsync: async () => ({ assets: [{ uri: 'file:///library/photo.jpg' }] }),
 }));
 jest.mock('@onetwo/frontend/services/media/preparePhoto', () => ({
