@@ -1,13 +1,9 @@
 import { expect, test, type Page } from '@playwright/test';
 import exifr from 'exifr';
 import sharp from 'sharp';
-import { openApp } from '../../environment/browser';
+import { openApp, pressButton } from '../../environment/browser';
 
 const PHOTO_MAX_BYTES = 500_000;
-
-function pressButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true }).click();
-}
 
 /** A 12-megapixel photo, stored on its side with GPS tags. Upright, its top half is red. */
 function createCameraPhoto() {

@@ -4,6 +4,7 @@ import {
   createMember,
   firestore,
   getRefusalReason,
+  listNotificationTypes,
   readCollection,
   readDocument,
   runSchedule,
@@ -15,10 +16,6 @@ import {
 const HOUR_MS = 3_600_000;
 const COMMENT_PATH = 'posts/post/comments/comment';
 const POST_LIKE = { postId: 'post', commentId: null };
-
-async function listNotificationTypes(uid: string) {
-  return (await readCollection(`users/${uid}/notifications`)).map(({ type }) => type);
-}
 
 function writeComment(overrides: object = {}, path = COMMENT_PATH) {
   return writeAndDeliver(path, createCommentDocument(overrides));

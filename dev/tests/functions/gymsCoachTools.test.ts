@@ -3,6 +3,7 @@ import {
   callAs,
   createMember,
   getRefusalReason,
+  listNotificationTypes,
   readCollection,
   readDocument,
   writeAndDeliver,
@@ -10,7 +11,7 @@ import {
   writeWithoutDelivery,
 } from '../support/functions';
 import { buildFeedback, buildMembership, buildSharedEntry } from '../support/gymsDocuments';
-import { createGymCast, listNotificationTypes } from '../support/gymsFunctions';
+import { createGymCast } from '../support/gymsFunctions';
 
 const APPLICANT_PATH = 'gyms/gym/memberships/applicant';
 const NOTICE = { title: '휴관 안내', body: '월요일은 쉽니다.', isPinned: false };

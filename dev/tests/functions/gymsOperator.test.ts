@@ -3,6 +3,7 @@ import {
   callAs,
   context,
   getRefusalReason,
+  listNotificationTypes,
   readCollection,
   readDocument,
   writeDocuments,
@@ -14,7 +15,7 @@ import {
   buildMembership,
   GYM_DETAILS,
 } from '../support/gymsDocuments';
-import { createGymCast, listNotificationTypes } from '../support/gymsFunctions';
+import { createGymCast } from '../support/gymsFunctions';
 
 const APPROVAL = { requestId: 'request', details: GYM_DETAILS };
 const REJECTION = { requestId: 'request', reason: '확인할 수 없어요' };

@@ -3,6 +3,7 @@ import { DAY_MS } from '@onetwo/domain/common/durations';
 import { buildTournament, RED_WINS } from '@onetwo/domain/tournaments/fixtures';
 import {
   createMember,
+  listNotificationTypes,
   readCollection,
   runSchedule,
   writeAndDeliver,
@@ -18,10 +19,6 @@ const finishBout = (boutId: string) => writeAndDeliver(`tournaments/cup/bouts/${
 const linkMember = (boutId: string) =>
   writeDocuments({ [`tournaments/cup/bouts/${boutId}`]: { redUserId: 'kim' } });
 
-async function listNotificationTypes() {
-  return (await readCollection('users/kim/notifications')).map(({ type }) => type).sort();
-}
-
 beforeEach(() => {
   const bouts = [...buildRingBouts(date, 'A', 6), ...buildRingBouts(date, 'B', 6)];
   return Promise.all([
@@ -34,7 +31,7 @@ describe('the alert before a bout', () => {
   it('waits while four bouts remain', async () => {
     await linkMember('B6');
     await finishBout('B1');
-    expect(await listNotificationTypes()).toEqual([]);
+    expect(await listNotificationTypes('kim')).toEqual([]);
   });
 
   it('comes when three bouts remain', async () => {
@@ -51,26 +48,26 @@ describe('the alert before a bout', () => {
     await finishBout('B2');
     await finishBout('B3');
     await deliverFirstResult();
-    expect(await listNotificationTypes()).toEqual(['boutApproaching']);
+    expect(await listNotificationTypes('kim')).toEqual(['boutApproaching']);
   });
 
   it('ignores the same number in the other ring', async () => {
     await linkMember('B5');
     await finishBout('A1');
-    expect(await listNotificationTypes()).toEqual([]);
+    expect(await listNotificationTypes('kim')).toEqual([]);
   });
 
   it('reaches a member who claimed the entrant', async () => {
     await writeDocuments({ 'users/kim/boutClaims/cup': { entrantId: 'B5-blue' } });
     await finishBout('B1');
-    expect(await listNotificationTypes()).toEqual(['boutApproaching']);
+    expect(await listNotificationTypes('kim')).toEqual(['boutApproaching']);
   });
 
   it('is not sent for a cancelled tournament', async () => {
     await linkMember('B5');
     await writeDocuments({ 'tournaments/cup': { status: 'cancelled' } });
     await finishBout('B1');
-    expect(await listNotificationTypes()).toEqual([]);
+    expect(await listNotificationTypes('kim')).toEqual([]);
   });
 
   it.each([
@@ -81,7 +78,7 @@ describe('the alert before a bout', () => {
     async (time, expectedTypes) => {
       await linkMember('B1');
       await runSchedule('tournaments-notifyLiveRings', getSeoulInstant(date, time));
-      expect(await listNotificationTypes()).toEqual(expectedTypes);
+      expect(await listNotificationTypes('kim')).toEqual(expectedTypes);
     },
   );
 });
@@ -99,12 +96,15 @@ describe('registration records', () => {
       await recordAlerts(fireAt);
       await recordAlerts(fireAt + 15 * 60_000);
     }
-    expect(await listNotificationTypes()).toEqual(['registrationClosing', 'registrationOpened']);
+    expect(await listNotificationTypes('kim')).toEqual([
+      'registrationClosing',
+      'registrationOpened',
+    ]);
   });
 
   it('skip a member who starred the tournament after the opening', async () => {
     await starTournament(tournament.regOpensAt + 1);
     await recordAlerts(tournament.regOpensAt + 2);
-    expect(await listNotificationTypes()).toEqual([]);
+    expect(await listNotificationTypes('kim')).toEqual([]);
   });
 });

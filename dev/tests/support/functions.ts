@@ -105,3 +105,7 @@ export function readPushes() {
 beforeEach(() => Promise.all([clearFirestore(projectId), clearAuth(projectId)]));
 
 afterAll(() => firestore.terminate());
+
+export async function listNotificationTypes(uid: string) {
+  return (await readCollection(`users/${uid}/notifications`)).map(({ type }) => type).sort();
+}

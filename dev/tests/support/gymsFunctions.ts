@@ -1,5 +1,5 @@
 import { buildGym, buildMembership } from './gymsDocuments';
-import { createMember, readCollection, writeDocuments } from './functions';
+import { createMember, writeDocuments } from './functions';
 
 /** `gym` has the coach `coach`, the member `boxer` and a request from `applicant`. */
 export async function createGymCast() {
@@ -18,8 +18,4 @@ export async function createGymCast() {
       'gyms/gym/memberships/applicant': buildMembership('applicant', 'pending'),
     }),
   ]);
-}
-
-export async function listNotificationTypes(uid: string) {
-  return (await readCollection(`users/${uid}/notifications`)).map(({ type }) => type).sort();
 }

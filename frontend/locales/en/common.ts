@@ -12,7 +12,6 @@ export const common = {
     done: 'Done',
     edit: 'Edit',
     more: 'More',
-    next: 'Next',
     openSettings: 'Open settings',
     reject: 'Reject',
     retry: 'Try again',

@@ -12,7 +12,6 @@ export const common = {
     done: '완료',
     edit: '수정',
     more: '더 보기',
-    next: '다음',
     openSettings: '설정 열기',
     reject: '거절',
     retry: '다시 시도',

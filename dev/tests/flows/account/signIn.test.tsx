@@ -7,15 +7,12 @@ import { createFakeGrant } from '../../../fakes/providerGrant';
 import { createMember, readCollection } from '../../support/admin';
 import { launchApp } from '../../support/app';
 import { createDevice } from '../../support/device';
+import { pressButton } from '../../support/screenActions';
 
 function createConsentingDevice(provider: Provider) {
   const device = createDevice();
   device.providerAuthorizer.authorize.mockResolvedValue(createFakeGrant(provider, 'subject'));
   return device;
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function typeText(label: string, text: string) {

@@ -6,7 +6,7 @@ import { screen } from 'expo-router/testing-library';
 import { createMember, readCollection, readDocument, writeDocuments } from '../../support/admin';
 import { launchApp, setOnline } from '../../support/app';
 import { createCommentDocument, createPostDocument } from '../../support/community';
-import { findButton, pressButton, typeText } from '../../support/communityScreens';
+import { findButton, pressButton, typeText } from '../../support/screenActions';
 
 const TITLE = 'First day at the gym';
 

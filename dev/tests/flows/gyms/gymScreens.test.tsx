@@ -1,9 +1,10 @@
+import * as Location from 'expo-location';
 import { router } from 'expo-router';
 import { act, fireEvent, screen, waitFor, within } from 'expo-router/testing-library';
-import * as Location from 'expo-location';
 import { createMember, readCollection, readDocument, writeDocuments } from '../../support/admin';
 import { launchApp, setOnline } from '../../support/app';
 import { buildGym, buildMembership, buildSharedEntry } from '../../support/gymsDocuments';
+import { pressButton } from '../../support/screenActions';
 
 const DEVICE_POSITION = { latitude: 35.163847, longitude: 129.158291 };
 const MULTI_LAUNCH_TIMEOUT_MS = 180_000;
@@ -39,10 +40,6 @@ function setLocationPermission(initialStatus: string, promptResult = initialStat
     return { status } as never;
   });
   location.getLastKnownPositionAsync.mockResolvedValue({ coords: DEVICE_POSITION } as never);
-}
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function fillField(label: string, text: string) {

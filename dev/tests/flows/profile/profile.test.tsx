@@ -9,10 +9,7 @@ import { createMember, readCollection, readDocument, writeDocuments } from '../.
 import { launchApp, setOnline } from '../../support/app';
 import { createDevice } from '../../support/device';
 import { ALBUM_VIDEO, createAlbumPhoto, createFollowDocument } from '../../support/profile';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
+import { pressButton } from '../../support/screenActions';
 
 async function addResult(outcome: string, method: string) {
   await pressButton('Add result');

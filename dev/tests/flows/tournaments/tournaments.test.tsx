@@ -11,15 +11,12 @@ import { signOut } from 'firebase/auth';
 import { createMember, readCollection, readDocument, writeDocuments } from '../../support/admin';
 import { launchApp, setOnline } from '../../support/app';
 import { createDevice } from '../../support/device';
+import { pressButton } from '../../support/screenActions';
 import { buildRingBouts, createTournamentDocuments } from '../../support/tournaments';
 
 const tournament = buildTournament({ name: 'River Cup' });
 const date = tournament.startDate;
 const url = '/tournaments/cup';
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 beforeEach(() => createMember('kim'));
 

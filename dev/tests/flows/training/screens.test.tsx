@@ -1,10 +1,11 @@
-import { storedTimer } from '@onetwo/frontend/services/training/timer';
 import { saveEntry } from '@onetwo/frontend/services/training/editEntries';
+import { storedTimer } from '@onetwo/frontend/services/training/timer';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState, type AppStateStatus } from 'react-native';
 import { createMember, readCollection } from '../../support/admin';
 import { launchApp, setOnline } from '../../support/app';
+import { pressButton } from '../../support/screenActions';
 import { createEntry, withFailingWrites } from '../../support/training';
 
 jest.mock('@onetwo/frontend/services/training/exactAlarms', () => ({
@@ -30,10 +31,6 @@ async function setAppState(state: AppStateStatus) {
   await act(async () =>
     calls.forEach(([event, listener]) => event === 'change' && listener(state)),
   );
-}
-
-async function pressButton(name: string | RegExp) {
-  fireEvent.press(await screen.findByRole('button', { name }));
 }
 
 async function startBagAndPads() {

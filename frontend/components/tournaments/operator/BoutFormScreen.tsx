@@ -24,7 +24,7 @@ import { ConflictNotice } from './ConflictNotice';
 import { EntrantFields } from './EntrantFields';
 import { RingDayFields } from './RingDayFields';
 import { SuggestedTextField } from './SuggestedTextField';
-import { TournamentLoader } from './TournamentLoader';
+import { TournamentGate } from './TournamentGate';
 
 function BoutForm({
   tournament,
@@ -133,7 +133,7 @@ export function BoutFormScreen({
   const { t } = useTranslation();
   const title = t(boutId ? 'tournaments.ringside.editBout' : 'tournaments.ringside.addBout');
   return (
-    <TournamentLoader tournamentId={tournamentId} title={title}>
+    <TournamentGate tournamentId={tournamentId} title={title}>
       {(data) => {
         const bout = boutId ? data.bouts.find(({ id }) => id === boutId) : null;
         if (bout !== undefined) return <BoutForm {...data} bout={bout} />;
@@ -143,6 +143,6 @@ export function BoutFormScreen({
           </Screen>
         );
       }}
-    </TournamentLoader>
+    </TournamentGate>
   );
 }

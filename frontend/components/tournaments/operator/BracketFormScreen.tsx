@@ -20,7 +20,7 @@ import { FormTextField } from '../../common/FormTextField';
 import { BracketPreview } from './BracketPreview';
 import { RingDayFields } from './RingDayFields';
 import { SuggestedTextField } from './SuggestedTextField';
-import { TournamentLoader } from './TournamentLoader';
+import { TournamentGate } from './TournamentGate';
 
 interface BracketFormValues extends Category {
   entrants: string;
@@ -116,8 +116,8 @@ function BracketForm({ tournament, bouts }: TournamentData): ReactElement {
 export function BracketFormScreen({ tournamentId }: { tournamentId: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <TournamentLoader tournamentId={tournamentId} title={t('tournaments.ringside.createBracket')}>
+    <TournamentGate tournamentId={tournamentId} title={t('tournaments.ringside.createBracket')}>
       {(data) => <BracketForm {...data} />}
-    </TournamentLoader>
+    </TournamentGate>
   );
 }

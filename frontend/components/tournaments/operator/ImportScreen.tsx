@@ -25,7 +25,7 @@ import { TextField } from '../../common/TextField';
 import { ImportPreview } from './ImportPreview';
 import { PreviewGroup } from './PreviewGroup';
 import { RingDayFields } from './RingDayFields';
-import { TournamentLoader } from './TournamentLoader';
+import { TournamentGate } from './TournamentGate';
 
 function ImportForm({ tournament, bouts }: TournamentData): ReactElement {
   const { t } = useTranslation();
@@ -147,9 +147,9 @@ function ImportForm({ tournament, bouts }: TournamentData): ReactElement {
 export function ImportScreen({ tournamentId }: { tournamentId: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <TournamentLoader tournamentId={tournamentId} title={t('tournaments.ringside.importSheet')}>
+    <TournamentGate tournamentId={tournamentId} title={t('tournaments.ringside.importSheet')}>
       {(data) => <ImportForm {...data} />}
-    </TournamentLoader>
+    </TournamentGate>
   );
 }
 

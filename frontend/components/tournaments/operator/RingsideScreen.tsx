@@ -22,7 +22,7 @@ import { BoutOrderList } from '../bouts/BoutOrderList';
 import { RingDayChips } from '../bouts/RingDayChips';
 import { MoveBoutSheet } from './MoveBoutSheet';
 import { RingsideSheet } from './RingsideSheet';
-import { TournamentLoader } from './TournamentLoader';
+import { TournamentGate } from './TournamentGate';
 import { useTournamentMenus } from './useTournamentMenus';
 
 function Ringside({ tournament, bouts }: TournamentData): ReactElement {
@@ -140,9 +140,9 @@ function Ringside({ tournament, bouts }: TournamentData): ReactElement {
 export function RingsideScreen({ tournamentId }: { tournamentId: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <TournamentLoader tournamentId={tournamentId} title={t('tournaments.operator.title')}>
+    <TournamentGate tournamentId={tournamentId} title={t('tournaments.operator.title')}>
       {(data) => <Ringside {...data} />}
-    </TournamentLoader>
+    </TournamentGate>
   );
 }
 

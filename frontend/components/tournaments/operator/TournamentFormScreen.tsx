@@ -20,7 +20,7 @@ import { TimeField } from '../../common/TimeField';
 import { ConflictNotice } from './ConflictNotice';
 import { InstantField } from './InstantField';
 import { getTournamentFormValues, tournamentFormSchema } from './tournamentFormValues';
-import { TournamentLoader } from './TournamentLoader';
+import { TournamentGate } from './TournamentGate';
 
 function TournamentForm({ tournament }: { tournament: Tournament | null }): ReactElement {
   const { t } = useTranslation();
@@ -151,8 +151,8 @@ export function TournamentFormScreen({ tournamentId }: { tournamentId?: string }
   const { t } = useTranslation();
   if (!tournamentId) return <TournamentForm tournament={null} />;
   return (
-    <TournamentLoader tournamentId={tournamentId} title={t('tournaments.form.editTitle')}>
+    <TournamentGate tournamentId={tournamentId} title={t('tournaments.form.editTitle')}>
       {({ tournament }) => <TournamentForm tournament={tournament} />}
-    </TournamentLoader>
+    </TournamentGate>
   );
 }

@@ -1,11 +1,11 @@
 import { fireEvent } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 
-export function findButton(name: string, isSelected?: boolean) {
+export function findButton(name: string | RegExp, isSelected?: boolean) {
   return screen.findByRole('button', { name, selected: isSelected });
 }
 
-export async function pressButton(name: string) {
+export async function pressButton(name: string | RegExp) {
   fireEvent.press(await findButton(name));
 }
 

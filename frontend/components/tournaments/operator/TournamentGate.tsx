@@ -5,7 +5,7 @@ import { Screen } from '../../common/Screen';
 import { StaffHeader } from '../../common/StaffHeader';
 import { TournamentSkeleton } from '../TournamentSkeleton';
 
-interface TournamentLoaderProps {
+interface TournamentGateProps {
   tournamentId: string;
   /** The header's title while there is no tournament to show. */
   title: string;
@@ -13,11 +13,11 @@ interface TournamentLoaderProps {
 }
 
 /** Renders an operator's screen once its tournament has loaded, and the reason until then. */
-export function TournamentLoader({
+export function TournamentGate({
   tournamentId,
   title,
   children,
-}: TournamentLoaderProps): ReactElement {
+}: TournamentGateProps): ReactElement {
   const query = useTournament(tournamentId);
   if (query.data) return children(query.data);
   return (
