@@ -4,7 +4,7 @@ import { screen } from 'expo-router/testing-library';
 import { createMember, readCollection, readDocument, writeDocuments } from '../../support/admin';
 import { launchApp } from '../../support/app';
 import { createPostDocument } from '../../support/community';
-import { findButton, pressButton, typeText } from '../../support/communityScreens';
+import { findButton, pressButton, typeText } from '../../support/screenActions';
 
 const VIDEO_ID = 'aB3_x-9Zq0K';
 
