@@ -55,6 +55,7 @@ function toDate(date: DateValue): Date {
 export function createFormatter(locale: Locale): Formatter {
   const t = i18n.getFixedT(locale);
   const patterns = PATTERNS[locale];
+  const numberFormat = new Intl.NumberFormat(locale);
 
   function applyPattern(date: DateValue, pattern: string): string {
     return format(toDate(date), pattern, { locale: DATE_LOCALES[locale] });
@@ -88,6 +89,6 @@ export function createFormatter(locale: Locale): Formatter {
     formatSeoulTime: getSeoulTime,
     formatDateTime: (instant) => `${formatShortDate(instant)} ${applyPattern(instant, 'HH:mm')}`,
     formatWeekday: (weekday) => applyPattern(setDay(0, weekday).getTime(), 'EEE'),
-    formatNumber: (value) => value.toLocaleString(locale),
+    formatNumber: (value) => numberFormat.format(value),
   };
 }
