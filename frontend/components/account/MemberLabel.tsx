@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
+import { useTheme } from '../theme/useTheme';
 import { Avatar } from './Avatar';
 import { MemberName } from './MemberName';
 
@@ -17,7 +18,7 @@ interface MemberLabelProps {
   style?: StyleProp<ViewStyle>;
 }
 
-/** A member on one line, as the author of something. */
+/** A member on one line, as the author of something. Large text leaves no room for the gym. */
 export function MemberLabel({
   userId,
   detail,
@@ -25,10 +26,11 @@ export function MemberLabel({
   isLink = false,
   style,
 }: MemberLabelProps): ReactElement {
+  const { isCompact } = useTheme();
   const content = (
     <>
       {showsAvatar && <Avatar userId={userId} size={isLink ? 28 : 20} />}
-      <MemberName userId={userId} variant={isLink ? 'label' : 'caption'} />
+      <MemberName userId={userId} variant={isLink ? 'label' : 'caption'} showsGym={!isCompact} />
       {detail !== undefined && (
         <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.detail}>
           {detail}

@@ -1,7 +1,8 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SubmitLockContext } from '../../hooks/common/useSubmitLock';
 import { createStyles } from '../theme/createStyles';
 import { GUTTER, spacing } from '../theme/tokens';
 import { BackHeader } from './BackHeader';
@@ -36,6 +37,7 @@ export function FormScreen({
 }: FormScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const [isSubmitLocked, setIsSubmitLocked] = useState(false);
   return (
     <View style={styles.screen}>
       <BackHeader title={title} isClose>
@@ -47,7 +49,7 @@ export function FormScreen({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        {children}
+        <SubmitLockContext value={setIsSubmitLocked}>{children}</SubmitLockContext>
       </KeyboardAwareScrollView>
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ScreenFooter bottomInset={insets.bottom}>
@@ -56,7 +58,7 @@ export function FormScreen({
             label={submitLabel}
             size="large"
             isLoading={isSubmitting}
-            disabled={isSubmitDisabled}
+            disabled={isSubmitDisabled || isSubmitLocked}
             onPress={onSubmit}
           />
         </ScreenFooter>

@@ -110,7 +110,7 @@ export function PostThread(props: PostThreadProps): ReactElement {
       onRefresh={query.refetch}
       onLoad={() => setIsListLoaded(true)}
       ListHeaderComponent={header}
-      ListEmptyComponent={emptyView}
+      ListEmptyComponent={post.status === 'visible' ? emptyView : null}
     />
   );
 }

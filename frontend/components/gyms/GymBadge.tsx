@@ -28,9 +28,7 @@ const useStyles = createStyles(({ colors }) => ({
   badge: {
     flexDirection: 'row',
     alignItems: 'center',
-    // Shrinks before the nickname beside it does, down to its icon.
-    flexShrink: 100,
-    minWidth: spacing.xxl,
+    flexShrink: 1,
     gap: spacing.xxs,
     paddingHorizontal: spacing.xs + spacing.xxs,
     paddingVertical: spacing.xxs,

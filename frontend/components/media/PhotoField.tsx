@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
 import { useServices } from '../../hooks/common/useServices';
+import { useSubmitLock } from '../../hooks/common/useSubmitLock';
 import { usePhotoPicker } from '../../hooks/media/usePhotoPicker';
 import { deleteLocalPhoto } from '../../services/media/photos';
 import { Field, type FieldProps } from '../common/Field';
@@ -37,6 +38,7 @@ export function PhotoField({
   const styles = useStyles();
   const services = useServices();
   const { pickPhotos, isPreparing } = usePhotoPicker();
+  useSubmitLock(isPreparing);
   const [viewerIndex, setViewerIndex] = useState<number | null>(null);
 
   async function addPhotos(): Promise<void> {

@@ -2,6 +2,7 @@ import type { DraftPhoto } from '@onetwo/domain/media/photo';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useSubmitLock } from '../../hooks/common/useSubmitLock';
 import { usePhotoPicker } from '../../hooks/media/usePhotoPicker';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';
@@ -21,6 +22,7 @@ export function AvatarField({ value, onChange }: AvatarFieldProps): ReactElement
   const { t } = useTranslation();
   const styles = useStyles();
   const { pickPhotos, isPreparing } = usePhotoPicker();
+  useSubmitLock(isPreparing);
 
   async function pickAvatar(): Promise<void> {
     const [local] = await pickPhotos(1, { isSquare: true });

@@ -1,4 +1,4 @@
-import { BADGE_TARGETS, type BadgeCode } from '@onetwo/domain/training/badges';
+import { BADGE_TARGETS, badgeCodeSchema, type BadgeCode } from '@onetwo/domain/training/badges';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -8,17 +8,18 @@ import { Touchable } from '../common/Touchable';
 import { BadgeMedal } from './BadgeMedal';
 import { BadgeSheet } from './BadgeSheet';
 
-const MEDAL_WIDTH = 44;
+const MEDAL_WIDTH = 40;
 
 /** The badges that a member has earned, as small medals on their profile. */
 export function BadgeShelf({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();
   const { data: earnedBadges = [] } = useBadgeCodes(userId);
   const [openCode, setOpenCode] = useState<BadgeCode | null>(null);
+  const sortedCodes = badgeCodeSchema.options.filter((code) => earnedBadges.includes(code));
 
   return (
-    <Row gap="xxs">
-      {earnedBadges.map((code) => {
+    <Row>
+      {sortedCodes.map((code) => {
         const { unit, length } = BADGE_TARGETS[code];
         const name = t(`training.streak.${unit}`, { count: length });
         return (
@@ -37,4 +38,4 @@ export function BadgeShelf({ userId }: { userId: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ badge: { justifyContent: 'center' } });
+const styles = StyleSheet.create({ badge: { alignItems: 'center', justifyContent: 'center' } });

@@ -2,7 +2,6 @@ import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRoster } from '../../../hooks/gyms/useRoster';
-import { MemberRow } from '../../account/MemberRow';
 import { BackHeader } from '../../common/BackHeader';
 import { EmptyState } from '../../common/EmptyState';
 import { List } from '../../common/List';
@@ -10,6 +9,7 @@ import { ListSkeleton } from '../../common/ListSkeleton';
 import { MemberGate } from '../../common/MemberGate';
 import { QueryView } from '../../common/QueryView';
 import { Screen } from '../../common/Screen';
+import { RosterRow } from './RosterRow';
 
 export function RosterScreen({ gym }: { gym: Gym }): ReactElement {
   const { t } = useTranslation();
@@ -26,7 +26,7 @@ export function RosterScreen({ gym }: { gym: Gym }): ReactElement {
                 hasGutter
                 data={userIds}
                 keyExtractor={(userId) => userId}
-                renderItem={({ item }) => <MemberRow userId={item} />}
+                renderItem={({ item }) => <RosterRow userId={item} />}
                 ListEmptyComponent={
                   <EmptyState icon="groups" title={title} message={t('gyms.detail.noMembers')} />
                 }

@@ -16,10 +16,11 @@ export function RingDayChips({
   tournament,
   value: { date, ring },
   onChange,
-}: RingDayChipsProps): ReactElement {
+}: RingDayChipsProps): ReactElement | null {
   const { t } = useTranslation();
   const { formatShortDate } = useFormat();
   const dates = listTournamentDates(tournament);
+  if (tournament.rings.length === 1 && dates.length === 1) return null;
   return (
     <ChipRow>
       {tournament.rings.map((option) => (
