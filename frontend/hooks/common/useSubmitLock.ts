@@ -1,4 +1,4 @@
-import { createContext, use, useEffect } from 'react';
+import { createContext, use, useLayoutEffect } from 'react';
 
 /** Provided by `FormScreen`, whose submit button is disabled while the value is true. */
 export const SubmitLockContext = createContext<((isLocked: boolean) => void) | null>(null);
@@ -6,7 +6,7 @@ export const SubmitLockContext = createContext<((isLocked: boolean) => void) | n
 /** Disables the enclosing form's submit button while a field's value is still being computed. */
 export function useSubmitLock(isLocked: boolean): void {
   const setIsLocked = use(SubmitLockContext);
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!isLocked) return;
     setIsLocked?.(true);
     return () => setIsLocked?.(false);
