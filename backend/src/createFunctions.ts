@@ -7,6 +7,7 @@ import { createModerationFunctions } from './moderation/functions';
 import { createNotificationsFunctions } from './notifications/functions';
 import { createProfileFunctions } from './profile/functions';
 import { createTournamentsFunctions } from './tournaments/functions';
+import { createTrainingFunctions } from './training/functions';
 import type { BackendContext } from './common/context';
 import type { FunctionGroup } from './common/triggers';
 
@@ -15,6 +16,7 @@ export function createFunctions(context: BackendContext): Record<string, Functio
   return {
     account: createAccountFunctions(context),
     community: createCommunityFunctions(context),
+    training: createTrainingFunctions(context),
     tournaments: createTournamentsFunctions(context),
     gyms: createGymsFunctions(context),
     profile: createProfileFunctions(context),

@@ -27,6 +27,7 @@ export function createFakeNotifier(): FakeNotifier {
     cancel: async (id) => void notifier.scheduled.delete(id),
     listScheduledIds: async () => [...notifier.scheduled.keys()],
     getPushToken: async () => ({ token: 'fake-push-token', platform: 'android' }),
+    deletePushToken: async () => {},
     subscribeToTaps(listener) {
       tapListener = listener;
       if (launchPath !== null) listener(launchPath);

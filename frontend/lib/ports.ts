@@ -80,6 +80,8 @@ export interface Notifier {
   listScheduledIds(): Promise<string[]>;
   /** Resolves with null on a device that cannot receive pushes. */
   getPushToken(): Promise<PushToken | null>;
+  /** Invalidates the token, so that the system delivers no more pushes. */
+  deletePushToken(): Promise<void>;
   /** Reports the path of each tapped notification, first the one that launched the app. */
   subscribeToTaps(listener: (path: string) => void): () => void;
 }

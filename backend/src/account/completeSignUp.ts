@@ -76,7 +76,10 @@ export async function completeSignUp(
       ...settings,
       messagePolicy: isPossiblyMinor(birthYear, Date.now()) ? 'restricted' : 'everyone',
     });
-    transaction.update(getIdentityReference(context, identity), { userId: uid });
+    transaction.update(getIdentityReference(context, identity), {
+      userId: uid,
+      signUpStartedAt: FieldValue.delete(),
+    });
     if (gymId !== null) createPendingMembership(context, transaction, gymId, uid);
   });
 }

@@ -1,4 +1,5 @@
 import type { AuthorizationGrant, SignInToken } from '@onetwo/domain/account/provider';
+import { FieldValue } from 'firebase-admin/firestore';
 import type { BackendContext } from '../common/context';
 import { parseSnapshot } from '../common/documents';
 import { getIdentityReference, identitySchema, type Identity } from './identities';
@@ -16,7 +17,9 @@ export async function exchangeAuthorizationGrant(
   const newUserId = isBuiltIn ? null : firestore.collection('users').doc().id;
 
   const { userId } = await firestore.runTransaction(async (transaction) => {
-    const storedIdentity = parseSnapshot(await transaction.get(reference), identitySchema);
+    const snapshot = await transaction.get(reference);
+    const storedIdentity = parseSnapshot(snapshot, identitySchema);
+    const isSignedUp = snapshot.exists && snapshot.get('signUpStartedAt') === undefined;
     const identity: Identity = {
       provider,
       subject,
@@ -24,7 +27,10 @@ export async function exchangeAuthorizationGrant(
       refreshToken: refreshToken ?? storedIdentity?.refreshToken ?? null,
       userId: storedIdentity?.userId ?? newUserId,
     };
-    transaction.set(reference, identity);
+    transaction.set(
+      reference,
+      isSignedUp ? identity : { ...identity, signUpStartedAt: FieldValue.serverTimestamp() },
+    );
     return identity;
   });
 

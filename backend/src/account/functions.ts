@@ -3,8 +3,8 @@ import { nicknameInputSchema, signUpInputSchema } from '@onetwo/domain/account/s
 import * as z from 'zod';
 import { defineCallable } from '../common/callable';
 import type { BackendContext } from '../common/context';
-import type { FunctionGroup } from '../common/triggers';
-import { cancelSignUp } from './cancelSignUp';
+import { defineSchedule, type FunctionGroup } from '../common/triggers';
+import { cancelExpiredSignUps, cancelSignUp } from './cancelSignUp';
 import { completeSignUp } from './completeSignUp';
 import { exchangeAuthorizationGrant } from './exchangeAuthorizationGrant';
 import { changeNickname, checkNickname } from './nicknames';
@@ -21,6 +21,7 @@ export function createAccountFunctions(context: BackendContext): FunctionGroup {
     cancelSignUp: defineCallable(context, 'signedIn', z.object({}), (_context, _input, uid) =>
       cancelSignUp(context, uid),
     ),
+    cancelExpiredSignUps: defineSchedule(context, 'every day 04:00', cancelExpiredSignUps),
     checkNickname: defineCallable(context, 'signedIn', nicknameInputSchema, checkNickname),
     changeNickname: defineCallable(context, 'member', nicknameInputSchema, changeNickname),
   };

@@ -34,12 +34,29 @@ export function getIdentityReference(
   return firestore.doc(getIdentityPath(identity));
 }
 
+function ignoreMissingUser(error: { code?: string }): null {
+  if (error.code === 'auth/user-not-found') return null;
+  throw error;
+}
+
 /** Returns null if the Auth record was deleted, which an ID token outlives by up to an hour. */
 export function fetchAuthUser({ auth }: BackendContext, uid: string): Promise<UserRecord | null> {
-  return auth.getUser(uid).catch((error: { code?: string }) => {
-    if (error.code === 'auth/user-not-found') return null;
-    throw error;
-  });
+  return auth.getUser(uid).catch(ignoreMissingUser);
+}
+
+/** Does nothing if the Auth record does not exist. */
+export async function deleteAuthUser({ auth }: BackendContext, uid: string): Promise<void> {
+  await auth.deleteUser(uid).catch(ignoreMissingUser);
+}
+
+/** Returns null for a Google or Apple identity that never signed in to Firebase. */
+export async function findUserId(
+  { auth }: BackendContext,
+  { provider, subject, userId }: Identity,
+): Promise<string | null> {
+  if (userId !== null) return userId;
+  const user = await auth.getUserByProviderUid(`${provider}.com`, subject).catch(ignoreMissingUser);
+  return user?.uid ?? null;
 }
 
 /** Returns the identity with which `user` signed in. */

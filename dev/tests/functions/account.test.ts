@@ -10,6 +10,7 @@ import {
   getRefusalReason,
   readCollection,
   readDocument,
+  runSchedule,
   writeDocuments,
 } from '../support/functions';
 
@@ -192,6 +193,46 @@ describe('cancelSignUp', () => {
     await signUp(uid);
     const dataBefore = await readStoredUserData();
     await callAs(uid, 'account-cancelSignUp');
+    expect(await readStoredUserData()).toEqual(dataBefore);
+  });
+});
+
+describe('an unfinished sign-up', () => {
+  function runExpiryAfter(hourCount: number) {
+    return runSchedule('account-cancelExpiredSignUps', Date.now() + hourCount * 3_600_000);
+  }
+
+  it('is deleted after a day', async () => {
+    await signInNewUser();
+    await runExpiryAfter(25);
+    expect(await readStoredUserData()).toEqual([]);
+  });
+
+  it('is deleted with the Auth record that Firebase created for a Google identity', async () => {
+    await exchangeGrant('google', 'subject');
+    const providerData = [{ providerId: 'google.com', uid: 'subject' }];
+    await context.auth.importUsers([{ uid: 'googleUser', providerData }]);
+    await runExpiryAfter(25);
+    expect(await readStoredUserData()).toEqual([]);
+  });
+
+  it('is deleted if it never reached Firebase Authentication', async () => {
+    await Promise.all([exchangeGrant('kakao', 'subject'), exchangeGrant('apple', 'subject')]);
+    await runExpiryAfter(25);
+    expect(await readStoredUserData()).toEqual([]);
+  });
+
+  it('can be finished within a day', async () => {
+    const uid = await signInNewUser();
+    await runExpiryAfter(23);
+    expect(await signUp(uid)).toBeNull();
+  });
+
+  it('no longer expires once it is finished, also after another sign-in', async () => {
+    await signUp(await signInNewUser());
+    await exchangeGrant('kakao', 'subject');
+    const dataBefore = await readStoredUserData();
+    await runExpiryAfter(25);
     expect(await readStoredUserData()).toEqual(dataBefore);
   });
 });

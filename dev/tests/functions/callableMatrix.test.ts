@@ -57,6 +57,7 @@ const MATRIX: Record<string, MatrixRow> = {
   },
 
   'profile-removeFollower': ACTIVE_MEMBER,
+  'notifications-unregisterDevice': PUBLIC,
   'uploads-createUpload': SIGNED_IN,
 
   'gyms-leaveGym': SIGNED_IN,

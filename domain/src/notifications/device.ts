@@ -7,3 +7,7 @@ export const deviceSchema = z.object({
   token: z.string().min(1),
   platform: z.enum(['ios', 'android']),
 });
+
+/** Names a device document. Only the account's own phones can know its random `deviceId`. */
+export const deviceRegistrationSchema = z.object({ userId: idSchema, deviceId: idSchema });
+export type DeviceRegistration = z.infer<typeof deviceRegistrationSchema>;

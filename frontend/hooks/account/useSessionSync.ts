@@ -4,7 +4,11 @@ import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { useEffect, useState } from 'react';
 import { logError } from '../../lib/logError';
 import type { Services } from '../../lib/ports';
-import { storedSessionProfile, watchProfile } from '../../services/account/profiles';
+import {
+  fetchOwnProfile,
+  storedSessionProfile,
+  watchOwnProfile,
+} from '../../services/account/profiles';
 import { readSettings } from '../../services/account/settings';
 import { clearAccountData } from '../../services/moderation/clearAccountData';
 import { useSessionStore } from '../../store/sessionStore';
@@ -31,26 +35,34 @@ function setSessionProfile(
   storing.catch((error) => logError('Storing the session profile failed', error));
 }
 
+/** Unsynced entries are lost with the database, so only the server's answer may delete it. */
+async function clearAccountIfDeleted(services: Services, uid: string): Promise<void> {
+  if ((await fetchOwnProfile(services, uid)) === null) await clearAccountData(services, uid);
+}
+
 function watchSession(services: Services, queryClient: QueryClient): () => void {
   let stopProfileListener: (() => void) | undefined;
 
   async function handleMissingProfile(uid: string): Promise<void> {
-    const isDeletedAccount = useSessionStore.getState().profile?.id === uid;
-    if (!isDeletedAccount) {
-      useSessionStore.setState({ needsSignUp: true });
-      return;
-    }
-    await signOut(services.auth);
-    await clearAccountData(services, uid);
+    const wasMember = useSessionStore.getState().profile?.id === uid;
+    if (wasMember) await signOut(services.auth);
+    else useSessionStore.setState({ needsSignUp: true });
   }
 
   const stopAuthListener = onAuthStateChanged(services.auth, (user) => {
     stopProfileListener?.();
-    if (user === null || user.uid !== useSessionStore.getState().profile?.id) {
+    const sessionUid = useSessionStore.getState().profile?.id;
+    if (user === null || user.uid !== sessionUid) {
       setSessionProfile(services, queryClient, null);
+      // Firebase also ends the session of an account that was deleted while the app was closed.
+      if (sessionUid !== undefined) {
+        clearAccountIfDeleted(services, sessionUid).catch((error) =>
+          logError(`Checking whether account ${sessionUid} was deleted failed`, error),
+        );
+      }
     }
     if (user === null) return;
-    stopProfileListener = watchProfile(services, user.uid)(
+    stopProfileListener = watchOwnProfile(services, user.uid)(
       (profile) => {
         if (profile) setSessionProfile(services, queryClient, profile);
         else handleMissingProfile(user.uid).catch((error) => logError('Sign-out failed', error));

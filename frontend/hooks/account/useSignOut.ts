@@ -5,13 +5,11 @@ import { confirmAction } from '../../store/dialogStore';
 import { showErrorToast, showToast } from '../../store/toastStore';
 import { useServices } from '../common/useServices';
 import { useUnsyncedEntryCount } from '../training/useUnsyncedEntryCount';
-import { useUid } from './useSession';
 
 /** Returns a function that asks, with a warning about unsynced entries, and then signs out. */
 export function useSignOut(): () => void {
   const { t } = useTranslation();
   const services = useServices();
-  const uid = useUid();
   const count = useUnsyncedEntryCount();
 
   async function confirmAndSignOut(): Promise<void> {
@@ -22,8 +20,8 @@ export function useSignOut(): () => void {
       isDestructive: count > 0,
       icon: 'logout',
     });
-    if (!isConfirmed || uid === null) return;
-    await signOutMember(services, uid);
+    if (!isConfirmed) return;
+    await signOutMember(services);
     if (router.canDismiss()) router.dismissAll();
     showToast('success', t('account.signOut.done'));
   }

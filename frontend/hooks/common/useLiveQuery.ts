@@ -10,6 +10,7 @@ import {
 import { useEffect, useEffectEvent } from 'react';
 import { fetchFirstValue, type Subscribe } from '../../services/common/documents';
 import { useUid } from '../account/useSession';
+import { listenToQuery } from './listenToQuery';
 import { useQueryPersister } from './useQueryPersister';
 
 interface LiveQueryOptions<T> {
@@ -38,25 +39,13 @@ export function useLiveQuery<T>({
   });
 
   const startListener = useEffectEvent(() =>
-    subscribe?.(
-      async (data) => {
-        // A slower read from SQLite must not overwrite this newer data.
-        await queryClient.cancelQueries({ queryKey, exact: true });
-        queryClient.setQueryData(queryKey, data);
-        if (isPersisted) await persister.persistQueryByKey(queryKey, queryClient);
-      },
-      // The refetch meets the same error and puts the query in its error state.
-      () => void queryClient.invalidateQueries({ queryKey, exact: true }),
-    ),
+    subscribe
+      ? listenToQuery(queryClient, queryKey, subscribe, isPersisted ? persister : null)
+      : undefined,
   );
-
-  // Firestore ends a listener that fails, so a successful retry must start a new one.
   const isListening = isFocused && subscribe !== null;
   const queryHash = hashKey(queryKey);
-  useEffect(
-    () => (isListening ? startListener() : undefined),
-    [isListening, queryHash, uid, query.isError],
-  );
+  useEffect(() => (isListening ? startListener() : undefined), [isListening, queryHash, uid]);
 
   return query;
 }

@@ -1,10 +1,10 @@
+import { useQuery } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 import { useEffect } from 'react';
 import { logError } from '../../lib/logError';
-import { registerDevice } from '../../services/notifications/devices';
+import { syncDeviceRegistration } from '../../services/notifications/devices';
 import { markPathRead } from '../../services/notifications/notifications';
 import { useUid } from '../account/useSession';
-import { useIsOnline } from '../common/useIsOnline';
 import { useServices } from '../common/useServices';
 import { useNotificationPermission } from './useNotificationPermission';
 
@@ -12,15 +12,16 @@ import { useNotificationPermission } from './useNotificationPermission';
 export function usePushNotifications(): void {
   const services = useServices();
   const uid = useUid();
-  const isOnline = useIsOnline();
   const { status } = useNotificationPermission();
 
-  useEffect(() => {
-    if (uid === null || status !== 'granted' || !isOnline) return;
-    registerDevice(services, uid).catch((error) =>
-      logError('Registering the push token failed', error),
-    );
-  }, [services, uid, status, isOnline]);
+  // A query runs again after a failure: on reconnecting, and on returning to the app.
+  useQuery({
+    queryKey: ['deviceRegistration', uid, status === 'granted'],
+    queryFn: () => syncDeviceRegistration(services, uid).then(() => null),
+    staleTime: Infinity,
+    gcTime: 0,
+    retry: 3,
+  });
 
   useEffect(
     () =>

@@ -96,6 +96,7 @@ export function createNotifier(): Notifier {
         return null;
       }
     },
+    deletePushToken: () => Notifications.unregisterForNotificationsAsync(),
     subscribeToTaps,
   };
 }

@@ -1,9 +1,29 @@
-import type { Provider, SignInToken } from '@onetwo/domain/account/provider';
-import { OAuthProvider, signInWithCredential, signInWithCustomToken, signOut } from 'firebase/auth';
+import type { AuthorizationGrant, Provider, SignInToken } from '@onetwo/domain/account/provider';
+import {
+  OAuthProvider,
+  signInWithCredential,
+  signInWithCustomToken,
+  signOut,
+  type Auth,
+  type UserCredential,
+} from 'firebase/auth';
 import type { Services } from '../../lib/ports';
 import { callFunction } from '../common/callFunction';
 import { requireConnection } from '../common/request';
-import { unregisterDevice } from '../notifications/devices';
+import { fetchOwnProfile } from './profiles';
+
+function signInToFirebase(
+  auth: Auth,
+  token: SignInToken,
+  { provider, rawNonce }: AuthorizationGrant,
+): Promise<UserCredential> {
+  if (token.kind === 'customToken') return signInWithCustomToken(auth, token.customToken);
+  const credential = new OAuthProvider(`${provider}.com`).credential({
+    idToken: token.idToken,
+    rawNonce,
+  });
+  return signInWithCredential(auth, credential);
+}
 
 export async function signInWithProvider(
   services: Services,
@@ -18,19 +38,17 @@ export async function signInWithProvider(
     'account-exchangeAuthorizationGrant',
     grant,
   );
-  if (token.kind === 'customToken') {
-    await signInWithCustomToken(services.auth, token.customToken);
-  } else {
-    const credential = new OAuthProvider(`${provider}.com`).credential({
-      idToken: token.idToken,
-      rawNonce: grant.rawNonce,
-    });
-    await signInWithCredential(services.auth, credential);
+  const { user } = await signInToFirebase(services.auth, token, grant);
+  // Without a readable profile the user would be neither a member nor a guest who can retry.
+  try {
+    await fetchOwnProfile(services, user.uid);
+  } catch (error) {
+    await signOut(services.auth);
+    throw error;
   }
   return 'signedIn';
 }
 
-export async function signOutMember(services: Services, uid: string): Promise<void> {
-  await unregisterDevice(services, uid);
-  await signOut(services.auth);
+export function signOutMember({ auth }: Services): Promise<void> {
+  return signOut(auth);
 }

@@ -1,49 +1,50 @@
-import { idSchema } from '@onetwo/domain/common/document';
-import { deviceSchema } from '@onetwo/domain/notifications/device';
-import { deleteDoc, doc, setDoc, type DocumentReference } from 'firebase/firestore';
+import { deviceRegistrationSchema, deviceSchema } from '@onetwo/domain/notifications/device';
+import { doc, setDoc } from 'firebase/firestore';
 import { defineStoredValue } from '../../lib/database/storedValues';
 import { logError } from '../../lib/logError';
 import type { Services } from '../../lib/ports';
+import { callFunction } from '../common/callFunction';
 import { createDocumentId, fetchDocument } from '../common/documents';
 import { sendRequest } from '../common/request';
+import { createTaskQueue } from '../training/taskQueue';
 
-const UNREGISTER_TIMEOUT_MS = 3000;
+/** In the device's database, not the account's, because it must outlive a sign-out. */
+const storedRegistration = defineStoredValue('deviceRegistration', deviceRegistrationSchema);
+const runInOrder = createTaskQueue();
 
-const storedDeviceId = defineStoredValue('pushDeviceId', idSchema);
-
-function getDeviceReference(
-  { firestore }: Services,
-  uid: string,
-  deviceId: string,
-): DocumentReference {
-  return doc(firestore, 'users', uid, 'devices', deviceId);
+async function unregisterOtherAccount(services: Services, uid: string | null): Promise<void> {
+  const { databases, notifier } = services;
+  const registration = await storedRegistration.read(databases, null);
+  if (registration === null || registration.userId === uid) return;
+  // On iOS this stops pushes at once, also without a connection.
+  await notifier
+    .deletePushToken()
+    .catch((error) => logError('Deleting the push token failed', error));
+  await callFunction(services, 'notifications-unregisterDevice', registration);
+  await storedRegistration.delete(databases, null);
 }
 
-/** Stores this device's push token for `uid`, if notifications are allowed. Never asks. */
-export async function registerDevice(services: Services, uid: string): Promise<void> {
+async function registerAccount(services: Services, uid: string): Promise<void> {
   const { databases, firestore, notifier } = services;
   if ((await notifier.getPermission()) !== 'granted') return;
   const pushToken = await notifier.getPushToken();
   if (pushToken === null) return;
 
-  const deviceId = (await storedDeviceId.read(databases, uid)) ?? createDocumentId(firestore);
-  await storedDeviceId.write(databases, uid, deviceId);
-  const reference = getDeviceReference(services, uid, deviceId);
+  const registration = await storedRegistration.read(databases, null);
+  const deviceId = registration?.deviceId ?? createDocumentId(firestore);
+  await storedRegistration.write(databases, null, { userId: uid, deviceId });
+  const reference = doc(firestore, 'users', uid, 'devices', deviceId);
   const device = await fetchDocument(reference, deviceSchema);
   if (device?.token !== pushToken.token) await sendRequest(() => setDoc(reference, pushToken));
 }
 
 /**
- * Stops pushes for `uid` on this device. Call it before signing out. It never rejects, so that a
- * member can sign out offline; the server drops the token when another account registers it.
+ * Makes this device receive the pushes of `uid` alone, or none for a guest. It never asks for
+ * permission, and the next call completes one that failed.
  */
-export async function unregisterDevice(services: Services, uid: string): Promise<void> {
-  try {
-    const deviceId = await storedDeviceId.read(services.databases, uid);
-    if (deviceId === null) return;
-    const reference = getDeviceReference(services, uid, deviceId);
-    await sendRequest(() => deleteDoc(reference), UNREGISTER_TIMEOUT_MS);
-  } catch (error) {
-    logError('Unregistering the push token failed', error);
-  }
+export function syncDeviceRegistration(services: Services, uid: string | null): Promise<void> {
+  return runInOrder(services, async () => {
+    await unregisterOtherAccount(services, uid);
+    if (uid !== null) await registerAccount(services, uid);
+  });
 }

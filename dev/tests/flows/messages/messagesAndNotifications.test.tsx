@@ -5,7 +5,7 @@ import {
   sendMessage,
   watchLatestMessages,
 } from '@onetwo/frontend/services/messages/messages';
-import { registerDevice, unregisterDevice } from '@onetwo/frontend/services/notifications/devices';
+import { syncDeviceRegistration } from '@onetwo/frontend/services/notifications/devices';
 import { markAllNotificationsRead } from '@onetwo/frontend/services/notifications/notifications';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { runWithoutTriggers } from '../../../environment/emulatorApi';
@@ -78,15 +78,15 @@ describe('notifications', () => {
   it('holds one push token from permission until sign-out', async () => {
     const device = createDevice();
     const services = await device.startServices('lee');
-    await registerDevice(services, 'lee');
+    await syncDeviceRegistration(services, 'lee');
     expect(await readCollection('users/lee/devices')).toEqual([]);
 
     device.notifier.permission = 'granted';
-    await registerDevice(services, 'lee');
-    await registerDevice(services, 'lee');
+    await syncDeviceRegistration(services, 'lee');
+    await syncDeviceRegistration(services, 'lee');
     expect(await readCollection('users/lee/devices')).toMatchObject([{ token: 'fake-push-token' }]);
 
-    await unregisterDevice(services, 'lee');
+    await syncDeviceRegistration(services, null);
     expect(await readCollection('users/lee/devices')).toEqual([]);
   });
 });
