@@ -387,12 +387,6 @@ service cloud.firestore {
       return resource == null || !('deleted' in resource.data);
     }
 
-    // createdAt comes from the device and has no bound: a wrong clock must not refuse a workout.
-    function keepsTrainingCreationTime() {
-      return request.resource.data.createdAt is timestamp
-        && (resource == null || request.resource.data.createdAt == resource.data.createdAt);
-    }
-
     match /trainingEntries/{entryId} {
       function isValidEntry(entry) {
         return hasExactFields(entry, ['userId', 'date', 'durationMin', 'rows', 'sparringRounds',
@@ -404,7 +398,8 @@ service cloud.firestore {
           && isOptionalText(entry.notes, 2000)
           && isOwnMediaKeyList(entry.photoKeys, 5)
           && entry.visibility in ['private', 'coaches', 'followers']
-          && keepsTrainingCreationTime();
+          // A wrong clock must not refuse a workout, so a Function corrects a future createdAt.
+          && entry.createdAt is timestamp;
       }
 
       function isEntryTombstone(entry) {
@@ -435,7 +430,8 @@ service cloud.firestore {
         return hasExactFields(routine, ['name', 'items', 'createdAt', 'updatedAt'])
           && isRequiredText(routine.name, 30)
           && routine.items is list && isIntegerInRange(routine.items.size(), 1, 20)
-          && keepsTrainingCreationTime();
+          && routine.createdAt is timestamp
+          && (resource == null || routine.createdAt == resource.data.createdAt);
       }
 
       function isRoutineTombstone(routine) {
@@ -578,7 +574,8 @@ service cloud.firestore {
       allow get: if isMissingDocumentCheck();
       allow read: if isUser(resource.data.coachId) || isUser(getFeedbackEntry().userId);
       allow create: if isEntryInCoachScope(getFeedbackEntry())
-        && hasExactFields(request.resource.data, ['coachId', 'body', 'createdAt'])
+        && hasExactFields(request.resource.data, ['coachId', 'entryOwnerId', 'body', 'createdAt'])
+        && request.resource.data.entryOwnerId == getFeedbackEntry().userId
         && isUser(request.resource.data.coachId)
         && isRequiredText(request.resource.data.body, 1000)
         && request.resource.data.createdAt == request.time;

@@ -48,6 +48,7 @@ function seedFeedback(context: SeedContext): void {
   for (const [entryId, body] of Object.entries(FEEDBACK_BY_ENTRY_ID)) {
     context.setDocument(`trainingEntries/${entryId}/feedback/feedback-0`, {
       coachId: 'coach',
+      entryOwnerId: entryId.replace(/^entry-|-\d+$/g, ''),
       body,
       createdAt: getTimestampBefore(context, 20 * MINUTE_MS),
     });

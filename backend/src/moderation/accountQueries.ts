@@ -7,7 +7,8 @@ type AccountCollection =
   | 'trainingEntries'
   | 'conversations'
   | 'memberships'
-  | 'feedback'
+  | 'writtenFeedback'
+  | 'receivedFeedback'
   | 'gymRequests'
   | 'coachApplications'
   | 'contactRequests'
@@ -25,7 +26,8 @@ export function createAccountQueries(
     trainingEntries: firestore.collection('trainingEntries').where('userId', '==', uid),
     conversations: firestore.collection('conversations').where('memberIds', 'array-contains', uid),
     memberships: firestore.collectionGroup('memberships').where('userId', '==', uid),
-    feedback: firestore.collectionGroup('feedback').where('coachId', '==', uid),
+    receivedFeedback: firestore.collectionGroup('feedback').where('entryOwnerId', '==', uid),
+    writtenFeedback: firestore.collectionGroup('feedback').where('coachId', '==', uid),
     gymRequests: firestore.collection('gymRequests').where('userId', '==', uid),
     coachApplications: firestore.collection('coachApplications').where('userId', '==', uid),
     contactRequests: firestore.collection('contactRequests').where('requesterId', '==', uid),

@@ -9,7 +9,6 @@ const OMITTED_COLLECTIONS = ['rateLimits', 'pushReceipts'];
 /** The subcollection that is exported with each document of a collection, if it has one. */
 const SUBCOLLECTIONS: Record<string, string | undefined> = {
   posts: 'attachments',
-  trainingEntries: 'feedback',
   conversations: 'messages',
   memberships: 'private',
 };
@@ -26,9 +25,10 @@ function formatTimestamps(value: unknown): unknown {
 async function readWithSubcollections(query: Query): Promise<DocumentSnapshot[]> {
   const { docs } = await query.get();
   const children = await Promise.all(
-    docs.map(async ({ ref }) => {
-      const subcollectionId = SUBCOLLECTIONS[ref.parent.id];
-      return subcollectionId ? (await ref.collection(subcollectionId).get()).docs : [];
+    docs.map(async (snapshot) => {
+      const subcollectionId = SUBCOLLECTIONS[snapshot.ref.parent.id];
+      if (!subcollectionId || snapshot.get('hasVideo') === false) return [];
+      return (await snapshot.ref.collection(subcollectionId).get()).docs;
     }),
   );
   return [...docs, ...children.flat()];

@@ -3,6 +3,7 @@ import type { NotificationType } from '@onetwo/domain/notifications/notification
 import { PUSH_CATEGORIES } from '@onetwo/domain/notifications/pushCategory';
 import { logger } from 'firebase-functions/logger';
 import {
+  callAs,
   context,
   createMember,
   readCollection,
@@ -125,4 +126,11 @@ it('keeps a push token with the account that registered it last', async () => {
   await deliverEarlierEvent();
   expect(await readCollection('users/kim/devices')).toEqual([]);
   expect(await readCollection('users/lee/devices')).toHaveLength(1);
+});
+
+it('lets a signed-out phone unregister only the device that it names', async () => {
+  const device = { token: 'token', platform: 'ios' };
+  await writeDocuments({ 'users/kim/devices/phone': device, 'users/kim/devices/tablet': device });
+  await callAs(null, 'notifications-unregisterDevice', { userId: 'kim', deviceId: 'phone' });
+  expect(await readCollection('users/kim/devices')).toMatchObject([{ id: 'tablet' }]);
 });

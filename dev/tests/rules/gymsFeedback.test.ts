@@ -60,6 +60,7 @@ it.each([
 
 it.each([
   ["another coach's id", { coachId: 'otherCoach' }],
+  ["another member as the entry's owner", { entryOwnerId: 'other' }],
   ['a blank body', { body: ' ' }],
   ['a body over the limit', { body: '가'.repeat(FEEDBACK_MAX_LENGTH + 1) }],
   ['an unknown field', { rating: 5 }],

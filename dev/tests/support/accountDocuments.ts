@@ -113,10 +113,16 @@ export function createAccountDocuments(): Record<string, object> {
     'posts/otherPost/pollVotes/owner': { userId: 'owner', optionIndex: 0, createdAt },
 
     'trainingEntries/ownEntry': { ...entry, userId: 'owner', photoKeys: [entryKey] },
-    'trainingEntries/ownEntry/feedback/feedback': { coachId: 'coach', body: 'Good', createdAt },
+    'trainingEntries/ownEntry/feedback/feedback': {
+      coachId: 'coach',
+      entryOwnerId: 'owner',
+      body: 'Good',
+      createdAt,
+    },
     'trainingEntries/otherEntry': { ...entry, userId: 'other', photoKeys: [] },
     'trainingEntries/otherEntry/feedback/ownFeedback': {
       coachId: 'owner',
+      entryOwnerId: 'other',
       body: 'Good',
       createdAt,
     },

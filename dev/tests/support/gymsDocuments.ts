@@ -73,5 +73,5 @@ export function buildSharedEntry(userId: string, fields?: DocumentData) {
 }
 
 export function buildFeedback(coachId: string) {
-  return { coachId, body: '가드를 올리세요', createdAt: new Date() };
+  return { coachId, entryOwnerId: 'owner', body: '가드를 올리세요', createdAt: new Date() };
 }

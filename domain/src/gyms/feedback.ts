@@ -12,6 +12,8 @@ export const feedbackContentSchema = z.object({
 export const feedbackSchema = feedbackContentSchema.extend({
   id: idSchema,
   coachId: idSchema,
+  /** Lets one query find all the feedback that a member received. */
+  entryOwnerId: idSchema,
   createdAt: instantSchema,
 });
 export type Feedback = z.infer<typeof feedbackSchema>;

@@ -1,4 +1,5 @@
 import type { Feedback } from '@onetwo/domain/gyms/feedback';
+import type { TrainingEntry } from '@onetwo/domain/training/entry';
 import {
   useMutation,
   useQueryClient,
@@ -23,14 +24,15 @@ export function useFeedback(entryId: string, ownerId: string): UseQueryResult<Fe
 }
 
 export function useCreateFeedback(
-  entryId: string,
+  entry: TrainingEntry,
   coachId: string,
 ): UseMutationResult<void, Error, string> {
   const services = useServices();
   const queryClient = useQueryClient();
   const id = useNewDocumentId();
   return useMutation({
-    mutationFn: (body: string) => createFeedback(services, entryId, { id, coachId, body }),
+    mutationFn: (body: string) =>
+      createFeedback(services, entry.id, { id, coachId, entryOwnerId: entry.userId, body }),
     onSuccess: () => void queryClient.invalidateQueries({ queryKey: MEMBER_ACTIVITY_QUERY_KEY }),
   });
 }

@@ -8,8 +8,11 @@ import {
 import type { DraftPhoto } from '@onetwo/domain/media/photo';
 import { parseYouTubeId } from '@onetwo/domain/media/youtube';
 import { defineStoredValue, type StoredValue } from '../../lib/database/storedValues';
+import { isConnectionError } from '../../lib/errors';
+import { logError } from '../../lib/logError';
 import type { Services } from '../../lib/ports';
-import { deleteLocalPhoto, uploadDraftPhotos, uploadThumbnail } from '../media/photos';
+import { deleteLocalPhoto, uploadDraftPhotos, uploadFile, uploadThumbnail } from '../media/photos';
+import { prepareThumbnail } from '../media/preparePhoto';
 import { createPost, updatePost } from './posts';
 
 /** A member has one draft of a new post (`editedPost` null) and one for each edited post. */
@@ -51,7 +54,18 @@ async function getThumbnailKey(
   firstPhoto: DraftPhoto | undefined,
 ): Promise<string | null> {
   if (firstPhoto?.local) return uploadThumbnail(services, firstPhoto.local);
-  return editedPost && firstPhoto?.key === editedPost.photoKeys[0] ? editedPost.thumbnailKey : null;
+  if (!firstPhoto?.key) return null;
+  if (editedPost?.thumbnailKey && firstPhoto.key === editedPost.photoKeys[0]) {
+    return editedPost.thumbnailKey;
+  }
+  try {
+    return await uploadFile(services, await prepareThumbnail(services, firstPhoto.key));
+  } catch (error) {
+    if (isConnectionError(error)) throw error;
+    // A photo that cannot be decoded must not block every edit of its post.
+    logError(`Creating the thumbnail of ${firstPhoto.key} failed`, error);
+    return null;
+  }
 }
 
 /** Uploads the photos, then writes the post. `onProgress` reports the photos with their keys. */

@@ -6,20 +6,23 @@ import { sendRequest } from '../common/request';
 
 const UPLOAD_TIMEOUT_MS = 60_000;
 
-async function uploadFile({ fileStore, mediaStore }: Services, fileName: string): Promise<string> {
-  const bytes = await fileStore.readBytes(fileStore.getUri(fileName)).catch(() => {
+/** Resolves with the media key. */
+export async function uploadFile(
+  { fileStore, mediaStore }: Services,
+  uri: string,
+): Promise<string> {
+  const bytes = await fileStore.readBytes(uri).catch(() => {
     throw new AppError('media.errors.missingPhoto');
   });
   return sendRequest(() => mediaStore.put(bytes, 'image/jpeg'), UPLOAD_TIMEOUT_MS);
 }
 
-/** Resolves with the media key. */
 export function uploadPhoto(services: Services, photo: LocalPhoto): Promise<string> {
-  return uploadFile(services, photo.fileName);
+  return uploadFile(services, services.fileStore.getUri(photo.fileName));
 }
 
 export function uploadThumbnail(services: Services, photo: LocalPhoto): Promise<string> {
-  return uploadFile(services, photo.thumbnailFileName);
+  return uploadFile(services, services.fileStore.getUri(photo.thumbnailFileName));
 }
 
 /**

@@ -7,6 +7,7 @@ import {
   THUMBNAIL_ENCODING,
   type PhotoEncoding,
 } from '@onetwo/domain/media/photoEncoding';
+import { Image, type ImageRef as DownloadedImage } from 'expo-image';
 import {
   ImageManipulator,
   SaveFormat,
@@ -15,6 +16,7 @@ import {
   type ImageResult,
 } from 'expo-image-manipulator';
 import type { FileStore, Services } from '../../lib/ports';
+import { sendRequest } from '../common/request';
 
 /** Releases the context at once: a decoded 12-megapixel photo holds 48 MB of native memory. */
 async function renderImage(context: ImageManipulatorContext): Promise<ImageRef> {
@@ -27,12 +29,12 @@ async function renderImage(context: ImageManipulatorContext): Promise<ImageRef> 
 
 async function encodeJpeg(
   fileStore: FileStore,
-  uri: string,
+  original: string | DownloadedImage,
   { maxBytes, attempts }: PhotoEncoding,
   isSquare: boolean,
 ): Promise<ImageResult> {
   // The picker's dimensions can ignore the EXIF orientation; the decoded image's do not.
-  const source = await renderImage(ImageManipulator.manipulate(uri));
+  const source = await renderImage(ImageManipulator.manipulate(original));
   const square = isSquare ? getCenterSquare(source) : null;
   try {
     for (const { maxEdge, quality } of attempts) {
@@ -63,4 +65,17 @@ export async function preparePhoto(
     width: photo.width,
     height: photo.height,
   };
+}
+
+/** Downloads the photo `key` and returns the URI of its thumbnail, in the cache directory. */
+export async function prepareThumbnail(
+  { fileStore, mediaStore }: Services,
+  key: string,
+): Promise<string> {
+  const photo = await sendRequest(() => Image.loadAsync(mediaStore.urlFor(key)));
+  try {
+    return (await encodeJpeg(fileStore, photo, THUMBNAIL_ENCODING, true)).uri;
+  } finally {
+    photo.release();
+  }
 }

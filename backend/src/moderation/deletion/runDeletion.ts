@@ -1,6 +1,7 @@
 import { HOUR_MS } from '@onetwo/domain/common/durations';
 import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
+import { deleteAuthUser } from '../../account/identities';
 import type { BackendContext } from '../../common/context';
 import { fetchDocument } from '../../common/documents';
 import type { DocumentChange } from '../../common/triggers';
@@ -19,12 +20,6 @@ const REVOCATION_TIMEOUT_MS = 24 * HOUR_MS;
 
 type DeletionStep = (context: BackendContext, job: DeletionJob) => Promise<void>;
 
-const deleteAuthUser: DeletionStep = async ({ auth }, { id: uid }) => {
-  await auth.deleteUser(uid).catch((error: { code?: string }) => {
-    if (error.code !== 'auth/user-not-found') throw error;
-  });
-};
-
 const deleteConversations: DeletionStep = async ({ firestore }, job) => {
   for (const conversationId of job.conversationIds) {
     await firestore.recursiveDelete(firestore.doc(`conversations/${conversationId}`));
@@ -35,11 +30,12 @@ const deleteConversations: DeletionStep = async ({ firestore }, job) => {
 };
 
 const deleteOwnDocuments: DeletionStep = async ({ firestore }, { id: uid }) => {
-  const { trainingEntries, pollVotes, contactRequests } = createAccountQueries(firestore, uid);
-  await drainQuery(trainingEntries, async ({ ref }) => {
-    await deleteMatches(ref.collection('feedback'));
-    await ref.delete();
-  });
+  const { receivedFeedback, trainingEntries, pollVotes, contactRequests } = createAccountQueries(
+    firestore,
+    uid,
+  );
+  await deleteMatches(receivedFeedback);
+  await deleteMatches(trainingEntries);
   await deleteMatches(pollVotes);
   await deleteMatches(contactRequests);
   await firestore.recursiveDelete(firestore.doc(`users/${uid}`));
@@ -81,7 +77,7 @@ const revokeIdentities: DeletionStep = async ({ providerClient }, { identities, 
 
 /** Each step can be repeated. Other services come last, so that their outage delays no other step. */
 const DELETION_STEPS: DeletionStep[] = [
-  deleteAuthUser,
+  (context, job) => deleteAuthUser(context, job.id),
   releaseContent,
   releaseReports,
   deleteConversations,

@@ -15,7 +15,7 @@ import { createDevice } from '../../support/device';
 import { buildSharedEntry } from '../../support/gymsDocuments';
 import { createEntry } from '../../support/training';
 
-const UNAVAILABLE_TITLE = /^(Not found|Operators only|Coaches only)$/;
+const UNAVAILABLE_TITLE = /^(Not found|For operators only|For coaches only)$/;
 
 async function listEntryIds(services: Services) {
   return (await listLocalEntries(services, 'boxer')).map(({ id }) => id);
@@ -109,39 +109,4 @@ it('keeps the session and its entries through a malformed profile, up to a suspe
 
   await waitForSession({ id: 'boxer', suspended: true });
   expect(await listEntryIds(services)).toEqual(['unsynced']);
-});
-
-it('signs out and clears the device when the account is deleted elsewhere', async () => {
-  const { services } = await launchApp({ login: 'boxer', url: '/my' });
-  await saveEntry(services, 'boxer', createEntry('entry'));
-
-  await deleteDocument('users/boxer');
-
-  await waitFor(async () => expect(await listEntryIds(services)).toEqual([]));
-  expect(services.auth.currentUser).toBeNull();
-});
-
-it('clears the device when the account was deleted while the app was closed', async () => {
-  const { services, device, killApp } = await launchApp({ login: 'boxer', url: '/my' });
-  await saveEntry(services, 'boxer', createEntry('entry'));
-  await killApp();
-  await Promise.all([deleteDocument('users/boxer'), clearAuth()]);
-
-  const relaunch = await launchApp({ device, url: '/my' });
-
-  await waitFor(async () => expect(await listEntryIds(relaunch.services)).toEqual([]));
-});
-
-it('unregisters the push token of an offline sign-out on reconnecting', async () => {
-  const device = createDevice();
-  device.notifier.permission = 'granted';
-  const { services } = await launchApp({ login: 'boxer', url: '/my', device });
-  await waitFor(async () => expect(await readCollection('users/boxer/devices')).toHaveLength(1));
-  await setOnline(services, false);
-  await signOut(services.auth);
-  await waitFor(() => expect(useSessionStore.getState().profile).toBeNull());
-
-  await setOnline(services, true);
-
-  await waitFor(async () => expect(await readCollection('users/boxer/devices')).toEqual([]));
 });

@@ -13,7 +13,12 @@ import { createMember, readCollection, writeDocuments } from '../../support/admi
 import { createDevice } from '../../support/device';
 import { buildGym, buildMembership, buildSharedEntry } from '../../support/gymsDocuments';
 
-const FEEDBACK = { id: 'feedback', coachId: 'coach', body: '가드를 올리세요' };
+const FEEDBACK = {
+  id: 'feedback',
+  coachId: 'coach',
+  entryOwnerId: 'boxer',
+  body: '가드를 올리세요',
+};
 
 function startServices(uid?: string) {
   return createDevice().startServices(uid);

@@ -17,7 +17,7 @@ import { EntryCard } from '../../training/EntryCard';
 
 function FeedbackForm({ entry, coachId }: { entry: TrainingEntry; coachId: string }): ReactElement {
   const { t } = useTranslation();
-  const createFeedback = useCreateFeedback(entry.id, coachId);
+  const createFeedback = useCreateFeedback(entry, coachId);
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(feedbackContentSchema),
     defaultValues: { body: '' },
