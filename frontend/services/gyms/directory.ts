@@ -1,6 +1,17 @@
 import { mergeGyms } from '@onetwo/domain/gyms/directory';
 import { gymSchema, type Gym } from '@onetwo/domain/gyms/gym';
-import { collection, doc, orderBy, query, Timestamp, where } from 'firebase/firestore';
+import {
+  collection,
+  doc,
+  limit,
+  orderBy,
+  query,
+  startAfter,
+  Timestamp,
+  where,
+  type DocumentSnapshot,
+  type Firestore,
+} from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
 import {
   fetchDocument,
@@ -19,15 +30,34 @@ export interface GymDirectory {
 
 const EMPTY_DIRECTORY: GymDirectory = { gyms: [], cursor: { seconds: 0, nanoseconds: 0 } };
 
+/** One request for thousands of gyms would exceed the request timeout on a slow connection. */
+export const DIRECTORY_PAGE_SIZE = 500;
+
+async function fetchChangedGyms(
+  firestore: Firestore,
+  cursor: Timestamp,
+): Promise<DocumentSnapshot[]> {
+  const changedGyms = query(
+    collection(firestore, 'gyms'),
+    where('updatedAt', '>', cursor),
+    orderBy('updatedAt'),
+  );
+  const snapshots: DocumentSnapshot[] = [];
+  for (;;) {
+    const start = snapshots.length > 0 ? [startAfter(snapshots.at(-1))] : [];
+    const page = await fetchSnapshots(query(changedGyms, ...start, limit(DIRECTORY_PAGE_SIZE)));
+    snapshots.push(...page);
+    if (page.length < DIRECTORY_PAGE_SIZE) return snapshots;
+  }
+}
+
 /** Reads only the gyms that changed since `directory` was synced. */
 export async function syncGymDirectory(
   { firestore }: FirebaseClients,
   directory: GymDirectory = EMPTY_DIRECTORY,
 ): Promise<GymDirectory> {
   const cursor = new Timestamp(directory.cursor.seconds, directory.cursor.nanoseconds);
-  const snapshots = await fetchSnapshots(
-    query(collection(firestore, 'gyms'), where('updatedAt', '>', cursor), orderBy('updatedAt')),
-  );
+  const snapshots = await fetchChangedGyms(firestore, cursor);
   const updatedAt: Timestamp | undefined = snapshots.at(-1)?.get('updatedAt');
   if (!updatedAt) return directory;
   return {
