@@ -11,7 +11,9 @@ function selectGyms(directory: GymDirectory): Gym[] {
 }
 
 /** Every gym, in Korean name order. Its first use on a device reads them all; later, changes. */
-export function useGymDirectory({ isEnabled = true }: { isEnabled?: boolean } = {}): UseQueryResult<Gym[]> {
+export function useGymDirectory({ isEnabled = true }: { isEnabled?: boolean } = {}): UseQueryResult<
+  Gym[]
+> {
   const services = useServices();
   return useQuery({
     queryKey: GYM_DIRECTORY_QUERY_KEY,
