@@ -1,7 +1,7 @@
 import NetInfo from '@react-native-community/netinfo';
 import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
 import { AppState } from 'react-native';
-import { isConnectionError } from './errors';
+import { getErrorReason } from './errors';
 
 declare module '@tanstack/react-query' {
   interface Register {
@@ -28,7 +28,9 @@ export function createQueryClient(onMutationError: (error: Error) => void): Quer
         staleTime: 60_000,
         // The first attempt runs offline too, because it may be served from SQLite.
         networkMode: 'offlineFirst',
-        retry: (failureCount, error) => failureCount < 1 && isConnectionError(error),
+        // A timeout is not retried: the user has already waited long enough to be told.
+        retry: (failureCount, error) =>
+          failureCount < 1 && getErrorReason(error) === 'common.errors.network',
       },
       // An offline write fails at once instead of waiting in memory.
       mutations: { networkMode: 'always' },

@@ -27,7 +27,7 @@ export const common = {
     invalidInput: '입력한 내용을 확인해 주세요.',
     network: '서버에 연결할 수 없어요. 인터넷 연결을 확인해 주세요.',
     notFound: '삭제되었거나 찾을 수 없어요.',
-    required: '내용을 입력해 주세요.',
+    required: '필수 입력 항목이에요.',
     signInRequired: '로그인이 필요해요.',
     suspended: '이용이 정지된 계정이에요. 설정의 문의하기로 연락해 주세요.',
     timeout: '응답이 너무 늦어요. 잠시 후 다시 시도해 주세요.',
