@@ -19,7 +19,6 @@ jest.mock('../../services/account/settings', () => ({
   getDefaultSettings: () => ({}),
   readSettings: async () => ({}),
 }));
-jest.mock('../../lib/logError');
 
 const PROFILE = {
   id: 'boxer',

@@ -37,7 +37,11 @@ function setSessionProfile(
 
 /** Unsynced entries are lost with the database, so only the server's answer may delete it. */
 async function clearAccountIfDeleted(services: Services, uid: string): Promise<void> {
-  if ((await fetchOwnProfile(services, uid)) === null) await clearAccountData(services, uid);
+  const isDeleted = await fetchOwnProfile(services, uid).then(
+    (profile) => profile === null,
+    () => false,
+  );
+  if (isDeleted) await clearAccountData(services, uid);
 }
 
 function watchSession(services: Services, queryClient: QueryClient): () => void {
@@ -57,7 +61,7 @@ function watchSession(services: Services, queryClient: QueryClient): () => void 
       // Firebase also ends the session of an account that was deleted while the app was closed.
       if (sessionUid !== undefined) {
         clearAccountIfDeleted(services, sessionUid).catch((error) =>
-          logError(`Checking whether account ${sessionUid} was deleted failed`, error),
+          logError(`Clearing the data of account ${sessionUid} failed`, error),
         );
       }
     }

@@ -5,10 +5,14 @@ import { useSessionStore } from '@onetwo/frontend/store/sessionStore';
 import { act, waitFor } from '@testing-library/react-native';
 import { router, type Href } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
+import { signOut } from 'firebase/auth';
+import { deleteDoc, doc } from 'firebase/firestore';
 import { signInAs } from '../../../client/emulatorServices';
-import { createMember, writeDocuments } from '../../support/admin';
-import { launchApp } from '../../support/app';
+import { clearAuth } from '../../../environment/emulatorApi';
+import { adminFirestore, createMember, readCollection, writeDocuments } from '../../support/admin';
+import { launchApp, setOnline } from '../../support/app';
 import { createPostDocument } from '../../support/community';
+import { createDevice } from '../../support/device';
 import { buildSharedEntry } from '../../support/gymsDocuments';
 import { createEntry } from '../../support/training';
 
@@ -94,4 +98,39 @@ it('keeps the session and its entries through a malformed profile, up to a suspe
 
   await waitForSession({ id: 'boxer', suspended: true });
   expect(await listEntryIds(services)).toEqual(['unsynced']);
+});
+
+it('signs out and clears the device when the account is deleted elsewhere', async () => {
+  const { services } = await launchApp({ login: 'boxer', url: '/my' });
+  await saveEntry(services, 'boxer', createEntry('entry'));
+
+  await deleteDoc(doc(adminFirestore, 'users/boxer'));
+
+  await waitFor(async () => expect(await listEntryIds(services)).toEqual([]));
+  expect(services.auth.currentUser).toBeNull();
+});
+
+it('clears the device when the account was deleted while the app was closed', async () => {
+  const { services, device, killApp } = await launchApp({ login: 'boxer', url: '/my' });
+  await saveEntry(services, 'boxer', createEntry('entry'));
+  await killApp();
+  await Promise.all([deleteDoc(doc(adminFirestore, 'users/boxer')), clearAuth()]);
+
+  const relaunch = await launchApp({ device, url: '/my' });
+
+  await waitFor(async () => expect(await listEntryIds(relaunch.services)).toEqual([]));
+});
+
+it('unregisters the push token of an offline sign-out on reconnecting', async () => {
+  const device = createDevice();
+  device.notifier.permission = 'granted';
+  const { services } = await launchApp({ login: 'boxer', url: '/my', device });
+  await waitFor(async () => expect(await readCollection('users/boxer/devices')).toHaveLength(1));
+  await setOnline(services, false);
+  await signOut(services.auth);
+  await waitFor(() => expect(useSessionStore.getState().profile).toBeNull());
+
+  await setOnline(services, true);
+
+  await waitFor(async () => expect(await readCollection('users/boxer/devices')).toEqual([]));
 });
