@@ -11,6 +11,14 @@ globalThis.XMLHttpRequest = class extends require('xhr2') {
   }
 } as never;
 
+// Node's fetch reuses idle sockets too, for Auth and the callables.
+const nodeFetch = globalThis.fetch;
+globalThis.fetch = (input, init) => {
+  const request = new Request(input, init);
+  request.headers.set('Connection', 'close');
+  return nodeFetch(request);
+};
+
 jest.mock('zustand', () => require('./stores').createResettableZustand());
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'));
