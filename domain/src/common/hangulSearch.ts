@@ -4,6 +4,8 @@ import { disassemble, removeLastCharacter } from 'es-hangul';
 const INITIAL_CONSONANTS = 'ㄱㄲㄴㄷㄸㄹㅁㅂㅃㅅㅆㅇㅈㅉㅊㅋㅌㅍㅎ';
 const FIRST_SYLLABLE_CODE = '가'.charCodeAt(0);
 const SYLLABLES_PER_INITIAL = 588;
+/** A syllable's completions follow it within four vowels (ㅗ, ㅘ, ㅙ, ㅚ) of 28 finals each. */
+const COMPLETION_MAX_COUNT = 4 * 28;
 const OPTIONAL_SPACE = '\\s*';
 
 function listSyllables(initialConsonant: string): string[] {
@@ -30,9 +32,10 @@ function createCharacterPattern(character: string): string {
 function createLastCharacterPattern(character: string): string {
   if (!/[가-힣]/.test(character)) return createCharacterPattern(character);
   const jamo = disassemble(character);
-  const completions = listSyllables(jamo.charAt(0)).filter((syllable) =>
-    disassemble(syllable).startsWith(jamo),
-  );
+  const completions = listSyllables(jamo.charAt(0))
+    .filter((syllable) => syllable >= character)
+    .slice(0, COMPLETION_MAX_COUNT)
+    .filter((syllable) => disassemble(syllable).startsWith(jamo));
   const completionPattern = `[${completions.join('')}]`;
   const lastJamo = jamo.slice(-1);
   if (!INITIAL_CONSONANTS.includes(lastJamo)) return completionPattern;
