@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../../hooks/account/useSession';
+import { useSignOut } from '../../hooks/account/useSignOut';
 import { GuestState } from '../common/GuestState';
 import { IconButton } from '../common/IconButton';
 import { ListGroup } from '../common/ListGroup';
@@ -15,6 +16,7 @@ import { ProfileView } from './ProfileView';
 export function MyScreen(): ReactElement {
   const { t } = useTranslation();
   const profile = useOwnProfile();
+  const signOut = useSignOut();
   const openSettings = (): void => router.push('/settings');
 
   if (profile === null) {
@@ -44,6 +46,7 @@ export function MyScreen(): ReactElement {
           <MessagesButton />
           <NotificationsButton />
           <IconButton icon="settings" label={t('profile.settings')} onPress={openSettings} />
+          <IconButton icon="logout" label={t('settings.signOut')} onPress={signOut} />
         </TabHeader>
       }
     >

@@ -102,9 +102,9 @@ it('keeps a member signed in through a restart without a network', async () => {
   expect((await screen.findAllByText('southpaw'))[0]).toBeOnTheScreen();
 });
 
-it('signs out from Settings after a confirmation', async () => {
+it('signs out from the My tab after a confirmation', async () => {
   await createMember('southpaw');
-  const { services } = await launchApp({ login: 'southpaw', url: '/settings' });
+  const { services } = await launchApp({ login: 'southpaw', url: '/my' });
 
   await pressButton('Sign out');
   await screen.findByText('Sign out?');
