@@ -535,13 +535,7 @@ service cloud.firestore {
         && data.createdAt == request.time;
     }
 
-    // A retry first reads the document to learn whether the earlier attempt created it.
-    function isMissingDocumentCheck() {
-      return isSignedIn() && resource == null;
-    }
-
     match /gymRequests/{requestId} {
-      allow get: if isMissingDocumentCheck();
       allow read: if isUser(resource.data.userId) || isOperator();
       allow create: if isNewOperatorRequest(request.resource.data, ['name', 'neighbourhood', 'address'])
         && isRequiredText(request.resource.data.name, 40)
@@ -550,7 +544,6 @@ service cloud.firestore {
     }
 
     match /coachApplications/{applicationId} {
-      allow get: if isMissingDocumentCheck();
       allow read: if isUser(resource.data.userId) || isOperator();
       allow create: if isNewOperatorRequest(request.resource.data, ['gymId', 'note', 'proofPhotoKey'])
         && request.resource.data.gymId.matches('[A-Za-z0-9_-]{1,200}')
@@ -571,7 +564,6 @@ service cloud.firestore {
           && !hasBlockWith(entry.userId);
       }
 
-      allow get: if isMissingDocumentCheck();
       allow read: if isUser(resource.data.coachId) || isUser(getFeedbackEntry().userId);
       allow create: if isEntryInCoachScope(getFeedbackEntry())
         && hasExactFields(request.resource.data, ['coachId', 'entryOwnerId', 'body', 'createdAt'])

@@ -2,7 +2,6 @@ import type { GymUserInput } from '@onetwo/domain/gyms/gym';
 import type { CoachApplication, CoachApplicationForm } from '@onetwo/domain/gyms/requests';
 import type { DraftPhoto } from '@onetwo/domain/media/photo';
 import { useMutation, type UseMutationResult, type UseQueryResult } from '@tanstack/react-query';
-import { logError } from '../../lib/logError';
 import {
   submitCoachApplication,
   watchLatestCoachApplication,
@@ -46,10 +45,7 @@ export function useSubmitCoachApplication(
       await submitCoachApplication(services, applicationId, { ...ids, note, proofPhotoKey });
     },
     onSuccess: (_result, { photos: [photo] }) => {
-      if (!photo?.local) return;
-      deleteLocalPhoto(services, photo.local).catch((error) =>
-        logError('Deleting the proof photo failed', error),
-      );
+      if (photo?.local) void deleteLocalPhoto(services, photo.local);
     },
   });
 }

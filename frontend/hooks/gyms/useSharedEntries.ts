@@ -8,7 +8,6 @@ import {
 } from '@tanstack/react-query';
 import {
   fetchMemberActivity,
-  fetchSharedEntry,
   fetchSharedEntryPage,
   type MemberActivity,
   type SharedEntryPage,
@@ -45,15 +44,6 @@ export function useSharedEntries(userId: string): UseInfiniteQueryResult<Trainin
     initialPageParam: null as SharedEntryPage['cursor'],
     getNextPageParam: (page) => page.cursor,
     select: ({ pages }) => pages.flatMap((page) => page.entries),
-    gcTime: 0,
-  });
-}
-
-export function useSharedEntry(entryId: string): UseQueryResult<TrainingEntry | null> {
-  const services = useServices();
-  return useQuery({
-    queryKey: ['sharedEntry', useUid(), entryId],
-    queryFn: () => fetchSharedEntry(services, entryId),
     gcTime: 0,
   });
 }

@@ -1,20 +1,20 @@
 import type { Profile } from '@onetwo/domain/account/profile';
 import type { Post } from '@onetwo/domain/community/post';
+import type { ModerationAction } from '@onetwo/domain/moderation/moderationAction';
 import type { Evidence, Report, Target } from '@onetwo/domain/moderation/report';
 import {
   useInfiniteQuery,
   useQuery,
-  type InfiniteData,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { PageCursor } from '../../services/common/newestPages';
 import {
   fetchActionPage,
   fetchSuspendedMembers,
   watchEvidence,
   watchOpenReports,
   watchReportedPost,
-  type ActionPage,
 } from '../../services/moderation/reportQueue';
 import { useUid } from '../account/useSession';
 import { useLiveQuery } from '../common/useLiveQuery';
@@ -51,13 +51,14 @@ export function useReportedPostStatus({ targetType, targetId }: Target): Post['s
   return post?.status ?? null;
 }
 
-export function useActionLog(): UseInfiniteQueryResult<InfiniteData<ActionPage>> {
+export function useActionLog(): UseInfiniteQueryResult<ModerationAction[]> {
   const services = useServices();
   return useInfiniteQuery({
     queryKey: [MODERATION_RECORDS_KEY, useUid(), 'actions'],
     queryFn: ({ pageParam }) => fetchActionPage(services, pageParam),
-    initialPageParam: null as ActionPage['cursor'],
-    getNextPageParam: ({ cursor }) => cursor,
+    initialPageParam: null as PageCursor | null,
+    getNextPageParam: ({ nextCursor }) => nextCursor,
+    select: ({ pages }) => pages.flatMap(({ items }) => items),
   });
 }
 

@@ -1,5 +1,5 @@
 import { focusManager } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect } from 'react';
 import { logError } from '../../lib/logError';
 import { reconcileRegistrationAlerts } from '../../services/tournaments/registrationAlerts';
 import { useSettingsStore } from '../../store/settingsStore';
@@ -19,7 +19,6 @@ export function useRegistrationAlerts(): void {
   const { data: tournaments } = useTournaments({
     isEnabled: hasAlerts && favoriteIds !== undefined,
   });
-  const queueRef = useRef(Promise.resolve());
 
   useEffect(() => {
     const favorites = hasAlerts
@@ -28,13 +27,12 @@ export function useRegistrationAlerts(): void {
     // Until both lists are known, the alerts of the last launch stay.
     if (!favorites) return undefined;
 
-    // Runs are queued, so that a slow one cannot schedule what a later one has cancelled.
-    const enqueueRun = (): void => {
-      queueRef.current = queueRef.current
-        .then(() => reconcileRegistrationAlerts(notifier, favorites, locale))
-        .catch((error) => logError('Reconciling registration alerts failed', error));
+    const reconcileAlerts = (): void => {
+      reconcileRegistrationAlerts(notifier, favorites, locale).catch((error) =>
+        logError('Reconciling registration alerts failed', error),
+      );
     };
-    enqueueRun();
-    return focusManager.subscribe((isFocused) => isFocused && enqueueRun());
+    reconcileAlerts();
+    return focusManager.subscribe((isFocused) => isFocused && reconcileAlerts());
   }, [notifier, hasAlerts, favoriteIds, tournaments, locale, permissionStatus]);
 }

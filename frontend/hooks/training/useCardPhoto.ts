@@ -1,6 +1,5 @@
 import type { DraftPhoto } from '@onetwo/domain/media/photo';
 import { useEffect, useState } from 'react';
-import { logError } from '../../lib/logError';
 import { deleteLocalPhoto } from '../../services/media/photos';
 import { useServices } from '../common/useServices';
 import { usePhotoPicker } from '../media/usePhotoPicker';
@@ -19,10 +18,7 @@ export function useCardPhoto(onPick: (photo: DraftPhoto) => void): CardPhoto {
 
   useEffect(
     () => () => {
-      if (!photo?.local) return;
-      deleteLocalPhoto(services, photo.local).catch((error) =>
-        logError('Deleting the card photo failed', error),
-      );
+      if (photo?.local) void deleteLocalPhoto(services, photo.local);
     },
     [services, photo],
   );

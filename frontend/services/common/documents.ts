@@ -12,6 +12,7 @@ import {
   type Query,
 } from 'firebase/firestore';
 import type * as z from 'zod';
+import { isPermissionDenied } from '../../lib/errors';
 import { sendRequest } from './request';
 
 /** Starts a listener and returns the function that stops it. */
@@ -40,6 +41,17 @@ export async function fetchDocument<T>(
   schema: z.ZodType<T>,
 ): Promise<T | null> {
   return parseSnapshot(await sendRequest(() => getDocFromServer(reference)), schema);
+}
+
+/** Resolves with null if the rules deny the read, as they do for a hidden or missing document. */
+export function fetchReadableDocument<T>(
+  reference: DocumentReference,
+  schema: z.ZodType<T>,
+): Promise<T | null> {
+  return fetchDocument(reference, schema).catch((error: unknown) => {
+    if (isPermissionDenied(error)) return null;
+    throw error;
+  });
 }
 
 /** Reads from the server: offline, `getDocs` resolves empty, which would erase a cached list. */

@@ -14,9 +14,9 @@ import {
 } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
 import { callFunction } from '../common/callFunction';
-import { fetchSnapshots, parseSnapshots } from '../common/documents';
+import { createDocumentOnce } from '../common/createDocumentOnce';
+import { fetchReadableDocument, fetchSnapshots, parseSnapshots } from '../common/documents';
 import { createRateLimitedBatch } from '../common/rateLimitedBatch';
-import { createOrFetchExisting, fetchReadableDocument } from './refusals';
 
 const COMMENT_PAGE_SIZE = 30;
 /** How many comments precede a linked comment on its page. */
@@ -124,7 +124,7 @@ export async function createComment(
   { id, repliedComment, ...fields }: NewComment,
 ): Promise<void> {
   const reference = doc(firestore, 'posts', fields.postId, 'comments', id);
-  const batch = createRateLimitedBatch(firestore, fields.authorId, 'comment').set(reference, {
+  const comment = {
     ...fields,
     parentId: repliedComment && (repliedComment.parentId ?? repliedComment.id),
     threadCreatedAt: repliedComment
@@ -133,12 +133,9 @@ export async function createComment(
     mentions: [],
     likeCount: 0,
     status: 'visible',
-    createdAt: serverTimestamp(),
-  });
-  await createOrFetchExisting({
-    write: () => batch.commit(),
-    reference,
-    schema: commentSchema,
+  };
+  await createDocumentOnce(reference, comment, {
+    batch: createRateLimitedBatch(firestore, fields.authorId, 'comment'),
     refusalReason: 'community.errors.commentRefused',
   });
 }

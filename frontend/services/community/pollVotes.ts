@@ -1,8 +1,8 @@
 import { pollVoteSchema } from '@onetwo/domain/community/poll';
-import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
+import { doc } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
+import { createDocumentOnce } from '../common/createDocumentOnce';
 import { fetchDocument } from '../common/documents';
-import { createOrFetchExisting } from './refusals';
 
 /** Resolves with the index of the option that the member chose, or null before a vote. */
 export async function fetchPollVote(
@@ -16,16 +16,13 @@ export async function fetchPollVote(
 
 /** A member votes once. Resolves with the option of an earlier vote, or null if this one counts. */
 export async function createPollVote(
-  { firestore }: FirebaseClients,
+  clients: FirebaseClients,
   postId: string,
   vote: { userId: string; optionIndex: number },
 ): Promise<number | null> {
-  const reference = doc(firestore, 'posts', postId, 'pollVotes', vote.userId);
-  const earlierVote = await createOrFetchExisting({
-    write: () => setDoc(reference, { ...vote, createdAt: serverTimestamp() }),
-    reference,
-    schema: pollVoteSchema,
+  const reference = doc(clients.firestore, 'posts', postId, 'pollVotes', vote.userId);
+  const isCreated = await createDocumentOnce(reference, vote, {
     refusalReason: 'community.errors.pollClosed',
   });
-  return earlierVote?.optionIndex ?? null;
+  return isCreated ? null : fetchPollVote(clients, postId, vote.userId);
 }

@@ -2,7 +2,6 @@ import { postSchema, postVideoSchema, type Poll, type Post } from '@onetwo/domai
 import {
   doc,
   increment,
-  serverTimestamp,
   Timestamp,
   writeBatch,
   type DocumentReference,
@@ -11,10 +10,10 @@ import {
 import { isPermissionDenied } from '../../lib/errors';
 import type { FirebaseClients } from '../../lib/ports';
 import { callFunction } from '../common/callFunction';
-import { watchDocument, type Subscribe } from '../common/documents';
+import { createDocumentOnce } from '../common/createDocumentOnce';
+import { fetchReadableDocument, watchDocument, type Subscribe } from '../common/documents';
 import { createRateLimitedBatch } from '../common/rateLimitedBatch';
 import { sendRequest } from '../common/request';
-import { createOrFetchExisting, fetchReadableDocument } from './refusals';
 
 /** What an author can edit. */
 type PostContent = Pick<
@@ -69,8 +68,7 @@ export async function createPost(
 ): Promise<void> {
   const { firestore } = clients;
   const { youtubeId, ...fields } = content;
-  const reference = doc(firestore, 'posts', postId);
-  const batch = createRateLimitedBatch(firestore, authorId, 'post').set(reference, {
+  const post = {
     ...fields,
     authorId,
     hasVideo: youtubeId !== null,
@@ -83,17 +81,15 @@ export async function createPost(
     score: 0,
     status: 'visible',
     revision: 0,
-    createdAt: serverTimestamp(),
-  });
+  };
+  const batch = createRateLimitedBatch(firestore, authorId, 'post');
   if (youtubeId !== null) batch.set(getVideoReference(firestore, postId), { youtubeId });
 
-  const existingPost = await createOrFetchExisting({
-    write: () => batch.commit(),
-    reference,
-    schema: postSchema,
+  const isCreated = await createDocumentOnce(doc(firestore, 'posts', postId), post, {
+    batch,
     refusalReason: 'community.errors.postRefused',
   });
-  if (existingPost) await updatePost(clients, postId, content);
+  if (!isCreated) await updatePost(clients, postId, content);
 }
 
 export function deletePost(clients: FirebaseClients, postId: string): Promise<void> {

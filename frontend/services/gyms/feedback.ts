@@ -31,12 +31,12 @@ export async function hasFeedbackFromCoach(
   return (await countDocuments(createFeedbackQuery(clients, entryId, coachId))) > 0;
 }
 
-export function createFeedback(
+export async function createFeedback(
   { firestore }: FirebaseClients,
   entryId: string,
   { id, ...fields }: Omit<Feedback, 'createdAt'>,
 ): Promise<void> {
-  return createDocumentOnce(doc(firestore, 'trainingEntries', entryId, 'feedback', id), fields);
+  await createDocumentOnce(doc(firestore, 'trainingEntries', entryId, 'feedback', id), fields);
 }
 
 export function deleteFeedback(

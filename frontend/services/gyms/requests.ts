@@ -19,22 +19,22 @@ export interface GymQueueCounts {
   coachApplicationCount: number;
 }
 
-export function submitGymRequest(
+export async function submitGymRequest(
   { firestore }: FirebaseClients,
   requestId: string,
   request: GymRequestContent & Pick<GymRequest, 'userId'>,
 ): Promise<void> {
   const reference = doc(firestore, 'gymRequests', requestId);
-  return createDocumentOnce(reference, { ...request, ...UNDECIDED_FIELDS });
+  await createDocumentOnce(reference, { ...request, ...UNDECIDED_FIELDS });
 }
 
-export function submitCoachApplication(
+export async function submitCoachApplication(
   { firestore }: FirebaseClients,
   applicationId: string,
   application: Pick<CoachApplication, 'userId' | 'gymId' | 'note' | 'proofPhotoKey'>,
 ): Promise<void> {
   const reference = doc(firestore, 'coachApplications', applicationId);
-  return createDocumentOnce(reference, { ...application, ...UNDECIDED_FIELDS });
+  await createDocumentOnce(reference, { ...application, ...UNDECIDED_FIELDS });
 }
 
 export function watchOwnGymRequests(

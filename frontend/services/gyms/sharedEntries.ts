@@ -1,7 +1,6 @@
 import { trainingEntrySchema, type TrainingEntry } from '@onetwo/domain/training/entry';
 import {
   collection,
-  doc,
   limit,
   orderBy,
   query,
@@ -11,7 +10,7 @@ import {
   type Query,
 } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
-import { fetchDocument, fetchDocuments, fetchSnapshots, parseSnapshots } from '../common/documents';
+import { fetchDocuments, fetchSnapshots, parseSnapshots } from '../common/documents';
 import { hasFeedbackFromCoach } from './feedback';
 
 const PAGE_SIZE = 10;
@@ -48,13 +47,6 @@ export async function fetchSharedEntryPage(
     entries: parseSnapshots(snapshots, trainingEntrySchema),
     cursor: snapshots[PAGE_SIZE - 1] ?? null,
   };
-}
-
-export function fetchSharedEntry(
-  { firestore }: FirebaseClients,
-  entryId: string,
-): Promise<TrainingEntry | null> {
-  return fetchDocument(doc(firestore, 'trainingEntries', entryId), trainingEntrySchema);
 }
 
 /** Describes the member's latest shared entry. Resolves with null if they have shared none. */

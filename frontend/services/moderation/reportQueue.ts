@@ -11,30 +11,14 @@ import {
   type Evidence,
   type Report,
 } from '@onetwo/domain/moderation/report';
-import {
-  collection,
-  doc,
-  limit,
-  orderBy,
-  query,
-  startAfter,
-  where,
-  type DocumentSnapshot,
-} from 'firebase/firestore';
+import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
 import { callFunction } from '../common/callFunction';
-import {
-  fetchDocuments,
-  fetchSnapshots,
-  parseSnapshots,
-  watchDocument,
-  watchDocuments,
-  type Subscribe,
-} from '../common/documents';
+import { fetchDocuments, watchDocument, watchDocuments, type Subscribe } from '../common/documents';
+import { fetchNewestPage, type NewestPage, type PageCursor } from '../common/newestPages';
 
 /** The queue holds the oldest open reports; newer ones move up as those are resolved. */
 const QUEUE_MAX_REPORT_COUNT = 500;
-const ACTION_PAGE_SIZE = 30;
 
 export function watchOpenReports({ firestore }: FirebaseClients): Subscribe<Report[]> {
   return watchDocuments(
@@ -67,28 +51,15 @@ export function applyAction(clients: FirebaseClients, request: ActionRequest): P
   return callFunction(clients, 'moderation-applyAction', request);
 }
 
-export interface ActionPage {
-  actions: ModerationAction[];
-  /** Null on the last page. */
-  cursor: DocumentSnapshot | null;
-}
-
-export async function fetchActionPage(
+export function fetchActionPage(
   { firestore }: FirebaseClients,
-  cursor: DocumentSnapshot | null,
-): Promise<ActionPage> {
-  const snapshots = await fetchSnapshots(
-    query(
-      collection(firestore, 'moderationActions'),
-      orderBy('createdAt', 'desc'),
-      ...(cursor ? [startAfter(cursor)] : []),
-      limit(ACTION_PAGE_SIZE),
-    ),
+  cursor: PageCursor | null,
+): Promise<NewestPage<ModerationAction>> {
+  return fetchNewestPage(
+    collection(firestore, 'moderationActions'),
+    moderationActionSchema,
+    cursor,
   );
-  return {
-    actions: parseSnapshots(snapshots, moderationActionSchema),
-    cursor: snapshots[ACTION_PAGE_SIZE - 1] ?? null,
-  };
 }
 
 export function fetchSuspendedMembers({ firestore }: FirebaseClients): Promise<Profile[]> {

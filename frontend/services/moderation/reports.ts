@@ -6,12 +6,11 @@ import {
   type ReportForm,
   type ReportTarget,
 } from '@onetwo/domain/moderation/report';
-import { doc, serverTimestamp } from 'firebase/firestore';
-import { isPermissionDenied } from '../../lib/errors';
+import { doc } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
+import { createDocumentOnce } from '../common/createDocumentOnce';
 import { fetchDocument } from '../common/documents';
 import { createRateLimitedBatch } from '../common/rateLimitedBatch';
-import { sendRequest } from '../common/request';
 
 /** Returns the status of the member's report on `target`, or `none` if they can file one. */
 export async function fetchOwnReportStatus(
@@ -32,25 +31,14 @@ export async function submitReport(
   form: ReportForm,
 ): Promise<void> {
   const { firestore } = clients;
-  const batch = createRateLimitedBatch(firestore, uid, 'report').set(
+  const refusalReason = 'moderation.errors.targetChanged';
+  const isCreated = await createDocumentOnce(
     doc(firestore, 'reports', getReportId(uid, target)),
-    {
-      ...target,
-      ...form,
-      reporterId: uid,
-      status: 'open',
-      overdue: false,
-      createdAt: serverTimestamp(),
-      resolvedAt: null,
-    },
+    { ...target, ...form, reporterId: uid, status: 'open', overdue: false, resolvedAt: null },
+    { batch: createRateLimitedBatch(firestore, uid, 'report'), refusalReason },
   );
-  try {
-    await sendRequest(() => batch.commit());
-  } catch (error) {
-    if (!isPermissionDenied(error)) throw error;
-    // The rules also refuse a retry whose first attempt was stored.
-    if ((await fetchOwnReportStatus(clients, uid, target)) === 'none') {
-      throw new AppError('moderation.errors.targetChanged');
-    }
+  // The existing document may be a resolved report on a member, which this one failed to replace.
+  if (!isCreated && (await fetchOwnReportStatus(clients, uid, target)) === 'none') {
+    throw new AppError(refusalReason);
   }
 }

@@ -6,7 +6,7 @@ import type { Services } from '../../lib/ports';
 import { callFunction } from '../common/callFunction';
 import { createDocumentId, fetchDocument } from '../common/documents';
 import { sendRequest } from '../common/request';
-import { createTaskQueue } from '../training/taskQueue';
+import { createTaskQueue } from '../common/taskQueue';
 
 /** In the device's database, not the account's, because it must outlive a sign-out. */
 const storedRegistration = defineStoredValue('deviceRegistration', deviceRegistrationSchema);

@@ -24,34 +24,34 @@ function getNotifications({ firestore }: FirebaseClients, uid: string): Collecti
   return collection(firestore, 'users', uid, 'notifications');
 }
 
-function queryUnread(services: FirebaseClients, uid: string): Query {
-  return query(getNotifications(services, uid), where('read', '==', false));
+function queryUnread(clients: FirebaseClients, uid: string): Query {
+  return query(getNotifications(clients, uid), where('read', '==', false));
 }
 
 export function watchNotifications(
-  services: FirebaseClients,
+  clients: FirebaseClients,
   uid: string,
   itemCount: number,
 ): Subscribe<LivePage<Notification>> {
-  const notifications = query(getNotifications(services, uid), orderBy('createdAt', 'desc'));
+  const notifications = query(getNotifications(clients, uid), orderBy('createdAt', 'desc'));
   return watchPage(notifications, notificationSchema, itemCount);
 }
 
 export function watchUnreadNotifications(
-  services: FirebaseClients,
+  clients: FirebaseClients,
   uid: string,
 ): Subscribe<Notification[]> {
-  const notifications = query(queryUnread(services, uid), limit(UNREAD_NOTIFICATION_LIMIT));
+  const notifications = query(queryUnread(clients, uid), limit(UNREAD_NOTIFICATION_LIMIT));
   return watchDocuments(notifications, notificationSchema);
 }
 
 /** Has no timeout: while offline, Firestore holds the write until it reconnects. */
 export function markNotificationRead(
-  services: FirebaseClients,
+  clients: FirebaseClients,
   uid: string,
   notificationId: string,
 ): Promise<void> {
-  return updateDoc(doc(getNotifications(services, uid), notificationId), { read: true });
+  return updateDoc(doc(getNotifications(clients, uid), notificationId), { read: true });
 }
 
 async function markQueryRead(unreadQuery: Query): Promise<void> {
@@ -64,11 +64,11 @@ async function markQueryRead(unreadQuery: Query): Promise<void> {
   }
 }
 
-export function markAllNotificationsRead(services: FirebaseClients, uid: string): Promise<void> {
-  return markQueryRead(queryUnread(services, uid));
+export function markAllNotificationsRead(clients: FirebaseClients, uid: string): Promise<void> {
+  return markQueryRead(queryUnread(clients, uid));
 }
 
 /** Marks the notifications that open `path`, which is all that a tapped push identifies. */
-export function markPathRead(services: FirebaseClients, uid: string, path: string): Promise<void> {
-  return markQueryRead(query(queryUnread(services, uid), where('path', '==', path)));
+export function markPathRead(clients: FirebaseClients, uid: string, path: string): Promise<void> {
+  return markQueryRead(query(queryUnread(clients, uid), where('path', '==', path)));
 }

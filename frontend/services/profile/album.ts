@@ -30,12 +30,12 @@ function getAlbum({ firestore }: FirebaseClients, userId: string): CollectionRef
 
 /** Rules deny the video query during the owner's tournament mode, which reads as no videos. */
 export async function fetchAlbumPage(
-  services: FirebaseClients,
+  clients: FirebaseClients,
   userId: string,
   kind: AlbumItem['kind'],
   cursor: PageCursor | null,
 ): Promise<NewestPage<AlbumItem>> {
-  const itemsOfKind = query(getAlbum(services, userId), where('kind', '==', kind));
+  const itemsOfKind = query(getAlbum(clients, userId), where('kind', '==', kind));
   try {
     return await fetchNewestPage(itemsOfKind, albumItemSchema, cursor);
   } catch (error) {
@@ -45,12 +45,12 @@ export async function fetchAlbumPage(
 }
 
 function storeAlbumItem(
-  services: FirebaseClients,
+  clients: FirebaseClients,
   uid: string,
   itemId: string,
   fields: object,
 ): Promise<void> {
-  const reference = doc(getAlbum(services, uid), itemId);
+  const reference = doc(getAlbum(clients, uid), itemId);
   return sendRequest(() => setDoc(reference, { ...fields, createdAt: serverTimestamp() }));
 }
 
@@ -67,18 +67,18 @@ export async function addAlbumPhoto(
 }
 
 export function addAlbumVideo(
-  services: FirebaseClients,
+  clients: FirebaseClients,
   uid: string,
   itemId: string,
   youtubeId: string,
 ): Promise<void> {
-  return storeAlbumItem(services, uid, itemId, { kind: 'video', youtubeId });
+  return storeAlbumItem(clients, uid, itemId, { kind: 'video', youtubeId });
 }
 
 export function deleteAlbumItem(
-  services: FirebaseClients,
+  clients: FirebaseClients,
   uid: string,
   itemId: string,
 ): Promise<void> {
-  return sendRequest(() => deleteDoc(doc(getAlbum(services, uid), itemId)));
+  return sendRequest(() => deleteDoc(doc(getAlbum(clients, uid), itemId)));
 }

@@ -77,8 +77,8 @@ export function unfollowMember(
   return sendRequest(() => deleteDoc(doc(firestore, 'users', followerId, 'following', followeeId)));
 }
 
-export function removeFollower(services: FirebaseClients, followerId: string): Promise<void> {
-  return callFunction(services, 'profile-removeFollower', {
+export function removeFollower(clients: FirebaseClients, followerId: string): Promise<void> {
+  return callFunction(clients, 'profile-removeFollower', {
     followerId,
   } satisfies RemoveFollowerInput);
 }

@@ -13,19 +13,19 @@ function getModeReference({ firestore }: FirebaseClients, uid: string): Document
 }
 
 export function fetchTournamentMode(
-  services: FirebaseClients,
+  clients: FirebaseClients,
   uid: string,
 ): Promise<TournamentMode | null> {
-  return fetchDocument(getModeReference(services, uid), tournamentModeSchema);
+  return fetchDocument(getModeReference(clients, uid), tournamentModeSchema);
 }
 
 /** Hides the member's videos through `endDate` in Seoul. Null turns the mode off. */
 export async function saveTournamentMode(
-  services: FirebaseClients,
+  clients: FirebaseClients,
   uid: string,
   endDate: string | null,
 ): Promise<TournamentMode | null> {
-  const reference = getModeReference(services, uid);
+  const reference = getModeReference(clients, uid);
   if (endDate === null) {
     await sendRequest(() => deleteDoc(reference));
     return null;

@@ -5,8 +5,12 @@ import { getTournamentPath, type Tournament } from '@onetwo/domain/tournaments/t
 import { createFormatter } from '../../lib/format';
 import { i18n } from '../../lib/i18n';
 import type { LocalNotification, Notifier } from '../../lib/ports';
+import { createTaskQueue } from '../common/taskQueue';
 
 const ID_PREFIX = 'registration-';
+
+// A slow run must not schedule what a later one has cancelled.
+const runInOrder = createTaskQueue();
 
 function createLocalNotification(
   { type, tournament, fireAt }: RegistrationAlert,
@@ -29,20 +33,22 @@ function createLocalNotification(
 }
 
 /** Makes the phone's scheduled registration alerts exactly those that `favorites` call for. */
-export async function reconcileRegistrationAlerts(
+export function reconcileRegistrationAlerts(
   notifier: Notifier,
   favorites: Tournament[],
   locale: Locale,
 ): Promise<void> {
-  const isPermitted = (await notifier.getPermission()) === 'granted';
-  const notifications = listPendingAlerts(isPermitted ? favorites : [], Date.now()).map((alert) =>
-    createLocalNotification(alert, locale),
-  );
-  const obsoleteIds = (await notifier.listScheduledIds()).filter(
-    (id) =>
-      id.startsWith(ID_PREFIX) && !notifications.some((notification) => notification.id === id),
-  );
-  await Promise.all(obsoleteIds.map((id) => notifier.cancel(id)));
-  // Scheduling an id again replaces it, which applies a moved date.
-  await Promise.all(notifications.map((notification) => notifier.schedule(notification)));
+  return runInOrder(notifier, async () => {
+    const isPermitted = (await notifier.getPermission()) === 'granted';
+    const notifications = listPendingAlerts(isPermitted ? favorites : [], Date.now()).map((alert) =>
+      createLocalNotification(alert, locale),
+    );
+    const obsoleteIds = (await notifier.listScheduledIds()).filter(
+      (id) =>
+        id.startsWith(ID_PREFIX) && !notifications.some((notification) => notification.id === id),
+    );
+    await Promise.all(obsoleteIds.map((id) => notifier.cancel(id)));
+    // Scheduling an id again replaces it, which applies a moved date.
+    await Promise.all(notifications.map((notification) => notifier.schedule(notification)));
+  });
 }

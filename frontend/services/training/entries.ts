@@ -5,9 +5,8 @@ import {
   type TrainingEntry,
 } from '@onetwo/domain/training/entry';
 import { doc } from 'firebase/firestore';
-import { isPermissionDenied } from '../../lib/errors';
 import type { FirebaseClients, Services, SqlValue } from '../../lib/ports';
-import { fetchDocument } from '../common/documents';
+import { fetchReadableDocument } from '../common/documents';
 import { selectRecords, type WithSyncStatus } from './records';
 
 export const ENTRY_PAGE_SIZE = 20;
@@ -90,14 +89,9 @@ export async function listUsedExercises({ databases }: Services, uid: string): P
 }
 
 /** Reads an entry from the server. Null if it is missing, deleted or not shared with the reader. */
-export async function fetchEntry(
+export function fetchEntry(
   { firestore }: FirebaseClients,
   entryId: string,
 ): Promise<TrainingEntry | null> {
-  try {
-    return await fetchDocument(doc(firestore, 'trainingEntries', entryId), trainingEntrySchema);
-  } catch (error) {
-    if (isPermissionDenied(error)) return null;
-    throw error;
-  }
+  return fetchReadableDocument(doc(firestore, 'trainingEntries', entryId), trainingEntrySchema);
 }

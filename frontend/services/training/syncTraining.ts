@@ -1,11 +1,11 @@
 import { AppError } from '@onetwo/domain/common/errors';
 import type { Services } from '../../lib/ports';
 import { sendRequest } from '../common/request';
+import { createTaskQueue } from '../common/taskQueue';
 import { syncBadges } from './badges';
 import { pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import { requeueFailedRecords } from './records';
-import { createTaskQueue } from './taskQueue';
 import { assertSignedIn, listSyncedCollections } from './syncedCollections';
 
 const runInOrder = createTaskQueue();

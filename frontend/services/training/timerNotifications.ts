@@ -4,7 +4,7 @@ import type { Timer } from '@onetwo/domain/training/timer';
 import { listBackgroundCues, type TimerCue } from '@onetwo/domain/training/timerCues';
 import { i18n } from '../../lib/i18n';
 import type { Notifier } from '../../lib/ports';
-import { createTaskQueue } from './taskQueue';
+import { createTaskQueue } from '../common/taskQueue';
 
 const ID_PREFIX = 'timer-';
 

@@ -6,7 +6,7 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
 import { useCreateFeedback } from '../../../hooks/gyms/useFeedback';
-import { useSharedEntry } from '../../../hooks/gyms/useSharedEntries';
+import { useServerEntry } from '../../../hooks/training/useEntries';
 import { showToast } from '../../../store/toastStore';
 import { FormScreen } from '../../common/FormScreen';
 import { FormTextField } from '../../common/FormTextField';
@@ -58,7 +58,7 @@ function FeedbackForm({ entry, coachId }: { entry: TrainingEntry; coachId: strin
 function SharedEntryForm({ entryId, coachId }: { entryId: string; coachId: string }): ReactElement {
   const { t } = useTranslation();
   return (
-    <QueryGate title={t('gyms.feedback.write')} query={useSharedEntry(entryId)}>
+    <QueryGate title={t('gyms.feedback.write')} query={useServerEntry(entryId)}>
       {(entry) => <FeedbackForm entry={entry} coachId={coachId} />}
     </QueryGate>
   );
