@@ -20,27 +20,24 @@ export function ActionLogScreen(): ReactElement {
       }
     >
       <QueryView query={logQuery} skeleton={<ListSkeleton rowCount={5} variant="card" />}>
-        {({ pages }) => {
-          const actions = pages.flatMap((page) => page.actions);
-          return (
-            <CardList
-              data={actions}
-              keyExtractor={({ id }) => id}
-              renderItem={({ item }) => (
-                <ActionLogCard action={item} canRestore={isRestorable(item, actions)} />
-              )}
-              paging={logQuery}
-              onRefresh={logQuery.refetch}
-              ListEmptyComponent={
-                <EmptyState
-                  icon="history"
-                  title={t('moderation.log.emptyTitle')}
-                  message={t('moderation.log.emptyMessage')}
-                />
-              }
-            />
-          );
-        }}
+        {(actions) => (
+          <CardList
+            data={actions}
+            keyExtractor={({ id }) => id}
+            renderItem={({ item }) => (
+              <ActionLogCard action={item} canRestore={isRestorable(item, actions)} />
+            )}
+            paging={logQuery}
+            onRefresh={logQuery.refetch}
+            ListEmptyComponent={
+              <EmptyState
+                icon="history"
+                title={t('moderation.log.emptyTitle')}
+                message={t('moderation.log.emptyMessage')}
+              />
+            }
+          />
+        )}
       </QueryView>
     </Screen>
   );
