@@ -1,19 +1,23 @@
-import {
-  doc,
-  getDocFromServer,
-  collection,
-  getDocsFromServer,
-  writeBatch,
-  connectFirestoreEmulator,
-  getFirestore,
-  type DocumentData,
-} from 'firebase/firestore';
 import { initializeApp } from 'firebase/app';
+import {
+  collection,
+  connectFirestoreEmulator,
+  deleteDoc,
+  doc,
+  getDoc,
+  getDocs,
+  getFirestore,
+  writeBatch,
+  type DocumentData,
+} from 'firebase/firestore/lite';
 import { getPorts, LOOPBACK_HOST, PROJECT_ID } from '../../environment/ports';
 import { createMemberDocuments, type MemberOptions } from '../../seed/memberDocuments';
 
-/** A client of the app's project that bypasses the rules. Its writes run the triggers. */
-export const adminFirestore = getFirestore(initializeApp({ projectId: PROJECT_ID }, 'admin'));
+/**
+ * A client of the app's project that bypasses the rules. Its writes run the triggers. It is the
+ * Lite build, which has no cache, so every read is the server's current state.
+ */
+const adminFirestore = getFirestore(initializeApp({ projectId: PROJECT_ID }, 'admin'));
 connectFirestoreEmulator(adminFirestore, LOOPBACK_HOST, getPorts().firestore, {
   mockUserToken: 'owner',
 });
@@ -27,6 +31,10 @@ export async function writeDocuments(documents: Record<string, DocumentData>) {
   await batch.commit();
 }
 
+export function deleteDocument(path: string) {
+  return deleteDoc(doc(adminFirestore, path));
+}
+
 /** Creates a member who reads English, and whose nickname is `uid` unless `options` names one. */
 export function createMember(uid: string, options?: MemberOptions) {
   const settings = { locale: 'en' as const, ...options?.settings };
@@ -34,10 +42,10 @@ export function createMember(uid: string, options?: MemberOptions) {
 }
 
 export async function readDocument(path: string) {
-  return (await getDocFromServer(doc(adminFirestore, path))).data();
+  return (await getDoc(doc(adminFirestore, path))).data();
 }
 
 export async function readCollection(path: string): Promise<DocumentData[]> {
-  const { docs } = await getDocsFromServer(collection(adminFirestore, path));
+  const { docs } = await getDocs(collection(adminFirestore, path));
   return docs.map((snapshot) => ({ id: snapshot.id, ...snapshot.data() }));
 }

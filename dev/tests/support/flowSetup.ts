@@ -1,8 +1,7 @@
 import { onlineManager } from '@tanstack/react-query';
 import { cleanup, configure } from '@testing-library/react-native';
-import { setLogLevel, terminate } from 'firebase/firestore';
+import { setLogLevel } from 'firebase/firestore';
 import { clearAuth, clearFirestore } from '../../environment/emulatorApi';
-import { adminFirestore } from './admin';
 import { stopAllServices } from './device';
 import { resetStores } from './stores';
 
@@ -22,5 +21,3 @@ afterEach(async () => {
   resetStores();
   onlineManager.setOnline(true);
 });
-
-afterAll(() => terminate(adminFirestore));

@@ -10,10 +10,13 @@ import {
   type DocumentSnapshot,
   type Firestore,
   type Query,
+  type QuerySnapshot,
 } from 'firebase/firestore';
 import type * as z from 'zod';
 import { isPermissionDenied } from '../../lib/errors';
 import { sendRequest } from './request';
+
+const WITH_METADATA = { includeMetadataChanges: true };
 
 /** Starts a listener and returns the function that stops it. */
 export type Subscribe<T> = (
@@ -36,11 +39,27 @@ export function createDocumentId(firestore: Firestore): string {
   return doc(collection(firestore, 'ids')).id;
 }
 
+/**
+ * Firestore merges this device's uncommitted writes even into a read "from the server". They can
+ * still be refused or lost, so a fetch that meets one listens until the server has decided.
+ */
+function isCommitted({ metadata }: DocumentSnapshot | QuerySnapshot): boolean {
+  return !metadata.fromCache && !metadata.hasPendingWrites;
+}
+
+export async function fetchSnapshot(reference: DocumentReference): Promise<DocumentSnapshot> {
+  const snapshot = await sendRequest(() => getDocFromServer(reference));
+  if (isCommitted(snapshot)) return snapshot;
+  return fetchFirstValue((onData, onError) =>
+    onSnapshot(reference, WITH_METADATA, (next) => isCommitted(next) && onData(next), onError),
+  );
+}
+
 export async function fetchDocument<T>(
   reference: DocumentReference,
   schema: z.ZodType<T>,
 ): Promise<T | null> {
-  return parseSnapshot(await sendRequest(() => getDocFromServer(reference)), schema);
+  return parseSnapshot(await fetchSnapshot(reference), schema);
 }
 
 /** Resolves with null if the rules deny the read, as they do for a hidden or missing document. */
@@ -56,7 +75,11 @@ export function fetchReadableDocument<T>(
 
 /** Reads from the server: offline, `getDocs` resolves empty, which would erase a cached list. */
 export async function fetchSnapshots(query: Query): Promise<DocumentSnapshot[]> {
-  return (await sendRequest(() => getDocsFromServer(query))).docs;
+  const snapshot = await sendRequest(() => getDocsFromServer(query));
+  if (isCommitted(snapshot)) return snapshot.docs;
+  return fetchFirstValue((onData, onError) =>
+    onSnapshot(query, WITH_METADATA, (next) => isCommitted(next) && onData(next.docs), onError),
+  );
 }
 
 export async function fetchDocuments<T>(query: Query, schema: z.ZodType<T>): Promise<T[]> {
@@ -67,7 +90,8 @@ export async function countDocuments(query: Query): Promise<number> {
   return (await sendRequest(() => getCountFromServer(query))).data().count;
 }
 
-// Both listeners skip snapshots that the server has not confirmed, which are empty when offline.
+// Both listeners skip snapshots from the cache, which are empty when offline. They deliver this
+// device's writes at once, and deliver again if the server refuses one.
 
 export function watchDocument<T>(
   reference: DocumentReference,
@@ -76,7 +100,7 @@ export function watchDocument<T>(
   return (onData, onError) =>
     onSnapshot(
       reference,
-      { includeMetadataChanges: true },
+      WITH_METADATA,
       (snapshot) => {
         if (!snapshot.metadata.fromCache) onData(parseSnapshot(snapshot, schema));
       },
@@ -88,7 +112,7 @@ export function watchDocuments<T>(query: Query, schema: z.ZodType<T>): Subscribe
   return (onData, onError) =>
     onSnapshot(
       query,
-      { includeMetadataChanges: true },
+      WITH_METADATA,
       (snapshot) => {
         if (!snapshot.metadata.fromCache) onData(parseSnapshots(snapshot.docs, schema));
       },

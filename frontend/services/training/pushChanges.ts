@@ -1,7 +1,8 @@
-import { doc, getDocFromServer, serverTimestamp, setDoc } from 'firebase/firestore';
+import { doc, serverTimestamp, setDoc } from 'firebase/firestore';
 import { isConnectionError, isPermissionDenied } from '../../lib/errors';
 import { logError } from '../../lib/logError';
 import type { Services } from '../../lib/ports';
+import { fetchSnapshot } from '../common/documents';
 import { sendRequest } from '../common/request';
 import {
   applyServerRecords,
@@ -17,7 +18,7 @@ type Outcome = 'synced' | 'failed' | 'deletedOnServer' | 'interrupted';
 /** The rules refuse to read a missing entry, so a refusal means that there is no tombstone. */
 async function hasTombstone({ reference }: SyncedCollection, id: string): Promise<boolean> {
   try {
-    const snapshot = await sendRequest(() => getDocFromServer(doc(reference, id)));
+    const snapshot = await fetchSnapshot(doc(reference, id));
     return snapshot.get('deleted') === true;
   } catch (error) {
     if (isConnectionError(error)) throw error;

@@ -6,10 +6,9 @@ import { act, waitFor } from '@testing-library/react-native';
 import { router, type Href } from 'expo-router';
 import { screen } from 'expo-router/testing-library';
 import { signOut } from 'firebase/auth';
-import { deleteDoc, doc } from 'firebase/firestore';
 import { signInAs } from '../../../client/emulatorServices';
 import { clearAuth } from '../../../environment/emulatorApi';
-import { adminFirestore, createMember, readCollection, writeDocuments } from '../../support/admin';
+import { createMember, deleteDocument, readCollection, writeDocuments } from '../../support/admin';
 import { launchApp, setOnline } from '../../support/app';
 import { createPostDocument } from '../../support/community';
 import { createDevice } from '../../support/device';
@@ -104,7 +103,7 @@ it('signs out and clears the device when the account is deleted elsewhere', asyn
   const { services } = await launchApp({ login: 'boxer', url: '/my' });
   await saveEntry(services, 'boxer', createEntry('entry'));
 
-  await deleteDoc(doc(adminFirestore, 'users/boxer'));
+  await deleteDocument('users/boxer');
 
   await waitFor(async () => expect(await listEntryIds(services)).toEqual([]));
   expect(services.auth.currentUser).toBeNull();
@@ -114,7 +113,7 @@ it('clears the device when the account was deleted while the app was closed', as
   const { services, device, killApp } = await launchApp({ login: 'boxer', url: '/my' });
   await saveEntry(services, 'boxer', createEntry('entry'));
   await killApp();
-  await Promise.all([deleteDoc(doc(adminFirestore, 'users/boxer')), clearAuth()]);
+  await Promise.all([deleteDocument('users/boxer'), clearAuth()]);
 
   const relaunch = await launchApp({ device, url: '/my' });
 

@@ -8,7 +8,7 @@ import {
   fetchMemberActivity,
   fetchSharedEntryPage,
 } from '@onetwo/frontend/services/gyms/sharedEntries';
-import { Timestamp } from 'firebase/firestore';
+import { Timestamp } from 'firebase/firestore/lite';
 import { createMember, readCollection, writeDocuments } from '../../support/admin';
 import { createDevice } from '../../support/device';
 import { buildGym, buildMembership, buildSharedEntry } from '../../support/gymsDocuments';
