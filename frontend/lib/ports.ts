@@ -41,6 +41,8 @@ export interface SqlDriver {
 export interface Databases {
   open(uid: string | null): Promise<SqlDatabase>;
   delete(uid: string): Promise<void>;
+  /** Calls `listener` after a corrupt database has been rebuilt. Returns its unsubscribe function. */
+  subscribeToRebuilds(listener: () => void): () => void;
 }
 
 /** Files that outlive the system's cache clean-up, such as a photo that waits for upload. */

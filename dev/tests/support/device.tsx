@@ -72,6 +72,7 @@ export function createDevice() {
   return {
     ...adapters,
     files,
+    sqlDriver,
     /** Starts the adapters without any screen, signed in as `uid` if it is given. */
     async startServices(uid?: string): Promise<Services> {
       const services: Services = {

@@ -3,8 +3,13 @@ import initSqlJs, { type Database } from 'sql.js';
 
 const sqlJs = initSqlJs();
 
+export interface MemorySqlDriver extends SqlDriver {
+  /** Replaces the bytes of a database, for the connections that are opened afterwards. */
+  editFile(name: string, editBytes: (bytes: Buffer) => Buffer): Promise<void>;
+}
+
 /** SQLite in memory. The databases outlive a restart of the app, like files. */
-export function createMemorySqlDriver(): SqlDriver {
+export function createMemorySqlDriver(): MemorySqlDriver {
   const databases = new Map<string, Database>();
   return {
     async openDatabase(name) {
@@ -29,5 +34,20 @@ export function createMemorySqlDriver(): SqlDriver {
       };
     },
     deleteDatabase: async (name) => void databases.delete(name),
+    async editFile(name, editBytes) {
+      const { Database } = await sqlJs;
+      databases.set(name, new Database(editBytes(Buffer.from(databases.get(name)!.export()))));
+    },
   };
+}
+
+const PAGE_SIZE = 4096;
+
+/** Overwrites every page of a database file that holds `text`. */
+export function corruptPages(bytes: Buffer, text: string): Buffer {
+  for (let offset = 0; offset < bytes.length; offset += PAGE_SIZE) {
+    const page = bytes.subarray(offset, offset + PAGE_SIZE);
+    if (page.includes(text)) page.fill(0xff);
+  }
+  return bytes;
 }

@@ -9,6 +9,7 @@ import { usePhotoRecovery } from '../../hooks/media/usePhotoRecovery';
 import { useBlockSync } from '../../hooks/moderation/useBlocks';
 import { usePushNotifications } from '../../hooks/notifications/usePushNotifications';
 import { useRegistrationAlerts } from '../../hooks/tournaments/useRegistrationAlerts';
+import { useDatabaseRecovery } from '../../hooks/training/useDatabaseRecovery';
 import { useTimerRestore } from '../../hooks/training/useTimerRestore';
 import { useTrainingSync } from '../../hooks/training/useTrainingSync';
 import { SignInSheet } from '../account/SignInSheet';
@@ -24,6 +25,7 @@ function BackgroundTasks(): null {
   useSignInNavigation();
   useBlockSync();
   useTrainingSync();
+  useDatabaseRecovery();
   useTimerRestore();
   usePhotoRecovery();
   useRegistrationAlerts();

@@ -16,10 +16,13 @@ function logSyncError(error: unknown): void {
   logError('Settings synchronization failed', error);
 }
 
+function isCurrentAccount(uid: string | null): boolean {
+  return uid === (useSessionStore.getState().profile?.id ?? null);
+}
+
 async function loadSettings(services: Services, uid: string | null): Promise<void> {
   const settings = await readSettings(services, uid);
-  const currentUid = useSessionStore.getState().profile?.id ?? null;
-  if (uid === currentUid) useSettingsStore.setState(settings);
+  if (isCurrentAccount(uid)) useSettingsStore.setState(settings);
 }
 
 /** Keeps the settings store equal to the current account's settings. */
@@ -35,7 +38,11 @@ export function useSettingsSync(): void {
       if (settings === null) return;
       storeServerSettings(services, uid, settings)
         .then(() => loadSettings(services, uid))
-        .catch(logSyncError);
+        .catch((error) => {
+          logSyncError(error);
+          // Without SQLite, the server's settings still apply until the app closes.
+          if (isCurrentAccount(uid)) useSettingsStore.setState(settings);
+        });
     }, logSyncError);
   }, [services, uid]);
 }

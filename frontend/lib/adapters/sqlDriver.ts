@@ -2,10 +2,6 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 import type { SqlDriver } from '../ports';
 
 export const sqlDriver: SqlDriver = {
-  async openDatabase(name) {
-    const database = await openDatabaseAsync(name);
-    await database.execAsync('PRAGMA journal_mode = WAL');
-    return database;
-  },
+  openDatabase: (name) => openDatabaseAsync(name),
   deleteDatabase: (name) => deleteDatabaseAsync(name),
 };

@@ -1,36 +1,132 @@
+import { logError } from '../logError';
 import type { Databases, SqlDatabase, SqlDriver } from '../ports';
 import { migrateDatabase } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';
+import { isCorruptionError, rebuildDatabase } from './rebuildDatabase';
+
+type Statement<T> = (database: SqlDatabase) => Promise<T>;
 
 function getDatabaseName(uid: string | null): string {
   return uid === null ? 'device.db' : `account-${uid}.db`;
 }
 
-export function createDatabases(driver: SqlDriver): Databases {
-  const connections = new Map<string | null, Promise<SqlDatabase>>();
+async function connectDatabase(driver: SqlDriver, name: string): Promise<SqlDatabase> {
+  const database = await driver.openDatabase(name);
+  try {
+    await database.execAsync('PRAGMA journal_mode = WAL');
+    await migrateDatabase(database, MIGRATIONS);
+    return database;
+  } catch (error) {
+    await database.closeAsync();
+    throw error;
+  }
+}
 
-  async function connectDatabase(uid: string | null): Promise<SqlDatabase> {
+/**
+ * Returns a database that connects on its first statement, and again after a failure to connect. A
+ * statement that meets corruption rebuilds the file and runs again, so that a launch needs no
+ * integrity check.
+ */
+function createRecoveringDatabase(
+  driver: SqlDriver,
+  name: string,
+  onRebuild: () => void,
+): SqlDatabase {
+  let connection: Promise<SqlDatabase> | null = null;
+  const runningStatements = new Set<Promise<unknown>>();
+  let rebuildCount = 0;
+  let isClosed = false;
+
+  function setConnection(newConnection: Promise<SqlDatabase>): Promise<SqlDatabase> {
+    connection = newConnection;
+    newConnection.catch(() => {
+      if (connection === newConnection) connection = null;
+    });
+    return newConnection;
+  }
+
+  async function getConnection(): Promise<SqlDatabase> {
+    if (isClosed) throw new Error(`Database ${name} is closed`);
+    return connection ?? setConnection(connectDatabase(driver, name));
+  }
+
+  /** Waits for the running statements, so that a rebuild salvages what they write. */
+  async function closeConnection(): Promise<void> {
+    const closingConnection = connection;
+    await Promise.allSettled([...runningStatements]);
+    const database = await closingConnection?.catch(() => null);
+    await database?.closeAsync();
+  }
+
+  async function rebuildAndConnect(): Promise<SqlDatabase> {
+    await closeConnection();
+    await rebuildDatabase(driver, name);
+    onRebuild();
+    return connectDatabase(driver, name);
+  }
+
+  function executeOnce<T>(statement: Statement<T>): Promise<T> {
+    const result = getConnection().then(statement);
+    runningStatements.add(result);
+    return result.finally(() => runningStatements.delete(result));
+  }
+
+  async function execute<T>(statement: Statement<T>): Promise<T> {
+    const initialRebuildCount = rebuildCount;
     try {
-      const database = await driver.openDatabase(getDatabaseName(uid));
-      await migrateDatabase(database, MIGRATIONS);
-      return database;
+      return await executeOnce(statement);
     } catch (error) {
-      connections.delete(uid);
-      throw error;
+      if (isClosed || !isCorruptionError(error)) throw error;
+      // Concurrent statements meet the same corruption, and share one rebuild.
+      if (rebuildCount === initialRebuildCount) {
+        logError(`Database ${name} is corrupt`, error);
+        rebuildCount += 1;
+        void setConnection(rebuildAndConnect());
+      }
+      return executeOnce(statement);
     }
   }
 
   return {
-    open(uid) {
-      const connection = connections.get(uid) ?? connectDatabase(uid);
-      connections.set(uid, connection);
-      return connection;
+    execAsync: (sql) => execute((database) => database.execAsync(sql)),
+    runAsync: (sql, parameters) => execute((database) => database.runAsync(sql, parameters)),
+    getAllAsync: (sql, parameters) => execute((database) => database.getAllAsync(sql, parameters)),
+    closeAsync() {
+      isClosed = true;
+      return closeConnection();
+    },
+  };
+}
+
+export function createDatabases(driver: SqlDriver): Databases {
+  const databasesByUid = new Map<string | null, SqlDatabase>();
+  const rebuildListeners = new Set<() => void>();
+
+  function notifyOfRebuild(): void {
+    for (const listener of rebuildListeners) listener();
+  }
+
+  return {
+    async open(uid) {
+      const database =
+        databasesByUid.get(uid) ??
+        createRecoveringDatabase(driver, getDatabaseName(uid), notifyOfRebuild);
+      databasesByUid.set(uid, database);
+      return database;
     },
     async delete(uid) {
+      // A statement that arrives meanwhile meets the closed database, instead of reopening the file.
       const database = await this.open(uid);
-      connections.delete(uid);
-      await database.closeAsync();
-      await driver.deleteDatabase(getDatabaseName(uid));
+      try {
+        await database.closeAsync();
+        await driver.deleteDatabase(getDatabaseName(uid));
+      } finally {
+        databasesByUid.delete(uid);
+      }
+    },
+    subscribeToRebuilds(listener) {
+      rebuildListeners.add(listener);
+      return () => rebuildListeners.delete(listener);
     },
   };
 }

@@ -64,6 +64,12 @@ export const training = {
     emptyTitle: 'No entries yet',
     emptyMessage: 'Run a routine and your rounds are filled in for you, or write one yourself.',
   },
+  dataLoss: {
+    title: 'Some data on this phone was damaged',
+    message:
+      'Synced entries come back once you are online. Entries, drafts and messages that had not been sent may be missing.',
+    openLog: 'Check log',
+  },
   sync: {
     pending: 'Pending',
     failed: 'Sync failed',

@@ -57,6 +57,12 @@ export const training = {
     emptyTitle: '아직 기록이 없어요',
     emptyMessage: '루틴을 끝까지 돌리면 라운드가 자동으로 채워져요. 직접 적어도 좋아요.',
   },
+  dataLoss: {
+    title: '기기에 저장된 데이터 일부가 손상됐어요',
+    message:
+      '동기화된 기록은 인터넷에 연결되면 다시 불러와요. 아직 보내지 못한 기록, 임시 저장 글, 메시지는 사라졌을 수 있어요.',
+    openLog: '기록 확인',
+  },
   sync: {
     pending: '동기화 대기',
     failed: '동기화 실패',

@@ -1,4 +1,3 @@
-import { AppError } from '@onetwo/domain/common/errors';
 import {
   documentId,
   limit,
@@ -9,10 +8,10 @@ import {
   type DocumentSnapshot,
 } from 'firebase/firestore';
 import * as z from 'zod';
-import { defineStoredValue } from '../../lib/database/storedValues';
+import { defineStoredValue, type StoredValue } from '../../lib/database/storedValues';
 import type { Services } from '../../lib/ports';
 import { fetchSnapshots } from '../common/documents';
-import { applyServerRecords, type ServerRecord } from './records';
+import { applyServerRecords, type ServerRecord, type SyncedTable } from './records';
 import type { SyncedCollection } from './syncedCollections';
 
 const PULL_PAGE_SIZE = 300;
@@ -20,6 +19,10 @@ const PULL_PAGE_SIZE = 300;
 /** The last document pulled. Its time is the server's, so the device's clock cannot affect it. */
 const cursorSchema = z.object({ seconds: z.int(), nanoseconds: z.int(), id: z.string() });
 type Cursor = z.infer<typeof cursorSchema>;
+
+export function getStoredCursor(table: SyncedTable): StoredValue<Cursor> {
+  return defineStoredValue(`pullCursor:${table}`, cursorSchema);
+}
 
 function fetchPage(
   { reference, constraints }: SyncedCollection,
@@ -50,15 +53,11 @@ export async function pullChanges(
   onChange: () => void,
 ): Promise<void> {
   const database = await databases.open(uid);
-  const storedCursor = defineStoredValue(`pullCursor:${collection.table}`, cursorSchema);
+  const storedCursor = getStoredCursor(collection.table);
   for (;;) {
     const snapshots = await fetchPage(collection, await storedCursor.read(databases, uid));
     const lastSnapshot = snapshots.at(-1);
     if (!lastSnapshot) return;
-    // Firestore shows a write that timed out as if it had succeeded, and without a server time.
-    if (snapshots.some(({ metadata }) => metadata.hasPendingWrites)) {
-      throw new AppError('common.errors.timeout');
-    }
     await applyServerRecords(database, collection.table, parseRecords(collection, snapshots));
     // The cursor moves last, so a page that was interrupted is pulled again.
     const { seconds, nanoseconds }: Timestamp = lastSnapshot.get('updatedAt');

@@ -3,7 +3,7 @@ import type { Services } from '../../lib/ports';
 import { sendRequest } from '../common/request';
 import { createTaskQueue } from '../common/taskQueue';
 import { syncBadges } from './badges';
-import { pullChanges } from './pullChanges';
+import { getStoredCursor, pullChanges } from './pullChanges';
 import { pushChanges } from './pushChanges';
 import { requeueFailedRecords } from './records';
 import { assertSignedIn, listSyncedCollections } from './syncedCollections';
@@ -33,4 +33,13 @@ export async function requeueFailedChanges({ databases }: Services, uid: string)
   const database = await databases.open(uid);
   await requeueFailedRecords(database, 'entries');
   await requeueFailedRecords(database, 'routines');
+}
+
+/** Makes the next sync download every record. It waits for a running sync, which moves the cursors. */
+export function resetPullCursors(services: Services, uid: string): Promise<void> {
+  return runInOrder(services, async () => {
+    for (const { table } of listSyncedCollections(services, uid)) {
+      await getStoredCursor(table).delete(services.databases, uid);
+    }
+  });
 }
