@@ -32,12 +32,15 @@ async function deletePhotoFiles(
   }
 }
 
-/** Call at launch, not after an upload: an open editor or share card may still show the file. */
+/**
+ * Call at launch, not after an upload: an open editor or share card may still show the file. A synced
+ * entry refers to its files until the next pull replaces them with their keys.
+ */
 export function deleteUnusedPhotoFiles(services: Services, uid: string): Promise<void> {
   return deletePhotoFiles(
     services,
     uid,
-    `NOT EXISTS (SELECT 1 FROM entries WHERE sync_status != 'synced' AND instr(content, file_name))
+    `NOT EXISTS (SELECT 1 FROM entries WHERE instr(content, file_name))
      AND NOT EXISTS (SELECT 1 FROM entry_drafts WHERE instr(content, file_name))`,
   );
 }

@@ -180,6 +180,20 @@ it('deletes a photo file only once its entry is synced', async () => {
   expect(device.files.size).toBe(0);
 });
 
+it('keeps a photo file when the app is killed between the upload and the pull', async () => {
+  const device = createDevice();
+  const services = await device.startServices(UID);
+  device.files.set(services.fileStore.getUri(localPhoto.fileName), new Uint8Array([1]));
+  await saveEntry(services, UID, createEntry('entry', { photos }));
+  jest.spyOn(documents, 'fetchSnapshots').mockRejectedValueOnce(new Error('Killed'));
+  await expect(runSync(services)).rejects.toThrow('Killed');
+
+  await deleteUnusedPhotoFiles(services, UID);
+
+  expect(await readStatuses(services)).toEqual({ entry: 'synced' });
+  expect(device.files.size).toBe(1);
+});
+
 it('pulls a later entry from a device whose clock is a day behind', async () => {
   const [phone, tablet] = [await startDevice(), await startDevice()];
   await saveEntry(tablet, UID, createEntry('first', { createdAt: Date.now() + DAY_MS }));
