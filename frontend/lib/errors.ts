@@ -10,6 +10,9 @@ const REASONS_BY_FIREBASE_CODE: Record<string, ErrorReason> = {
   'auth/network-request-failed': 'common.errors.network',
   'functions/deadline-exceeded': 'common.errors.timeout',
   'functions/internal': 'common.errors.network',
+  // HTTP 429 and 502: no instance could take the call.
+  'functions/resource-exhausted': 'common.errors.network',
+  'functions/unknown': 'common.errors.network',
   'functions/unavailable': 'common.errors.network',
 };
 
