@@ -1,4 +1,5 @@
-import { createCommentDocument, createPostDocument } from '../support/community';
+import { SCORE_PAGE_SIZE } from '@onetwo/backend/community/refreshScores';
+import { createCommentDocument, createDocuments, createPostDocument } from '../support/community';
 import {
   callAs,
   createMember,
@@ -110,6 +111,13 @@ describe('scores', () => {
     await runSchedule('community-refreshScores');
     const { docs } = await firestore.collection('posts').orderBy('score', 'desc').get();
     expect(docs.map(({ id }) => id)).toEqual(['recent', 'idle', 'post']);
+  });
+
+  it('lowers equal scores on both sides of a page boundary', async () => {
+    const post = { likeCount: 1, commentCount: 0, score: 1, createdAt: new Date(0) };
+    await writeDocuments(createDocuments(SCORE_PAGE_SIZE + 1, (index) => [`posts/${index}`, post]));
+    await runSchedule('community-refreshScores');
+    expect((await firestore.collection('posts').where('score', '==', 1).get()).size).toBe(0);
   });
 });
 
