@@ -100,7 +100,7 @@ export function usePostForm(options: PostFormOptions): PostForm {
     void handleSubmit((draft) => {
       if (isSubmittingRef.current) return;
       isSubmittingRef.current = true;
-      publishing.mutate(draft, { onSuccess: () => onPublished(draft) });
+      publishing.mutate(draft, { onSuccess: (postId) => onPublished({ ...draft, postId }) });
     }, onInvalid)();
   }
 

@@ -68,19 +68,25 @@ async function getThumbnailKey(
   }
 }
 
-/** Uploads the photos, then writes the post. `onProgress` reports the photos with their keys. */
+/**
+ * Uploads the photos, then writes the post and resolves with its id. `onProgress` reports the photos
+ * with their keys.
+ */
 export async function publishDraft(
   services: Services,
   { uid, editedPost }: DraftOwner,
   draft: ValidPostDraft,
   onProgress: (photos: DraftPhoto[], uploadedCount: number) => void,
-): Promise<void> {
+): Promise<string> {
   const { postId, board, title, body, regionCode, photos, poll } = draft;
   const photoKeys = await uploadDraftPhotos(services, photos, onProgress);
   const thumbnailKey = await getThumbnailKey(services, editedPost, photos[0]);
   const youtubeId = parseYouTubeId(draft.videoLink);
   const content = { board, title, body, regionCode, photoKeys, thumbnailKey, youtubeId };
-  if (editedPost) return updatePost(services, postId, content);
+  if (editedPost) {
+    await updatePost(services, postId, content);
+    return postId;
+  }
 
   const newPoll = poll && {
     options: poll.options.map(({ text }) => text),

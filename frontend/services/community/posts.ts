@@ -11,7 +11,12 @@ import { isPermissionDenied } from '../../lib/errors';
 import type { FirebaseClients } from '../../lib/ports';
 import { callFunction } from '../common/callFunction';
 import { createDocumentOnce } from '../common/createDocumentOnce';
-import { fetchReadableDocument, watchDocument, type Subscribe } from '../common/documents';
+import {
+  fetchDocument,
+  fetchReadableDocument,
+  watchDocument,
+  type Subscribe,
+} from '../common/documents';
 import { createRateLimitedBatch } from '../common/rateLimitedBatch';
 import { sendRequest } from '../common/request';
 
@@ -60,12 +65,16 @@ export function updatePost(
   return sendRequest(() => batch.commit());
 }
 
-/** Can be repeated with the same `postId`: the post then takes the latest `content`. */
+/**
+ * Resolves with the post's id. Can be repeated with the same `postId`: the post then takes the latest
+ * `content`. A draft outlives a lost acknowledgement and can be rewritten as another post, so content
+ * that shares neither the stored title nor the stored body gets an id of its own.
+ */
 export async function createPost(
   clients: FirebaseClients,
   { postId, authorId, poll }: { postId: string; authorId: string; poll: Poll | null },
   content: PostContent,
-): Promise<void> {
+): Promise<string> {
   const { firestore } = clients;
   const { youtubeId, ...fields } = content;
   const post = {
@@ -85,11 +94,20 @@ export async function createPost(
   const batch = createRateLimitedBatch(firestore, authorId, 'post');
   if (youtubeId !== null) batch.set(getVideoReference(firestore, postId), { youtubeId });
 
-  const isCreated = await createDocumentOnce(doc(firestore, 'posts', postId), post, {
+  const reference = doc(firestore, 'posts', postId);
+  const isCreated = await createDocumentOnce(reference, post, {
     batch,
     refusalReason: 'community.errors.postRefused',
   });
-  if (!isCreated) await updatePost(clients, postId, content);
+  if (isCreated) return postId;
+
+  const storedPost = await fetchDocument(reference, postSchema);
+  if (storedPost?.title !== content.title && storedPost?.body !== content.body) {
+    // The id is derived, so that this creation can be repeated too.
+    return createPost(clients, { postId: `${postId}-2`, authorId, poll }, content);
+  }
+  await updatePost(clients, postId, content);
+  return postId;
 }
 
 export function deletePost(clients: FirebaseClients, postId: string): Promise<void> {
