@@ -68,8 +68,10 @@ service cloud.firestore {
       return value is string && value.size() <= maxLength;
     }
 
+    // The pattern lists the invisible characters of domain/src/common/text.ts. trim() knows only ASCII.
     function isRequiredText(value, maxLength) {
-      return isOptionalText(value, maxLength) && value.trim().size() > 0;
+      return isOptionalText(value, maxLength)
+        && !value.matches('[\\p{Z}\\p{Cc}\\p{Cf}\\x{115F}\\x{1160}\\x{2800}\\x{3164}\\x{FFA0}]*');
     }
 
     function isIntegerInRange(value, min, max) {

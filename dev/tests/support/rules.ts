@@ -56,6 +56,12 @@ export async function seedDocuments(documents: Record<string, DocumentData>) {
   await batch.commit();
 }
 
+export async function deleteDocuments(paths: string[]) {
+  const batch = writeBatch(adminFirestore);
+  for (const path of paths) batch.delete(doc(adminFirestore, path));
+  await batch.commit();
+}
+
 function createBaseDocuments() {
   const createdAt = new Date();
   const memberDocuments = Object.entries(MEMBERS).flatMap(([uid, options]) =>

@@ -9,10 +9,17 @@ it.each([
   ['a'.repeat(17), 'account.errors.nicknameLength'],
   ['새벽 잽', 'account.errors.nicknameCharacters'],
   ['새벽ㅈ', 'account.errors.nicknameCharacters'],
+  ['새벽🥊', 'account.errors.nicknameCharacters'],
+  ['   ', 'account.errors.nicknameLength'],
+  ['<b>잽</b>', 'account.errors.nicknameCharacters'],
   ['a/b', 'account.errors.nicknameCharacters'],
   ['__name__', 'account.errors.nicknameTaken'],
 ])('refuses the nickname %s with %s', (nickname, expectedReason) => {
   expect(nicknameSchema.safeParse(nickname).error?.issues[0]?.message).toBe(expectedReason);
+});
+
+it('accepts decomposed Hangul at the limit', () => {
+  expect(nicknameSchema.parse('잽'.repeat(16).normalize('NFD'))).toBe('잽'.repeat(16));
 });
 
 it('normalizes letter case and decomposed Hangul', () => {

@@ -1,5 +1,8 @@
 import * as z from 'zod';
 
+/** Matches all but spaces, control and format characters, Hangul fillers and the Braille blank. */
+const VISIBLE_CHARACTER = /[^\p{Z}\p{Cc}\p{Cf}\u115f\u1160\u2800\u3164\uffa0]/u;
+
 /** Returns `text` as it is stored: NFC-normalized and trimmed. */
 export function normalizeText(text: string): string {
   return text.normalize('NFC').trim();
@@ -20,7 +23,7 @@ export function createOptionalTextSchema(maxLength: number): z.ZodString {
     .refine((text) => text.length <= maxLength, 'common.errors.tooLong');
 }
 
-/** Creates the schema of a text field that needs at least one non-whitespace character. */
+/** Creates the schema of a text field that needs at least one visible character. */
 export function createRequiredTextSchema(maxLength: number): z.ZodString {
-  return createOptionalTextSchema(maxLength).min(1, 'common.errors.required');
+  return createOptionalTextSchema(maxLength).regex(VISIBLE_CHARACTER, 'common.errors.required');
 }
