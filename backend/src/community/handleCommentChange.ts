@@ -1,10 +1,12 @@
 import { commentSchema, getPostPath, type Comment } from '@onetwo/domain/community/comment';
 import { postSchema } from '@onetwo/domain/community/post';
 import type { NotificationType } from '@onetwo/domain/notifications/notification';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import type { BackendContext } from '../common/context';
 import { fetchDocument } from '../common/documents';
 import { reconcileFields } from '../common/reconcileFields';
 import type { DocumentChange } from '../common/triggers';
+import { hideFilteredContent } from '../moderation/hideFilteredContent';
 import { createNotification } from '../notifications/createNotification';
 import { recountPost } from './counts';
 import { resolveMentions } from './resolveMentions';
@@ -39,7 +41,16 @@ async function notifyOfComment(context: BackendContext, comment: Comment): Promi
   );
 }
 
-/** Resolves a new comment's mentions and notifies; recounts the post when a status changes. */
+function hideIfFiltered(reference: DocumentReference, comment: Comment): Promise<boolean> {
+  const { id: targetId, postId: parentId, authorId: ownerId } = comment;
+  return hideFilteredContent(
+    reference,
+    { targetType: 'comment', targetId, parentId, ownerId, revision: 0 },
+    [comment.body],
+  );
+}
+
+/** Filters a new comment, resolves its mentions and notifies; recounts when a status changes. */
 export async function handleCommentChange(
   context: BackendContext,
   { params, before, after }: DocumentChange<{ postId: string }>,
@@ -52,7 +63,10 @@ export async function handleCommentChange(
       return { mentions: await resolveMentions(context, body) };
     });
     const comment = await fetchDocument(after.ref, commentSchema);
-    if (comment?.status === 'visible' && comment.authorId) await notifyOfComment(context, comment);
+    if (comment?.status === 'visible' && comment.authorId) {
+      const isFiltered = await hideIfFiltered(after.ref, comment);
+      if (!isFiltered) await notifyOfComment(context, comment);
+    }
   }
   // Last, because the app reloads the comments when the count changes and needs the mentions.
   await recountPost(context, params.postId);

@@ -1,14 +1,25 @@
 import { getPostPath } from '@onetwo/domain/community/comment';
-import { postSchema } from '@onetwo/domain/community/post';
+import { postSchema, type Post } from '@onetwo/domain/community/post';
 import { createSearchTokens } from '@onetwo/domain/community/search';
+import type { DocumentReference } from 'firebase-admin/firestore';
 import type { BackendContext } from '../common/context';
 import { fetchDocument } from '../common/documents';
 import { reconcileFields } from '../common/reconcileFields';
 import type { DocumentChange } from '../common/triggers';
+import { hideFilteredContent } from '../moderation/hideFilteredContent';
 import { createNotification } from '../notifications/createNotification';
 import { resolveMentions } from './resolveMentions';
 
-/** Indexes a new or edited post for search, and notifies the members whom it mentions. */
+function hideIfFiltered(reference: DocumentReference, post: Post): Promise<boolean> {
+  const { id: targetId, authorId: ownerId, revision } = post;
+  return hideFilteredContent(
+    reference,
+    { targetType: 'post', targetId, parentId: null, ownerId, revision },
+    [post.title, post.body, ...(post.poll?.options ?? [])],
+  );
+}
+
+/** Indexes a new or edited post for search, filters it, and notifies the members whom it mentions. */
 export async function handlePostChange(
   context: BackendContext,
   { before, after }: DocumentChange<unknown>,
@@ -26,6 +37,7 @@ export async function handlePostChange(
 
   const post = await fetchDocument(after.ref, postSchema);
   if (post?.status !== 'visible' || post.authorId === null) return;
+  if (await hideIfFiltered(after.ref, post)) return;
   await Promise.all(
     post.mentions.map((recipientId) =>
       createNotification(context, {

@@ -1,16 +1,18 @@
 import * as z from 'zod';
 import { idSchema, instantSchema } from '../common/document';
 import { createRequiredTextSchema } from '../common/text';
+import { applyContentFilter } from '../moderation/contentFilter';
 
 export const FEEDBACK_MAX_LENGTH = 1000;
 
 export const feedbackContentSchema = z.object({
-  body: createRequiredTextSchema(FEEDBACK_MAX_LENGTH),
+  body: applyContentFilter(createRequiredTextSchema(FEEDBACK_MAX_LENGTH)),
 });
 
 /** `trainingEntries/{entryId}/feedback/{id}`. */
-export const feedbackSchema = feedbackContentSchema.extend({
+export const feedbackSchema = z.object({
   id: idSchema,
+  body: z.string(),
   coachId: idSchema,
   /** Lets one query find all the feedback that a member received. */
   entryOwnerId: idSchema,

@@ -4,6 +4,7 @@ import * as z from 'zod';
 import { getSeoulDate } from '../common/calendar';
 import { idSchema } from '../common/document';
 import { createRequiredTextSchema } from '../common/text';
+import { applyContentFilter } from '../moderation/contentFilter';
 import { gymIdInputSchema } from './gym';
 
 export const CLASS_TITLE_MAX_LENGTH = 30;
@@ -29,7 +30,7 @@ export type ClassSlot = z.infer<typeof classSlotSchema>;
 /** One class, which is stored as one slot for each of its `weekdays`. */
 export const classScheduleSchema = z
   .object({
-    title: createRequiredTextSchema(CLASS_TITLE_MAX_LENGTH),
+    title: applyContentFilter(createRequiredTextSchema(CLASS_TITLE_MAX_LENGTH)),
     start: timeSchema,
     end: timeSchema,
     weekdays: z.array(weekdaySchema).min(1, 'gyms.errors.weekdayRequired').max(WEEKDAYS.length),

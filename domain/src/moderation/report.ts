@@ -9,6 +9,9 @@ export const REPORT_NOTE_MAX_LENGTH = 500;
 export const AUTO_HIDE_REPORTER_COUNT = 3;
 export const REVIEW_DEADLINE_MS = 24 * HOUR_MS;
 
+/** The `reporterId` of a report that the server's content filter files. No account has it. */
+export const FILTER_REPORTER_ID = 'contentFilter';
+
 export const reportReasonSchema = z.enum(
   ['abuse', 'spam', 'sexual', 'childSafety', 'dangerous', 'privacy', 'impersonation', 'other'],
   'moderation.errors.reasonRequired',

@@ -2,6 +2,7 @@ import * as z from 'zod';
 import { calendarDateSchema } from '../common/calendar';
 import { idSchema } from '../common/document';
 import { createOptionalTextSchema, createRequiredTextSchema } from '../common/text';
+import { applyContentFilter } from '../moderation/contentFilter';
 
 export const TOURNAMENT_NAME_MAX_LENGTH = 100;
 export const WEIGHT_CLASS_MAX_LENGTH = 40;
@@ -21,7 +22,12 @@ const fightResultFields = {
 };
 
 export const fightResultInputSchema = z
-  .object(fightResultFields)
+  .object({
+    ...fightResultFields,
+    tournamentName: applyContentFilter(fightResultFields.tournamentName),
+    weightClass: applyContentFilter(fightResultFields.weightClass),
+    opponentName: applyContentFilter(fightResultFields.opponentName),
+  })
   .refine(({ outcome, method }) => outcome !== 'draw' || method === 'decision', {
     path: ['method'],
     error: 'profile.errors.drawMethod',

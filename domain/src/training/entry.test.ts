@@ -27,6 +27,12 @@ describe('entryFormSchema', () => {
     );
   });
 
+  it('filters the exercise names of a shared entry', () => {
+    const rows = [{ exercise: '바카라', rounds: 1 }];
+    const { error } = entryFormSchema.safeParse({ ...entry, rows, visibility: 'followers' });
+    expect(error?.issues).toMatchObject([{ message: 'moderation.errors.spam' }]);
+  });
+
   it('does not filter private notes', () => {
     expect(entryFormSchema.safeParse({ ...entry, notes: '바카라' }).success).toBe(true);
   });

@@ -52,10 +52,16 @@ export const localEntrySchema = entryContentSchema.extend({
 });
 export type LocalEntry = z.infer<typeof localEntrySchema>;
 
-/** Notes that others can read must pass the content filter. */
-export const entryFormSchema = localEntrySchema.superRefine(({ notes, visibility }, context) => {
-  const reason = visibility === 'private' ? null : findContentViolation(notes);
-  if (reason) context.addIssue({ code: 'custom', message: reason, path: ['notes'] });
+/** The notes and exercise names that others can read must pass the content filter. */
+export const entryFormSchema = localEntrySchema.superRefine((entry, context) => {
+  if (entry.visibility === 'private') return;
+  function checkText(text: string, field: keyof LocalEntry): void {
+    const reason = findContentViolation(text);
+    if (reason) context.addIssue({ code: 'custom', message: reason, path: [field] });
+  }
+  checkText(entry.notes, 'notes');
+  // A row shows no error of its own.
+  for (const { exercise } of entry.rows) checkText(exercise, 'visibility');
 });
 
 /** What the editor holds. Unlike a saved entry, it may break the limits. */

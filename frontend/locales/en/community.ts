@@ -35,7 +35,7 @@ export const community = {
     photo: 'Photo {{number}} of {{total}}',
     hiddenTitle: 'Hidden pending review',
     hiddenMessage:
-      'Several members reported this post, so only its author and the operators can see it. An operator reviews it within 24 hours.',
+      'This post was reported, so only its author and the operators can see it. An operator reviews it within 24 hours.',
     removedTitle: 'Removed by an operator',
     removedMessage: 'This post broke the community rules, and other members can’t see it.',
     notFound: 'This post was deleted or isn’t available.',

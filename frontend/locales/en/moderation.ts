@@ -95,6 +95,7 @@ export const moderation = {
     title: 'Reports',
     subtitle: 'The longest wait comes first',
     overdue: 'Over 24 hours',
+    contentFilter: 'Content filter',
     autoHidden: 'Auto-hidden',
     suspended: 'Suspended',
     reporterCount_one: '{{count}} reporter',

@@ -33,7 +33,7 @@ export const community = {
     photo: '사진 {{number}} / {{total}}',
     hiddenTitle: '검토 중이라 숨겨졌어요',
     hiddenMessage:
-      '신고가 여러 건 접수되어 지금은 작성자와 운영자만 볼 수 있어요. 운영자가 24시간 안에 확인해요.',
+      '신고가 접수되어 지금은 작성자와 운영자만 볼 수 있어요. 운영자가 24시간 안에 확인해요.',
     removedTitle: '운영자가 삭제한 글이에요',
     removedMessage: '커뮤니티 규칙에 맞지 않아 다른 회원에게 보이지 않아요.',
     notFound: '삭제되었거나 볼 수 없는 글이에요.',

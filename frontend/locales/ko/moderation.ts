@@ -90,6 +90,7 @@ export const moderation = {
     title: '신고 검토',
     subtitle: '오래 기다린 신고부터 보여요',
     overdue: '24시간 초과',
+    contentFilter: '자동 필터',
     autoHidden: '자동 숨김',
     suspended: '정지됨',
     reporterCount_other: '{{count}}명 신고',

@@ -1,4 +1,4 @@
-import type { Report } from '@onetwo/domain/moderation/report';
+import { FILTER_REPORTER_ID, type Report } from '@onetwo/domain/moderation/report';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../hooks/account/useProfile';
@@ -11,7 +11,8 @@ const COLLAPSED_REPORT_COUNT = 3;
 
 function ReportReasonRow({ report }: { report: Report }): ReactElement {
   const { t } = useTranslation();
-  const { data: reporter } = useProfile(report.reporterId);
+  const isFromFilter = report.reporterId === FILTER_REPORTER_ID;
+  const { data: reporter } = useProfile(isFromFilter ? null : report.reporterId);
   return (
     <Column gap="xxs">
       <Row gap="sm" justify="space-between" isWrapping>
@@ -19,7 +20,7 @@ function ReportReasonRow({ report }: { report: Report }): ReactElement {
           {t(`moderation.reasons.${report.reason}`)}
         </Text>
         <Text variant="caption" color="textSecondary">
-          {reporter?.nickname}
+          {isFromFilter ? t('moderation.queue.contentFilter') : reporter?.nickname}
         </Text>
       </Row>
       {report.note !== '' && (
