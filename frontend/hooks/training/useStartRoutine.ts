@@ -48,6 +48,7 @@ export function useStartRoutine(): (routineName: string, items: RoutineItem[]) =
       );
       useTimerStore.setState({ timer, isInterrupted: false });
     }
-    router.navigate('/timer');
+    // Replaces the routine list, so that the workout ends on the log.
+    router.replace('/timer');
   };
 }

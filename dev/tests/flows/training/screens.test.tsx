@@ -3,8 +3,10 @@ import { storedTimer } from '@onetwo/frontend/services/training/timer';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { AppState, type AppStateStatus } from 'react-native';
+import { createFakeGrant } from '../../../fakes/providerGrant';
 import { createMember, readCollection } from '../../support/admin';
 import { launchApp, setOnline } from '../../support/app';
+import { createDevice } from '../../support/device';
 import { pressButton } from '../../support/screenActions';
 import { createEntry, withFailingWrites } from '../../support/training';
 
@@ -98,6 +100,24 @@ it('keeps a guest’s workout as a draft for the member who signs in', async () 
     expect(await readCollection('trainingEntries')).toMatchObject([
       { userId: UID, durationMin: 19 },
     ]),
+  );
+});
+
+it('saves a guest’s entry as soon as they sign in', async () => {
+  const device = createDevice();
+  device.providerAuthorizer.authorize.mockResolvedValue(createFakeGrant('kakao', 'subject'));
+  await launchApp({ device, login: 'guest', url: '/entries/edit' });
+  fireEvent.changeText(await screen.findByLabelText('Notes'), 'First class');
+  await pressButton('Sign in to save');
+  await pressButton('Login with Kakao');
+  fireEvent.changeText(await screen.findByLabelText('Year of birth'), '1995');
+  fireEvent.changeText(screen.getByLabelText('Nickname'), 'southpaw');
+  await screen.findByText('This nickname is available.');
+  fireEvent.press(screen.getByRole('checkbox'));
+  await pressButton('Create account');
+
+  await waitFor(async () =>
+    expect(await readCollection('trainingEntries')).toMatchObject([{ notes: 'First class' }]),
   );
 });
 

@@ -1,13 +1,11 @@
 import { calendarDateSchema } from '@onetwo/domain/common/calendar';
 import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUid } from '../../../hooks/account/useSession';
 import { useEditorState } from '../../../hooks/training/useDrafts';
-import { BackHeader } from '../../common/BackHeader';
-import { ListSkeleton } from '../../common/ListSkeleton';
-import { QueryView } from '../../common/QueryView';
-import { Screen } from '../../common/Screen';
+import { requireSignIn } from '../../../store/signInPromptStore';
+import { QueryGate } from '../../common/QueryGate';
 import { EntryForm } from './EntryForm';
 
 export function EntryEditorScreen(): ReactElement {
@@ -16,13 +14,19 @@ export function EntryEditorScreen(): ReactElement {
   const { entryId, date } = useLocalSearchParams<{ entryId?: string; date?: string }>();
   const editorState = useEditorState({ entryId, date: calendarDateSchema.safeParse(date).data });
 
-  if (editorState.data)
-    return <EntryForm key={`${uid}:${editorState.data.values.id}`} state={editorState.data} />;
+  // Signing in replaces the guest's form with the member's, which then completes the save.
+  const [isSaveRequested, setIsSaveRequested] = useState(false);
+
   return (
-    <Screen header={<BackHeader title={t('training.editor.newTitle')} isClose />}>
-      <QueryView query={editorState} skeleton={<ListSkeleton rowCount={3} variant="card" />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryGate title={t('training.editor.newTitle')} query={editorState}>
+      {(state) => (
+        <EntryForm
+          key={`${uid}:${state.values.id}`}
+          state={state}
+          isSaveRequested={isSaveRequested}
+          onGuestSave={() => requireSignIn(() => setIsSaveRequested(true))}
+        />
+      )}
+    </QueryGate>
   );
 }

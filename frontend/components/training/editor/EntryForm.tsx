@@ -1,6 +1,6 @@
 import { ENTRY_LIMITS, type LocalEntry } from '@onetwo/domain/training/entry';
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useEffect, useEffectEvent, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useUid } from '../../../hooks/account/useSession';
@@ -12,7 +12,6 @@ import { translateReason } from '../../../lib/errors';
 import { playHaptic } from '../../../lib/haptics';
 import type { EditorState } from '../../../services/training/editEntries';
 import { confirmAction } from '../../../store/dialogStore';
-import { openSignInPrompt } from '../../../store/signInPromptStore';
 import { showToast } from '../../../store/toastStore';
 import { DateField } from '../../common/DateField';
 import { FormScreen } from '../../common/FormScreen';
@@ -24,7 +23,14 @@ import { RepeatWorkoutButton } from './RepeatWorkoutButton';
 import { RoundsField } from './RoundsField';
 import { VisibilityField } from './VisibilityField';
 
-export function EntryForm({ state }: { state: EditorState }): ReactElement {
+interface EntryFormProps {
+  state: EditorState;
+  /** Submits the form without a tap, for a guest who has signed in to save. */
+  isSaveRequested: boolean;
+  onGuestSave: () => void;
+}
+
+export function EntryForm({ state, isSaveRequested, onGuestSave }: EntryFormProps): ReactElement {
   const { t } = useTranslation();
   const isGuest = useUid() === null;
   const today = useToday();
@@ -54,6 +60,11 @@ export function EntryForm({ state }: { state: EditorState }): ReactElement {
     showToast('error', translateReason(Object.values(errors)[0]?.message ?? '')),
   );
 
+  const completeGuestSave = useEffectEvent(() => void submitForm());
+  useEffect(() => {
+    if (isSaveRequested) completeGuestSave();
+  }, [isSaveRequested]);
+
   async function confirmDiscard(): Promise<void> {
     const isConfirmed = await confirmAction({
       title: t('training.draft.discardTitle'),
@@ -68,7 +79,7 @@ export function EntryForm({ state }: { state: EditorState }): ReactElement {
     <FormScreen
       title={t(state.isEdit ? 'training.editor.editTitle' : 'training.editor.newTitle')}
       submitLabel={t(isGuest ? 'training.editor.signInToSave' : 'common.actions.save')}
-      onSubmit={isGuest ? openSignInPrompt : () => void submitForm()}
+      onSubmit={isGuest ? onGuestSave : () => void submitForm()}
       isSubmitting={saveEntry.isPending}
       footer={isDraftUnstored && <Notice tone="warning" message={t('training.draft.notStored')} />}
     >
