@@ -42,7 +42,7 @@ export async function completeSignUp(
   input: SignUpInput,
   uid: string,
 ): Promise<void> {
-  const { nickname, birthYear, gymId, settings } = input;
+  const { nickname, birthYear, gymId, realName, settings } = input;
   await requireMinimumAge(context, input, uid);
   const identity = await requireIdentity(context, uid);
   if (gymId !== null) await requireGym(context, gymId);
@@ -80,6 +80,8 @@ export async function completeSignUp(
       userId: uid,
       signUpStartedAt: FieldValue.delete(),
     });
-    if (gymId !== null) createPendingMembership(context, transaction, gymId, uid);
+    if (gymId !== null) {
+      createPendingMembership(context, transaction, { gymId, userId: uid }, realName);
+    }
   });
 }

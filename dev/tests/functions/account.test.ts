@@ -41,6 +41,7 @@ function signUp(uid: string, overrides: Partial<SignUpInput> = {}) {
     isAgeConfirmed: false,
     hasAcceptedTerms: true,
     gymId: null,
+    realName: '',
     settings: { locale: 'en', theme: 'dark', textScale: 'large', regionCode: '11680' },
     ...overrides,
   };
@@ -121,8 +122,11 @@ describe('completeSignUp', () => {
       'gyms/gym': { ...gym, coachIds: [], memberCount: 0, updatedAt: new Date() },
     });
     const uid = await signInNewUser();
-    await signUp(uid, { gymId: 'gym' });
+    await signUp(uid, { gymId: 'gym', realName: '김원투' });
     expect(await readDocument(`gyms/gym/memberships/${uid}`)).toMatchObject({ status: 'pending' });
+    expect(await readDocument(`gyms/gym/memberships/${uid}/private/application`)).toMatchObject({
+      realName: '김원투',
+    });
   });
 
   it.each([

@@ -1,5 +1,7 @@
 import * as z from 'zod';
 import { idSchema } from '../common/document';
+import { createOptionalTextSchema } from '../common/text';
+import { REAL_NAME_MAX_LENGTH } from '../gyms/membership';
 import { applyContentFilter } from '../moderation/contentFilter';
 import { getAgeStatus } from './age';
 import { nicknameSchema } from './nickname';
@@ -13,6 +15,8 @@ export const signUpInputSchema = nicknameInputSchema.extend({
   isAgeConfirmed: z.boolean(),
   hasAcceptedTerms: z.boolean().refine(Boolean, 'account.errors.termsRequired'),
   gymId: idSchema.nullable(),
+  /** For the coaches of `gymId`. Ignored without a gym. */
+  realName: createOptionalTextSchema(REAL_NAME_MAX_LENGTH),
   /** What the user chose as a guest. */
   settings: settingsSchema.pick({ locale: true, theme: true, textScale: true, regionCode: true }),
 });
@@ -34,5 +38,9 @@ export function createSignUpFormSchema(now: number): z.ZodType<SignUpValues, Sig
       (values) =>
         values.isAgeConfirmed || getAgeStatus(values.birthYear, now) !== 'needsConfirmation',
       { path: ['isAgeConfirmed'], message: 'account.errors.ageConfirmationRequired' },
-    );
+    )
+    .refine(({ gymId, realName }) => gymId === null || realName !== '', {
+      path: ['realName'],
+      message: 'common.errors.required',
+    });
 }

@@ -17,7 +17,7 @@ export const membershipSchema = z.object({
 });
 export type Membership = z.infer<typeof membershipSchema>;
 
-/** `…/memberships/{userId}/private/application`. A request made at sign-up has none. */
+/** `…/memberships/{userId}/private/application`. */
 export const membershipApplicationSchema = z.object({
   realName: createRequiredTextSchema(REAL_NAME_MAX_LENGTH),
   note: createOptionalTextSchema(APPLICATION_NOTE_MAX_LENGTH),

@@ -1,6 +1,7 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { getAgeStatus } from '@onetwo/domain/account/age';
 import { createSignUpFormSchema, type SignUpFormValues } from '@onetwo/domain/account/signUp';
+import { REAL_NAME_MAX_LENGTH } from '@onetwo/domain/gyms/membership';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -24,6 +25,7 @@ const EMPTY_VALUES: SignUpFormValues = {
   isAgeConfirmed: false,
   nickname: '',
   gymId: null,
+  realName: '',
   hasAcceptedTerms: false,
 };
 
@@ -38,6 +40,7 @@ export function SignUpForm({ onUnderage }: { onUnderage: () => void }): ReactEle
     mode: 'onTouched',
   });
   const ageStatus = getAgeStatus(Number(useWatch({ control, name: 'birthYear' })), now);
+  const hasGym = useWatch({ control, name: 'gymId' }) !== null;
   useDiscardGuard(formState.isDirty && uid === null);
 
   function handleRefusal(error: Error): void {
@@ -116,6 +119,16 @@ export function SignUpForm({ onUnderage }: { onUnderage: () => void }): ReactEle
         name="gymId"
         render={({ field }) => <SignUpGymField gymId={field.value} onChange={field.onChange} />}
       />
+      {hasGym && (
+        <FormTextField
+          control={control}
+          name="realName"
+          label={t('gyms.membership.realName')}
+          hint={t('account.signUp.realNameHint')}
+          characterLimit={REAL_NAME_MAX_LENGTH}
+          autoComplete="name"
+        />
+      )}
       <Controller
         control={control}
         name="hasAcceptedTerms"

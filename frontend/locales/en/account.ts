@@ -28,6 +28,7 @@ export const account = {
     gym: 'Your gym (optional)',
     gymPlaceholder: 'Find your gym',
     gymHint: 'Once your coach approves, the gym badge appears beside your nickname.',
+    realNameHint: "Only this gym's coaches see it, so that they know who is asking.",
     terms: 'Terms',
     acceptTerms: 'I have read and accept all of these (required)',
     submit: 'Create account',

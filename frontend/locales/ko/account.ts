@@ -28,6 +28,7 @@ export const account = {
     gym: '소속 체육관 (선택)',
     gymPlaceholder: '체육관 찾기',
     gymHint: '관장님이 승인하면 닉네임 옆에 체육관 배지가 붙어요.',
+    realNameHint: '누구인지 알아볼 수 있게 이 체육관의 관장님에게만 보여요.',
     terms: '약관 동의',
     acceptTerms: '아래 내용을 읽었고 모두 동의해요 (필수)',
     submit: '가입하고 시작하기',
