@@ -11,7 +11,7 @@ import { useUid } from '../account/useSession';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useNewDocumentId } from '../common/useNewDocumentId';
 import { useServices } from '../common/useServices';
-import { MEMBER_ACTIVITY_QUERY_KEY } from './useSharedEntries';
+import { getMemberActivityQueryKey } from './useSharedEntries';
 
 /** All feedback for the entry's owner, and a coach's own for a coach. */
 export function useFeedback(entryId: string, ownerId: string): UseQueryResult<Feedback[]> {
@@ -33,15 +33,17 @@ export function useCreateFeedback(
   return useMutation({
     mutationFn: (body: string) =>
       createFeedback(services, entry.id, { id, coachId, entryOwnerId: entry.userId, body }),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: MEMBER_ACTIVITY_QUERY_KEY }),
+    onSuccess: () =>
+      void queryClient.invalidateQueries({ queryKey: getMemberActivityQueryKey(entry.userId) }),
   });
 }
 
-export function useDeleteFeedback(entryId: string): UseMutationResult<void, Error, string> {
+export function useDeleteFeedback(entryId: string): UseMutationResult<void, Error, Feedback> {
   const services = useServices();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (feedbackId: string) => deleteFeedback(services, entryId, feedbackId),
-    onSuccess: () => void queryClient.invalidateQueries({ queryKey: MEMBER_ACTIVITY_QUERY_KEY }),
+    mutationFn: ({ id }) => deleteFeedback(services, entryId, id),
+    onSuccess: (_result, { entryOwnerId }) =>
+      void queryClient.invalidateQueries({ queryKey: getMemberActivityQueryKey(entryOwnerId) }),
   });
 }

@@ -6,6 +6,7 @@ import {
   useQueryClient,
   type QueryKey,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {
@@ -62,14 +63,22 @@ function getApplicationQueryKey(readerId: string | null, ids: GymUserInput): Que
 }
 
 /** Real names are never stored on the device. */
+export function useApplicationOptions(): (
+  ids: GymUserInput,
+) => UseQueryOptions<MembershipApplication | null> {
+  const services = useServices();
+  const uid = useUid();
+  return (ids) => ({
+    queryKey: getApplicationQueryKey(uid, ids),
+    queryFn: () => fetchMembershipApplication(services, ids),
+  });
+}
+
 export function useMembershipApplication(
   ids: GymUserInput,
 ): UseQueryResult<MembershipApplication | null> {
-  const services = useServices();
-  return useQuery({
-    queryKey: getApplicationQueryKey(useUid(), ids),
-    queryFn: () => fetchMembershipApplication(services, ids),
-  });
+  const getApplicationOptions = useApplicationOptions();
+  return useQuery(getApplicationOptions(ids));
 }
 
 export function useRequestMembership(

@@ -3,7 +3,9 @@ import {
   skipToken,
   useInfiniteQuery,
   useQuery,
+  type QueryKey,
   type UseInfiniteQueryResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {
@@ -18,20 +20,32 @@ import { useBlockedUserIds } from '../moderation/useBlockedUserIds';
 
 // None of these is stored on the device, because a coach's access can end at any time.
 
-export const MEMBER_ACTIVITY_QUERY_KEY = ['memberActivity'];
+export function getMemberActivityQueryKey(userId: string): QueryKey {
+  return ['memberActivity', userId];
+}
 
 /** The rules refuse a blocked member's entries; they read as none, which does not reveal a block. */
-export function useMemberActivity(userId: string): UseQueryResult<MemberActivity | null> {
+export function useMemberActivityOptions(): (
+  userId: string,
+) => UseQueryOptions<MemberActivity | null> {
   const services = useServices();
   const uid = useUid();
-  const isBlocked = useBlockedUserIds().has(userId);
-  return useQuery({
-    queryKey: [...MEMBER_ACTIVITY_QUERY_KEY, uid, userId, isBlocked],
-    queryFn:
-      uid === null
-        ? skipToken
-        : () => (isBlocked ? null : fetchMemberActivity(services, userId, uid)),
-  });
+  const blockedUserIds = useBlockedUserIds();
+  return (userId) => {
+    const isBlocked = blockedUserIds.has(userId);
+    return {
+      queryKey: [...getMemberActivityQueryKey(userId), uid, isBlocked],
+      queryFn:
+        uid === null
+          ? skipToken
+          : () => (isBlocked ? null : fetchMemberActivity(services, userId, uid)),
+    };
+  };
+}
+
+export function useMemberActivity(userId: string): UseQueryResult<MemberActivity | null> {
+  const getActivityOptions = useMemberActivityOptions();
+  return useQuery(getActivityOptions(userId));
 }
 
 export function useSharedEntries(userId: string): UseInfiniteQueryResult<TrainingEntry[]> {

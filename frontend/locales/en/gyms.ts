@@ -186,6 +186,12 @@ export const gyms = {
     lastShared: 'Last workout {{date}}',
     nothingShared: 'No shared workouts',
     awaitsFeedback: 'Awaits feedback',
+    searchPlaceholder: 'Name or nickname',
+    noMatch: { title: 'No matching members', message: 'Try part of a real name or a nickname.' },
+    noneAwaiting: {
+      title: 'All caught up',
+      message: "You have answered every member's latest workout.",
+    },
     memberLog: "Member's log",
     noEntriesMessage: 'Entries that this member shares with coaches appear here.',
     notMember: "This person isn't a member of this gym.",

@@ -179,6 +179,12 @@ export const gyms = {
     lastShared: '최근 운동 {{date}}',
     nothingShared: '공유한 운동일지 없음',
     awaitsFeedback: '피드백 대기',
+    searchPlaceholder: '이름, 닉네임',
+    noMatch: { title: '찾는 관원이 없어요', message: '실명이나 닉네임의 일부로 찾아보세요.' },
+    noneAwaiting: {
+      title: '밀린 피드백이 없어요',
+      message: '관원들의 최근 운동에 모두 피드백을 남겼어요.',
+    },
     memberLog: '관원 운동일지',
     noEntriesMessage: '관원이 운동일지를 관장님께 공유하면 여기에 보여요.',
     notMember: '이 체육관의 관원이 아니에요.',

@@ -24,9 +24,14 @@ const PANELS = {
 export function CoachScreen({ gym }: { gym: Gym }): ReactElement {
   const { t } = useTranslation();
   const { isCompact } = useTheme();
-  const [segment, setSegment] = useState<keyof typeof PANELS>('requests');
+  const [chosenSegment, setSegment] = useState<keyof typeof PANELS>();
   const pendingCount = useMemberships(gym.id, 'pending').data?.length;
   const classCount = useClassSlots(gym.id).data?.length;
+  // Chosen once, so that deciding the last request does not switch the segment.
+  if (chosenSegment === undefined && pendingCount !== undefined) {
+    setSegment(pendingCount > 0 ? 'requests' : 'members');
+  }
+  const segment = chosenSegment ?? 'requests';
   const Panel = PANELS[segment];
   const options = [
     { value: 'requests', label: t('gyms.coach.requests'), count: pendingCount || undefined },

@@ -1,62 +1,78 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { Membership } from '@onetwo/domain/gyms/membership';
-import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../hooks/common/useFormat';
-import { useMemberNames } from '../../../hooks/gyms/useMemberNames';
+import { StyleSheet } from 'react-native';
+import { useMemberFilter } from '../../../hooks/gyms/useMemberFilter';
 import { useMemberships } from '../../../hooks/gyms/useMemberships';
-import { useMemberActivity } from '../../../hooks/gyms/useSharedEntries';
-import { Avatar } from '../../account/Avatar';
-import { Card } from '../../common/Card';
-import { Icon } from '../../common/Icon';
-import { Pill } from '../../common/Pill';
-import { QueryList } from '../../common/QueryList';
+import { getErrorMessage } from '../../../lib/errors';
+import { Chip } from '../../common/Chip';
+import { EmptyState } from '../../common/EmptyState';
+import { List } from '../../common/List';
+import { ListSkeleton } from '../../common/ListSkeleton';
+import { Notice } from '../../common/Notice';
+import { QueryView } from '../../common/QueryView';
+import { SearchField } from '../../common/SearchField';
 import { Column, Row } from '../../common/Stack';
-import { Text } from '../../common/Text';
-import { createStyles } from '../../theme/createStyles';
 import { spacing } from '../../theme/tokens';
+import { MemberCard } from './MemberCard';
 
-function MemberCard({ membership }: { membership: Membership }): ReactElement {
-  const { gymId, userId } = membership;
+function FilteredMemberList({ members }: { members: Membership[] }): ReactElement {
   const { t } = useTranslation();
-  const { formatShortDate } = useFormat();
-  const styles = useStyles();
-  const { name, nickname } = useMemberNames(membership);
-  const { data: activity, isError } = useMemberActivity(userId);
+  const [searchText, setSearchText] = useState('');
+  const [isAwaitingOnly, setIsAwaitingOnly] = useState(false);
+  const { matches, isLoading, error, retry } = useMemberFilter(members, {
+    searchText,
+    isAwaitingOnly,
+  });
+  const emptyKey = searchText.trim() === '' ? 'noneAwaiting' : 'noMatch';
 
-  function describeActivity(): string {
-    if (activity)
-      return t('gyms.coach.lastShared', { date: formatShortDate(activity.lastSharedDate) });
-    if (activity === null) return t('gyms.coach.nothingShared');
-    return isError ? t('gyms.coach.activityUnknown') : '…';
-  }
+  const header = (
+    <Column gap="sm" style={styles.header}>
+      <Row isWrapping style={styles.filters}>
+        <SearchField
+          value={searchText}
+          onChangeText={setSearchText}
+          placeholder={t('gyms.coach.searchPlaceholder')}
+          style={styles.search}
+        />
+        <Chip
+          size="small"
+          label={t('gyms.coach.awaitsFeedback')}
+          isSelected={isAwaitingOnly}
+          onPress={() => setIsAwaitingOnly(!isAwaitingOnly)}
+        />
+      </Row>
+      {error && (
+        <Notice
+          tone="danger"
+          message={getErrorMessage(error)}
+          action={{ label: t('common.actions.retry'), onPress: retry }}
+        />
+      )}
+    </Column>
+  );
+  const emptyState = isLoading ? (
+    <ListSkeleton rowCount={3} variant="row" hasGutter={false} />
+  ) : (
+    <EmptyState
+      icon={emptyKey === 'noMatch' ? 'search-off' : 'done-all'}
+      title={t(`gyms.coach.${emptyKey}.title`)}
+      message={t(`gyms.coach.${emptyKey}.message`)}
+    />
+  );
 
   return (
-    <Card style={styles.card} onPress={() => router.push(`/gyms/${gymId}/coach/members/${userId}`)}>
-      <Row gap="md">
-        <Avatar userId={userId} size={44} />
-        <Column gap="xxs" style={styles.details}>
-          <Row gap="sm">
-            <Text variant="subheading" numberOfLines={1} style={styles.name}>
-              {name}
-            </Text>
-            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.details}>
-              {nickname}
-            </Text>
-          </Row>
-          <Row gap="xs" justify="space-between" isWrapping>
-            <Text variant="bodySmall" color="textSecondary">
-              {describeActivity()}
-            </Text>
-            {activity?.isAwaitingFeedback && (
-              <Pill tone="warning" label={t('gyms.coach.awaitsFeedback')} />
-            )}
-          </Row>
-        </Column>
-        <Icon name="chevron-right" color="textSecondary" />
-      </Row>
-    </Card>
+    <List
+      hasGutter
+      hasSearchHeader
+      gap="sm"
+      data={matches}
+      keyExtractor={({ userId }) => userId}
+      renderItem={({ item }) => <MemberCard membership={item} />}
+      ListHeaderComponent={header}
+      ListEmptyComponent={error ? null : emptyState}
+    />
   );
 }
 
@@ -64,25 +80,26 @@ function MemberCard({ membership }: { membership: Membership }): ReactElement {
 export function MemberList({ gym }: { gym: Gym }): ReactElement {
   const { t } = useTranslation();
   const memberships = useMemberships(gym.id, 'verified');
-  const members = memberships.data?.filter(({ userId }) => !gym.coachIds.includes(userId));
-
+  const members = (memberships.data ?? []).filter(({ userId }) => !gym.coachIds.includes(userId));
   return (
-    <QueryList
-      query={{ ...memberships, data: members }}
-      gap="sm"
-      getKey={({ userId }) => userId}
-      renderCard={(membership) => <MemberCard membership={membership} />}
-      emptyState={{
-        icon: 'groups',
-        title: t('gyms.coach.noMembersTitle'),
-        message: t('gyms.coach.noMembersMessage'),
-      }}
-    />
+    <QueryView query={memberships} skeleton={<ListSkeleton rowCount={3} variant="card" />}>
+      {() =>
+        members.length > 0 ? (
+          <FilteredMemberList members={members} />
+        ) : (
+          <EmptyState
+            icon="groups"
+            title={t('gyms.coach.noMembersTitle')}
+            message={t('gyms.coach.noMembersMessage')}
+          />
+        )
+      }
+    </QueryView>
   );
 }
 
-const useStyles = createStyles(() => ({
-  card: { padding: spacing.md },
-  details: { flex: 1 },
-  name: { flexShrink: 1 },
-}));
+const styles = StyleSheet.create({
+  header: { paddingVertical: spacing.sm },
+  filters: { columnGap: spacing.sm },
+  search: { flexGrow: 1, flexBasis: 180 },
+});

@@ -37,7 +37,7 @@ function FeedbackCard({
       confirmLabel: t('common.actions.delete'),
       isDestructive: true,
     });
-    if (isConfirmed) deleteFeedback.mutate(feedback.id);
+    if (isConfirmed) deleteFeedback.mutate(feedback);
   }
 
   return (

@@ -1,0 +1,64 @@
+import type { Membership } from '@onetwo/domain/gyms/membership';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../../hooks/common/useFormat';
+import { useMemberNames } from '../../../hooks/gyms/useMemberNames';
+import { useMemberActivity } from '../../../hooks/gyms/useSharedEntries';
+import { Avatar } from '../../account/Avatar';
+import { Card } from '../../common/Card';
+import { Icon } from '../../common/Icon';
+import { Pill } from '../../common/Pill';
+import { Column, Row } from '../../common/Stack';
+import { Text } from '../../common/Text';
+import { createStyles } from '../../theme/createStyles';
+import { spacing } from '../../theme/tokens';
+
+export function MemberCard({ membership }: { membership: Membership }): ReactElement {
+  const { gymId, userId } = membership;
+  const { t } = useTranslation();
+  const { formatShortDate } = useFormat();
+  const styles = useStyles();
+  const { name, nickname } = useMemberNames(membership);
+  const { data: activity, isError } = useMemberActivity(userId);
+
+  function describeActivity(): string {
+    if (activity)
+      return t('gyms.coach.lastShared', { date: formatShortDate(activity.lastSharedDate) });
+    if (activity === null) return t('gyms.coach.nothingShared');
+    return isError ? t('gyms.coach.activityUnknown') : '…';
+  }
+
+  return (
+    <Card style={styles.card} onPress={() => router.push(`/gyms/${gymId}/coach/members/${userId}`)}>
+      <Row gap="md">
+        <Avatar userId={userId} size={44} />
+        <Column gap="xxs" style={styles.details}>
+          <Row gap="sm">
+            <Text variant="subheading" numberOfLines={1} style={styles.name}>
+              {name}
+            </Text>
+            <Text variant="caption" color="textSecondary" numberOfLines={1} style={styles.details}>
+              {nickname}
+            </Text>
+          </Row>
+          <Row gap="xs" justify="space-between" isWrapping>
+            <Text variant="bodySmall" color="textSecondary">
+              {describeActivity()}
+            </Text>
+            {activity?.isAwaitingFeedback && (
+              <Pill tone="warning" label={t('gyms.coach.awaitsFeedback')} />
+            )}
+          </Row>
+        </Column>
+        <Icon name="chevron-right" color="textSecondary" />
+      </Row>
+    </Card>
+  );
+}
+
+const useStyles = createStyles(() => ({
+  card: { padding: spacing.md },
+  details: { flex: 1 },
+  name: { flexShrink: 1 },
+}));
