@@ -104,6 +104,7 @@ export function seedTournaments(context: SeedContext): void {
       regClosesAt: getSeoulInstant(getDate(days[3]), '18:00'),
       startTime: '10:00',
       boutMinutes: 8,
+      registrationUrl: `https://example.com/${fields.id}`,
       weightClasses: WEIGHT_CLASSES,
       rings: fields.id === 'tournament-past' ? ['A'] : ['A', 'B'],
       status: 'scheduled',

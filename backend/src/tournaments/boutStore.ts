@@ -1,12 +1,8 @@
+import { hasRingDay } from '@onetwo/domain/tournaments/ringSchedule';
 import { isDeepStrictEqual } from 'node:util';
 import { AppError } from '@onetwo/domain/common/errors';
-import {
-  boutSchema,
-  MAX_BOUT_COUNT,
-  type Bout,
-  type RingDay,
-} from '@onetwo/domain/tournaments/bout';
-import { tournamentSchema, type Tournament } from '@onetwo/domain/tournaments/tournament';
+import { boutSchema, MAX_BOUT_COUNT, type Bout } from '@onetwo/domain/tournaments/bout';
+import { tournamentSchema } from '@onetwo/domain/tournaments/tournament';
 import {
   Timestamp,
   type CollectionReference,
@@ -37,13 +33,6 @@ export function requireBout(bouts: Bout[], boutId: string): Bout {
   const bout = bouts.find(({ id }) => id === boutId);
   if (!bout) throw new AppError('common.errors.notFound');
   return bout;
-}
-
-export function hasRingDay(
-  { rings, startDate, endDate }: Pick<Tournament, 'rings' | 'startDate' | 'endDate'>,
-  { date, ring }: RingDay,
-): boolean {
-  return rings.includes(ring) && date >= startDate && date <= endDate;
 }
 
 /** Writes the difference between two states of the same bouts. */

@@ -1,3 +1,4 @@
+import { hasRingDay } from '@onetwo/domain/tournaments/ringSchedule';
 import { isDeepStrictEqual } from 'node:util';
 import { addCalendarDays } from '@onetwo/domain/common/days';
 import { AppError } from '@onetwo/domain/common/errors';
@@ -11,7 +12,7 @@ import {
 import { Timestamp, type DocumentData } from 'firebase-admin/firestore';
 import type { BackendContext } from '../common/context';
 import { parseSnapshot } from '../common/documents';
-import { getBoutCollection, hasRingDay, readBouts, writeBoutChanges } from './boutStore';
+import { getBoutCollection, readBouts, writeBoutChanges } from './boutStore';
 
 export function serializeTournament({ id: _id, ...fields }: Tournament): DocumentData {
   return {

@@ -19,6 +19,7 @@ export function buildTournament(overrides: Partial<Tournament> = {}): Tournament
     endDate: '2099-05-17',
     startTime: '10:00',
     boutMinutes: 8,
+    registrationUrl: '',
     regOpensAt: Date.parse('2099-04-20T09:00:00+09:00'),
     regClosesAt: Date.parse('2099-05-10T18:00:00+09:00'),
     weightClasses: ['-65kg', '-70kg'],

@@ -17,6 +17,8 @@ import { countDaysBetween, TOURNAMENT_MAX_DAYS } from './tournament';
 export const TOURNAMENT_TEXT_MAX_LENGTH = 80;
 export const BOUT_MINUTES_RANGE = { min: 2, max: 60 };
 const MAX_ENTRANT_COUNT = 64;
+const URL_MAX_LENGTH = 500;
+const OPTIONAL_WEB_URL = /^(https?:\/\/\S+)?$/i;
 
 const requiredLabelSchema = createRequiredTextSchema(LABEL_MAX_LENGTH);
 const optionalLabelSchema = createOptionalTextSchema(LABEL_MAX_LENGTH);
@@ -35,6 +37,10 @@ export const tournamentFieldsSchema = z
     boutMinutes: z.int().min(BOUT_MINUTES_RANGE.min).max(BOUT_MINUTES_RANGE.max),
     regOpensAt: instantSchema,
     regClosesAt: instantSchema,
+    registrationUrl: createOptionalTextSchema(URL_MAX_LENGTH).regex(
+      OPTIONAL_WEB_URL,
+      'tournaments.errors.invalidUrl',
+    ),
     weightClasses: z
       .array(requiredLabelSchema)
       .max(60, 'common.errors.tooLong')

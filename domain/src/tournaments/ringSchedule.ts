@@ -12,6 +12,13 @@ const BREAK_FACTOR = 2.5;
 /** Results closer than this were entered together, after the fact. */
 const MIN_INTERVAL_MS = MINUTE_MS;
 
+export function hasRingDay(
+  { rings, startDate, endDate }: Pick<Tournament, 'rings' | 'startDate' | 'endDate'>,
+  { date, ring }: RingDay,
+): boolean {
+  return rings.includes(ring) && date >= startDate && date <= endDate;
+}
+
 /** Returns the bouts of one ring on one day, in order. */
 export function listRingBouts(bouts: Bout[], ringDay: RingDay): Bout[] {
   return bouts.filter((bout) => isSameRingDay(bout, ringDay)).sort(compareBouts);

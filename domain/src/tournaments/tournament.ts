@@ -18,6 +18,8 @@ export const tournamentSchema = z.object({
   boutMinutes: z.number().positive(),
   regOpensAt: instantSchema,
   regClosesAt: instantSchema,
+  /** The organiser's page that takes entries. Empty if there is none. */
+  registrationUrl: z.string(),
   weightClasses: z.array(z.string()),
   rings: z.array(z.string()),
   status: z.enum(['scheduled', 'cancelled']),

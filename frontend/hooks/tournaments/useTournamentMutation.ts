@@ -1,6 +1,8 @@
 import type { OperatorAction, OperatorInput } from '@onetwo/domain/tournaments/operatorInputs';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { callFunction } from '../../services/common/callFunction';
+import { useTranslation } from 'react-i18next';
+import { callTournamentFunction } from '../../services/tournaments/callTournamentFunction';
+import { showToast } from '../../store/toastStore';
 import { useServices } from '../common/useServices';
 import { TOURNAMENT_LISTS_QUERY_KEY } from './useTournaments';
 
@@ -8,11 +10,13 @@ import { TOURNAMENT_LISTS_QUERY_KEY } from './useTournaments';
 export function useTournamentMutation<Action extends OperatorAction>(
   action: Action,
 ): UseMutationResult<void, Error, OperatorInput<Action>> {
+  const { t } = useTranslation();
   const services = useServices();
   const queryClient = useQueryClient();
   return useMutation({
-    mutationFn: (input) => callFunction(services, `tournaments-${action}`, input),
+    mutationFn: (input) => callTournamentFunction(services, action, input),
     onSuccess: () => {
+      showToast('success', t(`tournaments.operator.done.${action as OperatorAction}`));
       if (action === 'saveTournament' || action === 'setCancelled') {
         void queryClient.invalidateQueries({ queryKey: TOURNAMENT_LISTS_QUERY_KEY });
       }

@@ -47,6 +47,8 @@ export const tournaments = {
     firstBout: 'First bout at {{time}}',
     regOpensAt: 'Registration opens',
     regClosesAt: 'Registration closes',
+    link: { open: 'Register with the organiser', upcoming: 'See the organiser’s page' },
+    noLink: 'To enter, ask your gym or the organiser.',
     alertHint:
       'Times are in Korea. Star the tournament to hear when registration opens, and a day before it closes.',
     weightClasses: 'Weight classes',
@@ -181,6 +183,17 @@ export const tournaments = {
     cancelTitle: 'Cancel this tournament?',
     cancelMessage: 'It is marked as cancelled and its alerts stop. Bouts and results are kept.',
     reinstate: 'Reinstate tournament',
+    done: {
+      saveTournament: 'Tournament saved.',
+      setCancelled: 'Tournament updated.',
+      addBout: 'Bout added.',
+      editBout: 'Bout saved.',
+      moveBout: 'Bout moved.',
+      deleteBout: 'Bout deleted.',
+      createBracket: 'Bracket added.',
+      importBouts: 'Bout sheet imported.',
+      recordResult: 'Result updated.',
+    },
   },
   form: {
     createTitle: 'New tournament',
@@ -197,6 +210,8 @@ export const tournaments = {
     startTime: 'First bout',
     startTimeHint: 'Boxers’ estimated times start from this.',
     boutMinutes: 'Minutes per bout',
+    registrationUrl: 'Registration link (optional)',
+    registrationUrlHint: 'The organiser’s page where boxers enter.',
     conflict:
       'Another operator has changed this. Loading the latest keeps the fields that you edited.',
     loadLatest: 'Load the latest',
@@ -277,8 +292,6 @@ export const tournaments = {
     confirmTitle_other: 'Remove {{count}} bouts and import?',
     confirmMessage: 'Only bouts that are off the sheet and have no result are removed.',
     submit: 'Import',
-    done_one: 'Imported {{count}} bout.',
-    done_other: 'Imported {{count}} bouts.',
   },
   sheetErrors: {
     unreadableEncoding:
@@ -330,6 +343,7 @@ export const tournaments = {
     invalidListItem: 'Each item needs 1 to 40 characters.',
     invalidOrder: 'Enter a whole number from 1 to 9999.',
     laterBoutHasResult: 'A later bout has just been given a result. Check it and try again.',
+    invalidUrl: 'Enter a link that starts with https://.',
     ringOrDateInUse: 'A ring or day that you removed still has bouts. Move them first.',
     sameMember: 'One member cannot be in both corners.',
     tooManyBouts: 'A tournament can have up to 2,000 bouts.',

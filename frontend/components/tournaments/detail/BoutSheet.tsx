@@ -12,6 +12,7 @@ import type { Viewer } from '@onetwo/domain/tournaments/viewer';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useBoutCountdown } from '../../../hooks/tournaments/useBoutCountdown';
 import { Button } from '../../common/Button';
 import { Notice } from '../../common/Notice';
 import { Sheet } from '../../common/Sheet';
@@ -20,7 +21,6 @@ import { Text } from '../../common/Text';
 import type { BoutIndex } from '../boutIndex';
 import { formatBoutTitle, formatSlot, formatTiedResult } from '../boutLabels';
 import { CornerCard } from '../bouts/CornerCard';
-import { useBoutCountdown } from './useBoutCountdown';
 
 interface BoutSheetProps {
   tournament: Tournament;

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useBoutCountdown, type CountdownProps } from '../../../hooks/tournaments/useBoutCountdown';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
 import { createStyles } from '../../theme/createStyles';
 import { GUTTER, spacing } from '../../theme/tokens';
 import { formatSlot } from '../boutLabels';
-import { useBoutCountdown, type CountdownProps } from './useBoutCountdown';
 
 /** Keeps the viewer's bout pinned to the top once its card has scrolled away. */
 export function OwnBoutBar({

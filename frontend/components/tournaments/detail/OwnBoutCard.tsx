@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useBoutCountdown } from '../../../hooks/tournaments/useBoutCountdown';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
@@ -14,7 +15,6 @@ import { useTheme } from '../../theme/useTheme';
 import type { BoutIndex } from '../boutIndex';
 import { formatBoutTitle, formatCornerName, formatSlot } from '../boutLabels';
 import { CornerTag } from '../bouts/CornerTag';
-import { useBoutCountdown } from './useBoutCountdown';
 
 /** The track shows this many bouts up to the viewer's, who is the last. */
 const TRACK_LENGTH = 10;

@@ -13,6 +13,7 @@ import { Text } from '../../common/Text';
 import { GUTTER, radius, spacing } from '../../theme/tokens';
 import { formatDateRange } from '../formatDateRange';
 import { StatusPill } from '../StatusPill';
+import { RegistrationLink } from './RegistrationLink';
 
 export function TournamentInfo({
   tournament,
@@ -57,6 +58,7 @@ export function TournamentInfo({
           subtitle={t('tournaments.info.regClosesAt')}
         />
       </ListGroup>
+      <RegistrationLink tournament={tournament} now={now} />
       <Text variant="caption" color="textSecondary">
         {t('tournaments.info.alertHint')}
       </Text>

@@ -1,12 +1,12 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { getSeoulDate } from '@onetwo/domain/common/calendar';
-import { CORNERS, type Bout, type Corner, type RingDay } from '@onetwo/domain/tournaments/bout';
-import { getDefaultRingDay } from '@onetwo/domain/tournaments/ringSchedule';
+import { CORNERS, type Bout, type Corner } from '@onetwo/domain/tournaments/bout';
+import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
 import { useNewDocumentId } from '../../../hooks/common/useNewDocumentId';
+import { useInitialRingDay } from '../../../hooks/tournaments/useInitialRingDay';
 import type { TournamentData } from '../../../hooks/tournaments/useTournament';
 import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { Card } from '../../common/Card';
@@ -36,9 +36,7 @@ function BoutForm({
   const addBout = useTournamentMutation('addBout');
   const editBout = useTournamentMutation('editBout');
   const [expectedRevision, setExpectedRevision] = useState(bout?.revision ?? 0);
-  const [ringDay, setRingDay] = useState<RingDay>(() =>
-    getDefaultRingDay(tournament, getSeoulDate(Date.now())),
-  );
+  const [ringDay, setRingDay] = useState(useInitialRingDay(tournament));
   const { control, formState, handleSubmit, reset } = useForm({
     resolver: zodResolver(boutFormSchema),
     defaultValues: getBoutFormValues(bout, newId),
@@ -122,18 +120,13 @@ function BoutForm({
   );
 }
 
-/** Adds a bout to the end of a ring, or edits the one that `boutId` names. */
-export function BoutFormScreen({
-  tournamentId,
-  boutId,
-}: {
-  tournamentId: string;
-  boutId?: string;
-}): ReactElement {
+/** Adds a bout to the end of a ring, or edits the one that the route's `boutId` names. */
+export function BoutFormScreen(): ReactElement {
   const { t } = useTranslation();
+  const { boutId } = useLocalSearchParams();
   const title = t(boutId ? 'tournaments.ringside.editBout' : 'tournaments.ringside.addBout');
   return (
-    <TournamentGate tournamentId={tournamentId} title={title}>
+    <TournamentGate title={title}>
       {(data) => {
         const bout = boutId ? data.bouts.find(({ id }) => id === boutId) : null;
         if (bout !== undefined) return <BoutForm {...data} bout={bout} />;

@@ -1,11 +1,9 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { getSeoulDate } from '@onetwo/domain/common/calendar';
-import type { Category, RingDay } from '@onetwo/domain/tournaments/bout';
+import type { Category } from '@onetwo/domain/tournaments/bout';
 import { getNextOrder } from '@onetwo/domain/tournaments/boutEdits';
 import { parseEntrantList } from '@onetwo/domain/tournaments/entrantList';
 import { createGymMatcher } from '@onetwo/domain/tournaments/gymMatching';
 import { bracketFieldsSchema } from '@onetwo/domain/tournaments/operatorInputs';
-import { getDefaultRingDay } from '@onetwo/domain/tournaments/ringSchedule';
 import { useState, type ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -13,6 +11,7 @@ import * as z from 'zod';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
 import { useNewDocumentId } from '../../../hooks/common/useNewDocumentId';
 import { useGymDirectory } from '../../../hooks/gyms/useGymDirectory';
+import { useInitialRingDay } from '../../../hooks/tournaments/useInitialRingDay';
 import type { TournamentData } from '../../../hooks/tournaments/useTournament';
 import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { FormScreen } from '../../common/FormScreen';
@@ -42,9 +41,7 @@ function BracketForm({ tournament, bouts }: TournamentData): ReactElement {
   const createBracket = useTournamentMutation('createBracket');
   const gymDirectory = useGymDirectory();
   const matchGym = createGymMatcher(gymDirectory.data ?? []);
-  const [ringDay, setRingDay] = useState<RingDay>(() =>
-    getDefaultRingDay(tournament, getSeoulDate(Date.now())),
-  );
+  const [ringDay, setRingDay] = useState(useInitialRingDay(tournament));
   const formSchema = z
     .custom<BracketFormValues>()
     .transform((values) => ({
@@ -113,10 +110,10 @@ function BracketForm({ tournament, bouts }: TournamentData): ReactElement {
   );
 }
 
-export function BracketFormScreen({ tournamentId }: { tournamentId: string }): ReactElement {
+export function BracketFormScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <TournamentGate tournamentId={tournamentId} title={t('tournaments.ringside.createBracket')}>
+    <TournamentGate title={t('tournaments.ringside.createBracket')}>
       {(data) => <BracketForm {...data} />}
     </TournamentGate>
   );

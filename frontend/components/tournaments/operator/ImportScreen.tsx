@@ -1,10 +1,7 @@
-import { getSeoulDate } from '@onetwo/domain/common/calendar';
-import type { RingDay } from '@onetwo/domain/tournaments/bout';
 import { createGymMatcher } from '@onetwo/domain/tournaments/gymMatching';
 import { createImportRows } from '@onetwo/domain/tournaments/importRows';
 import { parseBoutSheet } from '@onetwo/domain/tournaments/parseBoutSheet';
 import { planImport } from '@onetwo/domain/tournaments/planImport';
-import { getDefaultRingDay } from '@onetwo/domain/tournaments/ringSchedule';
 import type { SheetError } from '@onetwo/domain/tournaments/sheet/sheetError';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,11 +9,12 @@ import { StyleSheet } from 'react-native';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
 import { useServices } from '../../../hooks/common/useServices';
 import { useGymDirectory } from '../../../hooks/gyms/useGymDirectory';
+import { useInitialRingDay } from '../../../hooks/tournaments/useInitialRingDay';
 import type { TournamentData } from '../../../hooks/tournaments/useTournament';
 import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { pickSheetFile, type SheetFile } from '../../../services/tournaments/sheetFile';
 import { confirmAction } from '../../../store/dialogStore';
-import { showErrorToast, showToast } from '../../../store/toastStore';
+import { showErrorToast } from '../../../store/toastStore';
 import { FormScreen } from '../../common/FormScreen';
 import { ListRow } from '../../common/ListRow';
 import { Notice } from '../../common/Notice';
@@ -34,9 +32,7 @@ function ImportForm({ tournament, bouts }: TournamentData): ReactElement {
   const gymDirectory = useGymDirectory();
   const [pastedText, setPastedText] = useState('');
   const [file, setFile] = useState<SheetFile | null>(null);
-  const [defaults, setDefaults] = useState<RingDay>(() =>
-    getDefaultRingDay(tournament, getSeoulDate(Date.now())),
-  );
+  const [defaults, setDefaults] = useState(useInitialRingDay(tournament));
   const text = file?.text ?? pastedText;
   const hasInput = file !== null || text.trim() !== '';
   const { leave } = useDiscardGuard(hasInput);
@@ -57,11 +53,6 @@ function ImportForm({ tournament, bouts }: TournamentData): ReactElement {
     pickSheetFile(services).then((pickedFile) => pickedFile && setFile(pickedFile), showErrorToast);
   }
 
-  function finishImport(): void {
-    showToast('success', t('tournaments.import.done', { count: rows.length }));
-    leave();
-  }
-
   async function submitImport(): Promise<void> {
     const removedBoutIds = plan?.removedBouts.map(({ id }) => id) ?? [];
     const isConfirmed =
@@ -75,7 +66,7 @@ function ImportForm({ tournament, bouts }: TournamentData): ReactElement {
     if (isConfirmed)
       importBouts.mutate(
         { tournamentId: tournament.id, rows, removedBoutIds },
-        { onSuccess: finishImport },
+        { onSuccess: () => leave() },
       );
   }
 
@@ -144,10 +135,10 @@ function ImportForm({ tournament, bouts }: TournamentData): ReactElement {
   );
 }
 
-export function ImportScreen({ tournamentId }: { tournamentId: string }): ReactElement {
+export function ImportScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <TournamentGate tournamentId={tournamentId} title={t('tournaments.ringside.importSheet')}>
+    <TournamentGate title={t('tournaments.ringside.importSheet')}>
       {(data) => <ImportForm {...data} />}
     </TournamentGate>
   );

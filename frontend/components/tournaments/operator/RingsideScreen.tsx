@@ -7,6 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../../hooks/common/useNow';
 import type { TournamentData } from '../../../hooks/tournaments/useTournament';
+import { useTournamentMenus } from '../../../hooks/tournaments/useTournamentMenus';
 import { ANONYMOUS_VIEWER } from '../../../hooks/tournaments/useViewer';
 import { FloatingButton } from '../../common/FloatingButton';
 import { IconButton } from '../../common/IconButton';
@@ -23,7 +24,6 @@ import { RingDayChips } from '../bouts/RingDayChips';
 import { MoveBoutSheet } from './MoveBoutSheet';
 import { RingsideSheet } from './RingsideSheet';
 import { TournamentGate } from './TournamentGate';
-import { useTournamentMenus } from './useTournamentMenus';
 
 function Ringside({ tournament, bouts }: TournamentData): ReactElement {
   const { t } = useTranslation();
@@ -100,7 +100,7 @@ function Ringside({ tournament, bouts }: TournamentData): ReactElement {
           showsLabel={bouts.length === 0}
           icon="add"
           label={t('tournaments.ringside.add')}
-          onPress={showAddMenu}
+          onPress={() => showAddMenu(ringDay)}
         />
       }
     >
@@ -137,10 +137,10 @@ function Ringside({ tournament, bouts }: TournamentData): ReactElement {
 }
 
 /** The operator's screen of one tournament: its bouts, their results and every editor. */
-export function RingsideScreen({ tournamentId }: { tournamentId: string }): ReactElement {
+export function RingsideScreen(): ReactElement {
   const { t } = useTranslation();
   return (
-    <TournamentGate tournamentId={tournamentId} title={t('tournaments.operator.title')}>
+    <TournamentGate title={t('tournaments.operator.title')}>
       {(data) => <Ringside {...data} />}
     </TournamentGate>
   );

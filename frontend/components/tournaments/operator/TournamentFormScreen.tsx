@@ -5,7 +5,7 @@ import {
   TOURNAMENT_TEXT_MAX_LENGTH,
 } from '@onetwo/domain/tournaments/operatorInputs';
 import { countDaysBetween, type Tournament } from '@onetwo/domain/tournaments/tournament';
-import { router } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -105,6 +105,16 @@ function TournamentForm({ tournament }: { tournament: Tournament | null }): Reac
           )}
         />
       ))}
+      <FormTextField
+        control={control}
+        name="registrationUrl"
+        label={t('tournaments.form.registrationUrl')}
+        hint={t('tournaments.form.registrationUrlHint')}
+        placeholder="https://"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+      />
       {(['weightClasses', 'rings'] as const).map((name) => (
         <FormTextField
           key={name}
@@ -146,12 +156,13 @@ function TournamentForm({ tournament }: { tournament: Tournament | null }): Reac
   );
 }
 
-/** Creates a tournament, or edits the one that `tournamentId` names. */
-export function TournamentFormScreen({ tournamentId }: { tournamentId?: string }): ReactElement {
+/** Creates a tournament, or edits the one that the route's `tournamentId` names. */
+export function TournamentFormScreen(): ReactElement {
   const { t } = useTranslation();
+  const { tournamentId } = useLocalSearchParams();
   if (!tournamentId) return <TournamentForm tournament={null} />;
   return (
-    <TournamentGate tournamentId={tournamentId} title={t('tournaments.form.editTitle')}>
+    <TournamentGate title={t('tournaments.form.editTitle')}>
       {({ tournament }) => <TournamentForm tournament={tournament} />}
     </TournamentGate>
   );

@@ -1,3 +1,4 @@
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTournament, type TournamentData } from '../../../hooks/tournaments/useTournament';
 import { QueryView } from '../../common/QueryView';
@@ -6,18 +7,14 @@ import { StaffHeader } from '../../common/StaffHeader';
 import { TournamentSkeleton } from '../TournamentSkeleton';
 
 interface TournamentGateProps {
-  tournamentId: string;
   /** The header's title while there is no tournament to show. */
   title: string;
   children: (data: TournamentData) => ReactElement;
 }
 
-/** Renders an operator's screen once its tournament has loaded, and the reason until then. */
-export function TournamentGate({
-  tournamentId,
-  title,
-  children,
-}: TournamentGateProps): ReactElement {
+/** Renders an operator's screen once the route's tournament has loaded, and the reason until then. */
+export function TournamentGate({ title, children }: TournamentGateProps): ReactElement {
+  const { tournamentId } = useLocalSearchParams<{ tournamentId: string }>();
   const query = useTournament(tournamentId);
   if (query.data) return children(query.data);
   return (

@@ -44,6 +44,7 @@ export function getTournamentFormValues(tournament: Tournament | null): Tourname
     boutMinutes: 8,
     regOpensAt: getSeoulInstant(addCalendarDays(today, 1), '09:00'),
     regClosesAt: getSeoulInstant(addCalendarDays(today, 21), '18:00'),
+    registrationUrl: '',
     weightClasses: '',
     rings: 'A',
   };

@@ -1,8 +1,1 @@
-import { useLocalSearchParams } from 'expo-router';
-import type { ReactElement } from 'react';
-import { ImportScreen } from '../../../../../components/tournaments/operator/ImportScreen';
-
-export default function ImportRoute(): ReactElement {
-  const { tournamentId } = useLocalSearchParams<{ tournamentId: string }>();
-  return <ImportScreen tournamentId={tournamentId} />;
-}
+export { ImportScreen as default } from '../../../../../components/tournaments/operator/ImportScreen';

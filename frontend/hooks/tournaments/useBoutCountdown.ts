@@ -7,7 +7,7 @@ import {
 } from '@onetwo/domain/tournaments/ringSchedule';
 import type { Tournament } from '@onetwo/domain/tournaments/tournament';
 import { useTranslation } from 'react-i18next';
-import { useFormat } from '../../../hooks/common/useFormat';
+import { useFormat } from '../common/useFormat';
 
 export interface CountdownProps {
   tournament: Tournament;

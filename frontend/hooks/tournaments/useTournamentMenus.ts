@@ -1,18 +1,26 @@
+import type { RingDay } from '@onetwo/domain/tournaments/bout';
 import { getTournamentPath, type Tournament } from '@onetwo/domain/tournaments/tournament';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
-import { confirmAction, showActionSheet } from '../../../store/dialogStore';
+import { useTournamentMutation } from './useTournamentMutation';
+import { confirmAction, showActionSheet } from '../../store/dialogStore';
 
 interface TournamentMenus {
   showTournamentMenu: () => void;
-  showAddMenu: () => void;
+  /** The chosen form starts on `ringDay`. */
+  showAddMenu: (ringDay: RingDay) => void;
 }
 
 export function useTournamentMenus({ id: tournamentId, status }: Tournament): TournamentMenus {
   const { t } = useTranslation();
   const setCancelled = useTournamentMutation('setCancelled');
-  const basePath = `/operator/tournaments/${tournamentId}` as const;
+
+  function openForm(form: 'import' | 'bracket' | 'bout', { date, ring }: RingDay): void {
+    router.push({
+      pathname: `/operator/tournaments/[tournamentId]/${form}`,
+      params: { tournamentId, date, ring },
+    });
+  }
 
   async function cancelTournament(): Promise<void> {
     const isConfirmed = await confirmAction({
@@ -53,23 +61,23 @@ export function useTournamentMenus({ id: tournamentId, status }: Tournament): To
               },
         ],
       }),
-    showAddMenu: () =>
+    showAddMenu: (ringDay) =>
       showActionSheet({
         actions: [
           {
             icon: 'table-chart',
             label: t('tournaments.ringside.importSheet'),
-            onPress: () => router.push(`${basePath}/import`),
+            onPress: () => openForm('import', ringDay),
           },
           {
             icon: 'account-tree',
             label: t('tournaments.ringside.createBracket'),
-            onPress: () => router.push(`${basePath}/bracket`),
+            onPress: () => openForm('bracket', ringDay),
           },
           {
             icon: 'sports-mma',
             label: t('tournaments.ringside.addBout'),
-            onPress: () => router.push(`${basePath}/bout`),
+            onPress: () => openForm('bout', ringDay),
           },
         ],
       }),
