@@ -26,7 +26,9 @@ export default defineConfig({
     },
   },
   projects: [
-    { name: 'browser', testDir: 'tests/browser' },
+    // These change the seeded data, so they run one at a time.
+    { name: 'browser', testDir: 'tests/browser', workers: 1 },
+    { name: 'routes', testDir: 'tests/routes', fullyParallel: true },
     { name: 'screenshots', testDir: 'screenshots', testMatch: '*.scenes.ts', fullyParallel: true },
     { name: 'bench', testDir: 'bench', testMatch: '*.bench.ts', timeout: 600_000 },
   ],

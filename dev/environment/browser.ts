@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 
 const LOOPBACK_HOSTNAMES = ['localhost', '127.0.0.1'];
 
@@ -21,4 +21,9 @@ export async function setOffline(page: Page, isOffline: boolean): Promise<void> 
 
 export function pressButton(page: Page, name: string | RegExp): Promise<void> {
   return page.getByRole('button', { name, exact: true }).click();
+}
+
+/** Waits until no skeleton or spinner is on the screen. */
+export function waitForContent(page: Page): Promise<void> {
+  return expect(page.locator('[aria-busy=true]:visible')).toHaveCount(0);
 }

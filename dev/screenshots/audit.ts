@@ -1,3 +1,17 @@
+import type { Page } from '@playwright/test';
+
+/** Returns a list that grows with each error that the page logs or throws. */
+export function collectConsoleErrors(page: Page): string[] {
+  const errors: string[] = [];
+  page.on('pageerror', (error) => errors.push(error.message));
+  page.on('console', (message) => {
+    // Scenes fail requests on purpose, which the browser and Firestore log.
+    const isRequestFailure = /Failed to load resource|@firebase\/firestore/.test(message.text());
+    if (message.type() === 'error' && !isRequestFailure) errors.push(message.text());
+  });
+  return errors;
+}
+
 /** Runs in the page and describes each layout or accessibility fault of the visible screen. */
 export function auditPage(): string[] {
   const MIN_TARGET_SIZE = 43.5;
@@ -12,8 +26,12 @@ export function auditPage(): string[] {
     const { width, height, left, right } = element.getBoundingClientRect();
     const name = (element.getAttribute('aria-label') ?? element.textContent ?? '').slice(0, 40);
     const isLeafText = element.dir === 'auto' && name !== '';
+    const isControl = element.matches(CONTROLS);
 
-    if (element.matches(CONTROLS)) {
+    if (element.matches('div[tabindex="0"]:not([role])')) {
+      faults.add(`Control "${name}" has no role`);
+    }
+    if (isControl) {
       if (name.trim() === '') faults.add(`A ${element.role ?? element.tagName} has no label`);
       // Twelve weeks cannot be 44 points each. The sheet that a day opens has full-size arrows.
       const isGridDay = element.dataset.testid === 'grid-day';
@@ -28,12 +46,12 @@ export function auditPage(): string[] {
     ) {
       faults.add(`Text "${name}" is an untranslated key`);
     }
-    if (isLeafText && (right > window.innerWidth + 1 || left < -1)) {
+    if ((isLeafText || isControl) && (right > window.innerWidth + 1 || left < -1)) {
       let ancestor = element.parentElement;
       while (ancestor && !/auto|scroll/.test(getComputedStyle(ancestor).overflowX)) {
         ancestor = ancestor.parentElement;
       }
-      if (!ancestor) faults.add(`Text "${name}" overflows the screen`);
+      if (!ancestor) faults.add(`"${name}" overflows the screen`);
     }
   }
   return [...faults];

@@ -1,19 +1,6 @@
-import { expect, type Page } from '@playwright/test';
 import { setOffline } from '../environment/browser';
 import { defineScenes } from './defineScenes';
-
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).first().click();
-}
-
-async function waitForContent(page: Page): Promise<void> {
-  await expect(page.locator('[aria-busy=true]:visible')).toHaveCount(0);
-}
-
-async function waitForText(page: Page, text: string): Promise<void> {
-  await page.getByText(text).filter({ visible: true }).first().waitFor();
-  await waitForContent(page);
-}
+import { pressFirstButton, waitForText } from './steps';
 
 defineScenes('community', [
   { name: 'feed', login: 'member', path: '/' },
@@ -37,7 +24,7 @@ defineScenes('community', [
     login: 'member',
     path: '/',
     async prepare(page) {
-      await pressButton(page, '팔로잉');
+      await pressFirstButton(page, '팔로잉');
       await waitForText(page, '최신순');
     },
   },
@@ -46,7 +33,7 @@ defineScenes('community', [
     login: 'newcomer',
     path: '/',
     async prepare(page) {
-      await pressButton(page, '팔로잉');
+      await pressFirstButton(page, '팔로잉');
       await waitForText(page, '팔로우한 회원이 없어요');
     },
   },
@@ -72,7 +59,7 @@ defineScenes('community', [
     login: 'member',
     path: '/posts/post-forty',
     async prepare(page) {
-      await pressButton(page, '답글');
+      await pressFirstButton(page, '답글');
       await page.getByRole('textbox').pressSequentially('저도요 @');
       await page.getByRole('button', { name: '주말복서 언급하기' }).waitFor();
     },
@@ -85,9 +72,9 @@ defineScenes('community', [
     path: '/compose',
     async prepare(page) {
       await page.getByRole('textbox', { name: '유튜브' }).fill('youtube.com');
-      await pressButton(page, '투표 추가');
-      await pressButton(page, '항목 추가');
-      await pressButton(page, '올리기');
+      await pressFirstButton(page, '투표 추가');
+      await pressFirstButton(page, '항목 추가');
+      await pressFirstButton(page, '올리기');
       await waitForText(page, '올바르지 않은 영상 링크예요');
     },
   },

@@ -2,9 +2,9 @@ import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test, type Page } from '@playwright/test';
 import sharp from 'sharp';
-import { openApp } from '../environment/browser';
+import { openApp, waitForContent } from '../environment/browser';
 import { ROOT_DIRECTORY } from '../environment/paths';
-import { auditPage } from './audit';
+import { auditPage, collectConsoleErrors } from './audit';
 
 export interface Scene {
   name: string;
@@ -42,17 +42,6 @@ async function writeContactSheet(fileName: string, images: Buffer[]): Promise<vo
     .toFile(path.join(OUTPUT_DIRECTORY, fileName));
 }
 
-function collectConsoleErrors(page: Page): string[] {
-  const errors: string[] = [];
-  page.on('pageerror', (error) => errors.push(error.message));
-  page.on('console', (message) => {
-    // Scenes fail requests on purpose, which the browser and Firestore log.
-    const isRequestFailure = /Failed to load resource|@firebase\/firestore/.test(message.text());
-    if (message.type() === 'error' && !isRequestFailure) errors.push(message.text());
-  });
-  return errors;
-}
-
 /** Captures each scene in every variant into `screenshots/{area}-{name}.png`, and audits it. */
 export function defineScenes(area: string, scenes: Scene[]): void {
   for (const scene of scenes) {
@@ -61,7 +50,7 @@ export function defineScenes(area: string, scenes: Scene[]): void {
       await scene.arrange?.(page);
       await openApp(page, scene.login, scene.path);
       if (scene.prepare) await scene.prepare(page);
-      else await expect(page.locator('[aria-busy=true]:visible')).toHaveCount(0);
+      else await waitForContent(page);
       await page.waitForTimeout(ANIMATION_MS);
 
       const images: Buffer[] = [];

@@ -1,28 +1,26 @@
 import type { Page } from '@playwright/test';
 import { setOffline } from '../environment/browser';
 import { defineScenes } from './defineScenes';
+import { pressFirstButton, selectTab, waitForText } from './steps';
 
 const GYM_PATH = '/gyms/gym-gangnam';
 const COACH_PATH = `${GYM_PATH}/coach`;
 
-function pressButton(page: Page, name: string): Promise<void> {
-  return page.getByRole('button', { name }).first().click();
-}
-
 /** Opens a segment and waits for `expectedText` in it. */
 function openSegment(name: string, expectedText: string): (page: Page) => Promise<void> {
   return async (page) => {
-    await page.getByRole('tab', { name }).click();
-    await waitForText(expectedText)(page);
+    await selectTab(page, name);
+    await waitForText(page, expectedText);
   };
 }
 
-function waitForText(text: string): (page: Page) => Promise<void> {
-  return (page) => page.getByText(text).filter({ visible: true }).first().waitFor();
-}
-
 defineScenes('gyms', [
-  { name: 'directory', login: 'member', path: '/gyms', prepare: waitForText('내 체육관') },
+  {
+    name: 'directory',
+    login: 'member',
+    path: '/gyms',
+    prepare: (page) => waitForText(page, '내 체육관'),
+  },
   {
     name: 'directory-distance',
     login: 'guest',
@@ -32,7 +30,7 @@ defineScenes('gyms', [
       await page.context().setGeolocation({ latitude: 37.4979, longitude: 127.0276 });
     },
     async prepare(page) {
-      await pressButton(page, '거리순');
+      await pressFirstButton(page, '거리순');
       await page.getByText('610m').waitFor();
     },
   },
@@ -50,20 +48,25 @@ defineScenes('gyms', [
     name: 'detail-guest',
     login: 'guest',
     path: GYM_PATH,
-    prepare: waitForText('스파링 안전 수칙'),
+    prepare: (page) => waitForText(page, '스파링 안전 수칙'),
   },
   {
     name: 'detail-member',
     login: 'member',
     path: GYM_PATH,
     async prepare(page) {
-      await waitForText('사우스포민')(page);
+      await waitForText(page, '사우스포민');
       await page
         .getByText('시간표', { exact: true })
         .evaluate((heading) => heading.scrollIntoView());
     },
   },
-  { name: 'detail-pending', login: 'boxer-18', path: GYM_PATH, prepare: waitForText('신청 취소') },
+  {
+    name: 'detail-pending',
+    login: 'boxer-18',
+    path: GYM_PATH,
+    prepare: (page) => waitForText(page, '신청 취소'),
+  },
   {
     name: 'detail-empty-offline',
     login: 'newcomer',
@@ -79,20 +82,20 @@ defineScenes('gyms', [
     name: 'roster',
     login: 'member',
     path: `${GYM_PATH}/members`,
-    prepare: waitForText('사우스포민'),
+    prepare: (page) => waitForText(page, '사우스포민'),
   },
   { name: 'join', login: 'newcomer', path: `${GYM_PATH}/join` },
   {
     name: 'claim',
     login: 'newcomer',
     path: '/gyms/gym-jeju/claim',
-    prepare: (page) => pressButton(page, '인증 신청'),
+    prepare: (page) => pressFirstButton(page, '인증 신청'),
   },
   {
     name: 'request',
     login: 'member',
     path: '/gyms/request?name=강남 권투',
-    prepare: waitForText('강남복싱'),
+    prepare: (page) => waitForText(page, '강남복싱'),
   },
   { name: 'own-requests', login: 'member', path: '/gyms/requests' },
   {
@@ -124,13 +127,13 @@ defineScenes('gyms', [
     name: 'coach-class-editor',
     login: 'coach',
     path: `${COACH_PATH}/class`,
-    prepare: (page) => pressButton(page, '저장'),
+    prepare: (page) => pressFirstButton(page, '저장'),
   },
   {
     name: 'coach-member-log',
     login: 'coach',
     path: `${COACH_PATH}/members/boxerkim`,
-    prepare: waitForText('관장님 피드백'),
+    prepare: (page) => waitForText(page, '관장님 피드백'),
   },
   { name: 'coach-feedback', login: 'coach', path: '/gyms/feedback?entryId=entry-member-0' },
   { name: 'coach-forbidden', login: 'coach-mapo', path: COACH_PATH },
@@ -139,7 +142,7 @@ defineScenes('gyms', [
     name: 'operator-review',
     login: 'operator',
     path: '/operator/gyms/requests/request-seongsu',
-    prepare: waitForText('이름이 비슷한'),
+    prepare: (page) => waitForText(page, '이름이 비슷한'),
   },
   { name: 'operator-new-gym', login: 'operator', path: '/operator/gyms/new' },
   { name: 'operator-gym', login: 'operator', path: '/operator/gyms/gym-gangnam' },
@@ -147,7 +150,7 @@ defineScenes('gyms', [
     name: 'operator-applications',
     login: 'operator',
     path: '/operator/coaches',
-    prepare: waitForText('성수 훅앤잽'),
+    prepare: (page) => waitForText(page, '성수 훅앤잽'),
   },
   {
     name: 'operator-coaches',

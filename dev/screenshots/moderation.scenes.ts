@@ -1,15 +1,9 @@
 import type { Page } from '@playwright/test';
 import { defineScenes } from './defineScenes';
+import { openDialog } from './steps';
 
 const REPORT_PATH =
   '/report?targetType=post&targetId=reported-question&ownerId=boxer-22&revision=0';
-
-function pressButton(name: string | RegExp, resultRole: 'dialog' | 'alertdialog') {
-  return async (page: Page) => {
-    await page.getByRole('button', { name }).first().click();
-    await page.getByRole(resultRole).waitFor();
-  };
-}
 
 function scrollToText(text: string) {
   return (page: Page) => page.getByText(text).last().scrollIntoViewIfNeeded();
@@ -38,7 +32,7 @@ defineScenes('moderation', [
     name: 'settings-guest',
     login: 'guest',
     path: '/settings',
-    prepare: pressButton(/글자 크기/, 'dialog'),
+    prepare: (page) => openDialog(page, /글자 크기/),
   },
   { name: 'settings-suspended', login: 'reported-suspended', path: '/settings' },
   { name: 'notification-settings', login: 'member', path: '/settings/notifications' },
@@ -64,7 +58,7 @@ defineScenes('moderation', [
     name: 'reports-confirm',
     login: 'operator',
     path: '/operator/reports',
-    prepare: pressButton('복구', 'alertdialog'),
+    prepare: (page) => openDialog(page, '복구'),
   },
   { name: 'action-log', login: 'operator', path: '/operator/actions' },
   { name: 'suspensions', login: 'operator', path: '/operator/suspensions' },

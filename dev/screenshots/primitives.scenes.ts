@@ -1,22 +1,25 @@
-import type { Page } from '@playwright/test';
-import { defineScenes, type Scene } from './defineScenes';
-
-function openDialog(buttonName: RegExp): Scene['prepare'] {
-  return async (page: Page) => {
-    await page.getByRole('button', { name: buttonName }).first().click();
-    await page.getByRole('dialog').waitFor();
-  };
-}
+import { defineScenes } from './defineScenes';
+import { openDialog } from './steps';
 
 defineScenes('primitives', [
-  { name: 'date-picker', login: 'member', path: '/results/edit', prepare: openDialog(/경기 날짜/) },
+  {
+    name: 'date-picker',
+    login: 'member',
+    path: '/results/edit',
+    prepare: (page) => openDialog(page, /경기 날짜/),
+  },
   {
     name: 'time-picker',
     login: 'coach',
     path: '/gyms/gym-gangnam/coach/class',
-    prepare: openDialog(/시작/),
+    prepare: (page) => openDialog(page, /시작/),
   },
-  { name: 'action-sheet', login: 'member', path: '/compose', prepare: openDialog(/사진 추가/) },
+  {
+    name: 'action-sheet',
+    login: 'member',
+    path: '/compose',
+    prepare: (page) => openDialog(page, /사진 추가/),
+  },
   {
     name: 'photo-viewer',
     login: 'guest',

@@ -1,6 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import { setOffline } from '../environment/browser';
 import { defineScenes, type Scene } from './defineScenes';
+import { pressLastButton, selectTab } from './steps';
 
 const LIVE = '/tournaments/tournament-live';
 const RINGSIDE = `/operator${LIVE}`;
@@ -19,13 +20,8 @@ function createOperatorScene(name: string, path: string, prepare?: Scene['prepar
   return { name: `operator-${name}`, login: 'operator', path, prepare };
 }
 
-const openSegment = (page: Page, name: string): Promise<void> =>
-  page.getByRole('tab', { name, exact: true }).click();
-const clickButton = (page: Page, name: string | RegExp): Promise<void> =>
-  page.getByRole('button', { name }).last().click();
-
 async function searchBrackets(page: Page, query: string): Promise<void> {
-  await openSegment(page, '대진표');
+  await selectTab(page, '대진표');
   await page.getByRole('searchbox').fill(query);
 }
 
@@ -35,7 +31,7 @@ defineScenes('tournaments', [
     name: 'no-favorites',
     login: 'newcomer',
     path: '/tournaments',
-    prepare: (page) => clickButton(page, /^관심 대회$/),
+    prepare: (page) => pressLastButton(page, /^관심 대회$/),
   },
   createBoxerScene('bouts', LIVE),
   createBoxerScene('offline', LIVE, async (page) => {
@@ -44,12 +40,10 @@ defineScenes('tournaments', [
     await page.mouse.wheel(0, 520);
   }),
   createBoxerScene('brackets', LIVE, async (page) => {
-    await openSegment(page, '대진표');
+    await selectTab(page, '대진표');
     await page.mouse.wheel(0, 300);
   }),
-  createBoxerScene('finished', '/tournaments/tournament-past', (page) =>
-    openSegment(page, '대진표'),
-  ),
+  createBoxerScene('finished', '/tournaments/tournament-past', (page) => selectTab(page, '대진표')),
   createBoxerScene('details', '/tournaments/tournament-closing'),
   createBoxerScene('not-found', '/tournaments/unknown'),
   { name: 'guest', login: 'guest', path: LIVE },
@@ -69,23 +63,23 @@ defineScenes('tournaments', [
     name: 'claim',
     login: 'member',
     path: LIVE,
-    prepare: (page) => clickButton(page, /^A링 13경기/),
+    prepare: (page) => pressLastButton(page, /^A링 13경기/),
   },
   createOperatorScene('list', '/operator/tournaments'),
   createOperatorScene('form', '/operator/tournaments/edit?tournamentId=tournament-live'),
   createOperatorScene('ringside', RINGSIDE),
   createOperatorScene('result', RINGSIDE, async (page) => {
-    await clickButton(page, /^A링 12경기/);
-    await clickButton(page, /승리$/);
+    await pressLastButton(page, /^A링 12경기/);
+    await pressLastButton(page, /승리$/);
   }),
   createOperatorScene('move', RINGSIDE, async (page) => {
-    await clickButton(page, /^A링 12경기/);
-    await clickButton(page, '옮기기');
+    await pressLastButton(page, /^A링 12경기/);
+    await pressLastButton(page, '옮기기');
     await expect(page.getByRole('dialog')).toHaveCount(1);
   }),
   createOperatorScene('bout', RINGSIDE, async (page) => {
-    await clickButton(page, /^A링 12경기/);
-    await clickButton(page, '수정');
+    await pressLastButton(page, /^A링 12경기/);
+    await pressLastButton(page, '수정');
     await expect(page.getByLabel('선수 이름')).toHaveCount(2);
   }),
   createOperatorScene('new-bout', `${RINGSIDE}/bout`),

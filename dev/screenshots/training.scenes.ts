@@ -1,14 +1,7 @@
 import type { Page } from '@playwright/test';
 import { setOffline } from '../environment/browser';
 import { defineScenes, type Scene } from './defineScenes';
-
-function pressButton(page: Page, name: string | RegExp): Promise<void> {
-  return page.getByRole('button', { name, exact: true }).last().click();
-}
-
-function waitForText(text: string): (page: Page) => Promise<void> {
-  return (page) => page.getByText(text).first().waitFor();
-}
+import { pressLastButton, waitForText } from './steps';
 
 async function waitForEntries(page: Page): Promise<void> {
   await page
@@ -34,7 +27,7 @@ function createTimerScene(
     async prepare(page) {
       const startTime = Date.now();
       await page.clock.setFixedTime(startTime);
-      await pressButton(page, '체육관 기본 시작');
+      await pressLastButton(page, '체육관 기본 시작');
       await page.getByRole('timer').waitFor();
       await page.clock.setFixedTime(startTime + elapsedSec * 1000);
       await page.waitForTimeout(1200);
@@ -68,7 +61,7 @@ defineScenes('training', [
     login: 'newcomer',
     path: '/log',
     async prepare(page) {
-      await waitForText('아직 기록이 없어요')(page);
+      await waitForText(page, '아직 기록이 없어요');
       await scrollLog(page);
     },
   },
@@ -78,13 +71,13 @@ defineScenes('training', [
     login: 'newcomer',
     path: '/log',
     async prepare(page) {
-      await waitForText('아직 기록이 없어요')(page);
+      await waitForText(page, '아직 기록이 없어요');
       await setOffline(page, true);
-      await pressButton(page, '기록하기');
-      await pressButton(page, '저장');
-      await waitForText('오운완 카드')(page);
-      await pressButton(page, '닫기');
-      await waitForText('동기화 대기')(page);
+      await pressLastButton(page, '기록하기');
+      await pressLastButton(page, '저장');
+      await waitForText(page, '오운완 카드');
+      await pressLastButton(page, '닫기');
+      await waitForText(page, '동기화 대기');
       await scrollLog(page);
     },
   },
@@ -92,7 +85,7 @@ defineScenes('training', [
     name: 'entry',
     login: 'member',
     path: '/entries/entry-member-0',
-    prepare: waitForText('지난번'),
+    prepare: (page) => waitForText(page, '지난번'),
   },
   { name: 'entry-as-coach', login: 'coach', path: '/entries/entry-member-1' },
   { name: 'entry-not-shared', login: 'newcomer', path: '/entries/entry-member-1' },
@@ -102,9 +95,9 @@ defineScenes('training', [
     path: '/log',
     async prepare(page) {
       await waitForEntries(page);
-      await pressButton(page, '기록하기');
-      await pressButton(page, '지난 운동 그대로 불러오기');
-      await pressButton(page, '샌드백 라운드 늘리기');
+      await pressLastButton(page, '기록하기');
+      await pressLastButton(page, '지난 운동 그대로 불러오기');
+      await pressLastButton(page, '샌드백 라운드 늘리기');
     },
   },
   {
@@ -113,7 +106,7 @@ defineScenes('training', [
     path: '/entries/edit',
     async prepare(page) {
       await page.getByLabel('시간(분)').fill('700');
-      await pressButton(page, '저장');
+      await pressLastButton(page, '저장');
     },
   },
   {
@@ -121,7 +114,7 @@ defineScenes('training', [
     login: 'member',
     path: '/entries/edit',
     async prepare(page) {
-      await pressButton(page, '운동 추가');
+      await pressLastButton(page, '운동 추가');
       await page.getByRole('searchbox').fill('스');
     },
   },
@@ -129,7 +122,7 @@ defineScenes('training', [
     name: 'share',
     login: 'member',
     path: '/entries/share?entryId=entry-member-1',
-    prepare: waitForText('MINUTES'),
+    prepare: (page) => waitForText(page, 'MINUTES'),
   },
   {
     name: 'share-story',
@@ -144,26 +137,31 @@ defineScenes('training', [
     name: 'share-photo',
     login: 'member',
     path: '/entries/share?entryId=entry-member-0',
-    prepare: waitForText('MINUTES'),
+    prepare: (page) => waitForText(page, 'MINUTES'),
   },
   {
     name: 'badge',
     login: 'member',
     path: '/entries/share?entryId=entry-member-1&badges=streak7',
     async prepare(page) {
-      await waitForText('새 배지')(page);
+      await waitForText(page, '새 배지');
       await page.waitForTimeout(800);
     },
   },
-  { name: 'routines', login: 'member', path: '/routines', prepare: waitForText('출근 전') },
+  {
+    name: 'routines',
+    login: 'member',
+    path: '/routines',
+    prepare: (page) => waitForText(page, '출근 전'),
+  },
   { name: 'routine-builder', login: 'member', path: '/routines/edit?copyOf=bagAndPads' },
   createTimerScene('timer-preparation', 3),
   createTimerScene('timer-work', 10 + 6 * 210 + 52),
   createTimerScene('timer-warning', 10 + 3 * 210 + 173),
   createTimerScene('timer-rest', 10 + 2 * 210 + 188),
-  createTimerScene('timer-stop', 500, (page) => pressButton(page, '끝내기')),
+  createTimerScene('timer-stop', 500, (page) => pressLastButton(page, '끝내기')),
   createTimerScene('timer-interrupted', 500, async (page) => {
     await page.reload();
-    await waitForText('앱이 종료되어')(page);
+    await waitForText(page, '앱이 종료되어');
   }),
 ]);

@@ -2,6 +2,7 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { DEV_DIRECTORY, ROOT_DIRECTORY } from '../../environment/paths';
 import { defineScenes } from '../../screenshots/defineScenes';
+import { VISITS } from '../routes/visits';
 
 jest.mock('@playwright/test', () => ({}));
 jest.mock('../../screenshots/defineScenes', () => ({ defineScenes: jest.fn() }));
@@ -17,13 +18,13 @@ function listRoutes(): string[] {
     .map((filePath) => filePath.replace(/\/\(\w+\)|(\/index)?\.tsx$/g, '') || '/');
 }
 
-function listScenePathnames(): string[] {
+function listScenePaths(): string[] {
   const directory = path.join(DEV_DIRECTORY, 'screenshots');
   const fileNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.scenes.ts'));
   for (const fileName of fileNames) jest.requireActual(path.join(directory, fileName));
   return jest
     .mocked(defineScenes)
-    .mock.calls.flatMap(([, scenes]) => scenes.map((scene) => scene.path.split('?')[0]));
+    .mock.calls.flatMap(([, scenes]) => scenes.map((scene) => scene.path));
 }
 
 /** As in the router, a static route takes precedence over a dynamic one. */
@@ -34,11 +35,16 @@ function resolveRoute(pathname: string, routes: string[]): string | undefined {
   );
 }
 
-it('has a screenshot scene for every route', () => {
+function listUncoveredRoutes(paths: string[]): string[] {
   const routes = listRoutes();
-  const coveredRoutes = listScenePathnames().map((pathname) => resolveRoute(pathname, routes));
+  const coveredRoutes = paths.map((url) => resolveRoute(url.split('?')[0]!, routes));
+  return routes.filter((route) => !coveredRoutes.includes(route)).sort();
+}
 
-  const uncoveredRoutes = routes.filter((route) => !coveredRoutes.includes(route));
+it('has a screenshot scene for every route', () => {
+  expect(listUncoveredRoutes(listScenePaths())).toEqual(INDIRECT_ROUTES);
+});
 
-  expect(uncoveredRoutes.sort()).toEqual(INDIRECT_ROUTES);
+it('visits every route in the browser audit', () => {
+  expect(listUncoveredRoutes(VISITS.map((visit) => visit.path))).toEqual([]);
 });
