@@ -40,11 +40,11 @@ function createAppProject(platform) {
   };
 }
 
-function createFlowProject(platform) {
+function createFlowProject(platform, extensions) {
   return {
     ...createAppProject(platform),
     displayName: `flows-${platform}`,
-    testMatch: ['<rootDir>/dev/tests/flows/**/*.test.{ts,tsx}'],
+    testMatch: [`<rootDir>/dev/tests/flows/**/*.test.${extensions}`],
     setupFilesAfterEnv: ['<rootDir>/dev/tests/support/flowSetup.ts'],
   };
 }
@@ -73,7 +73,8 @@ export default {
       testMatch: ['<rootDir>/dev/tests/functions/**/*.test.ts'],
     },
     { ...nodeProject, displayName: 'build', testMatch: ['<rootDir>/dev/tests/build/**/*.test.ts'] },
-    createFlowProject('ios'),
-    createFlowProject('android'),
+    createFlowProject('ios', '{ts,tsx}'),
+    // A .ts flow renders no screen, and the services that it calls are the same on both platforms.
+    createFlowProject('android', 'tsx'),
   ],
 };

@@ -1,3 +1,4 @@
+import { FUNCTIONS_REGION } from '@onetwo/domain/common/functions';
 import { getLoopbackUrl, PROJECT_ID } from './ports';
 
 async function sendEmulatorRequest(method: string, url: string): Promise<void> {
@@ -18,6 +19,14 @@ export function clearAuth(projectId: string = PROJECT_ID): Promise<void> {
   return sendEmulatorRequest(
     'DELETE',
     `${getLoopbackUrl('auth')}/emulator/v1/projects/${projectId}/accounts`,
+  );
+}
+
+/** Functions run one at a time and in order, so this response follows every queued trigger. */
+export function waitForQueuedFunctions(): Promise<void> {
+  return sendEmulatorRequest(
+    'GET',
+    `${getLoopbackUrl('functions')}/${PROJECT_ID}/${FUNCTIONS_REGION}/ping`,
   );
 }
 

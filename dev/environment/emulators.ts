@@ -7,12 +7,11 @@ import { startMediaServer } from '../fakes/mediaServer';
 import { registerCleanup } from './command';
 import { watchFunctionsBundle } from './functionsBundle';
 import { getRuntimeDirectory } from './paths';
-import { getPorts, PROJECT_ID } from './ports';
+import { getPortOffset, getPorts, PROJECT_ID, type Ports } from './ports';
 import { requireEmulatorTools, requireFreePorts, SetupError } from './prerequisites';
 import { RULES_PATH } from './rules';
 
-function writeFirebaseConfig(directory: string, host: string): void {
-  const ports = getPorts();
+function writeFirebaseConfig(directory: string, host: string, ports: Ports): void {
   const config = {
     firestore: { rules: RULES_PATH },
     functions: { source: 'functions' },
@@ -31,7 +30,7 @@ function writeFirebaseConfig(directory: string, host: string): void {
   writeFileSync(path.join(directory, 'firebase.json'), JSON.stringify(config));
 }
 
-async function startFirebaseCli(directory: string): Promise<void> {
+async function startFirebaseCli(directory: string, ports: Ports): Promise<void> {
   const logPath = path.join(directory, 'emulators.log');
   const cli = spawn(
     'firebase',
@@ -40,7 +39,7 @@ async function startFirebaseCli(directory: string): Promise<void> {
       '--only=auth,firestore,functions',
       `--project=${PROJECT_ID}`,
       // Runs every Function in one process, instead of starting a process for each.
-      `--inspect-functions=${getPorts().inspector}`,
+      `--inspect-functions=${ports.inspector}`,
     ],
     {
       cwd: directory,
@@ -73,18 +72,25 @@ async function startFirebaseCli(directory: string): Promise<void> {
   });
 }
 
+interface EmulatorOptions {
+  /** Relative to `dev/`. */
+  functionsEntryPath?: string;
+  portOffset?: number;
+}
+
 /** Starts the Firebase emulators and the media server on `host`, until the command ends. */
 export async function startEmulators(
   host: string,
-  functionsEntryPath = 'functions/index.ts',
+  { functionsEntryPath = 'functions/index.ts', portOffset = getPortOffset() }: EmulatorOptions = {},
 ): Promise<void> {
+  const ports = getPorts(portOffset);
   requireEmulatorTools();
-  await requireFreePorts(host);
-  const directory = getRuntimeDirectory();
+  await requireFreePorts(host, ports);
+  const directory = getRuntimeDirectory(portOffset);
   registerCleanup(
-    await watchFunctionsBundle(functionsEntryPath, path.join(directory, 'functions')),
+    await watchFunctionsBundle(functionsEntryPath, path.join(directory, 'functions'), portOffset),
   );
-  writeFirebaseConfig(directory, host);
-  await startMediaServer(host, getPorts().media);
-  await startFirebaseCli(directory);
+  writeFirebaseConfig(directory, host, ports);
+  await startMediaServer(host, ports.media);
+  await startFirebaseCli(directory, ports);
 }

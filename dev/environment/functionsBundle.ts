@@ -2,12 +2,12 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { context } from 'esbuild';
 import { DEV_DIRECTORY } from './paths';
-import { getPortOffset } from './ports';
 
 /** Bundles `entryPath`, relative to `dev/`, and again on each change until it is disposed. */
 export async function watchFunctionsBundle(
   entryPath: string,
   outputDirectory: string,
+  portOffset: number,
 ): Promise<() => Promise<void>> {
   await mkdir(outputDirectory, { recursive: true });
   const manifest = {
@@ -25,7 +25,7 @@ export async function watchFunctionsBundle(
     external: ['firebase-admin', 'firebase-functions'],
     logLevel: 'error',
     // The CLI loads the bundle in processes that do not inherit this one's environment.
-    define: { 'process.env.ONETWO_PORT_OFFSET': JSON.stringify(String(getPortOffset())) },
+    define: { 'process.env.ONETWO_PORT_OFFSET': JSON.stringify(String(portOffset)) },
     banner: { js: "process.env.METADATA_SERVER_DETECTION = 'none';" },
   });
   await bundler.rebuild();

@@ -5,6 +5,6 @@ export const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
 export const DEV_DIRECTORY = path.join(ROOT_DIRECTORY, 'dev');
 
 /** Returns the ignored directory that holds the generated configuration, bundles and logs. */
-export function getRuntimeDirectory(): string {
-  return path.join(DEV_DIRECTORY, '.runtime', String(getPortOffset()));
+export function getRuntimeDirectory(portOffset: number = getPortOffset()): string {
+  return path.join(DEV_DIRECTORY, '.runtime', String(portOffset));
 }

@@ -19,9 +19,17 @@ const DEFAULT_PORTS = {
 
 export type Ports = typeof DEFAULT_PORTS;
 
-/** `ONETWO_PORT_OFFSET` moves every port, so that two checkouts can run side by side. */
+/** The distance between the ports of two sets of emulators. */
+export const PORT_STEP = 20;
+
+/**
+ * `ONETWO_PORT_OFFSET` moves every port, so that two checkouts can run side by side. `npm test`
+ * also sets `ONETWO_WORKER_PORT_STEP`, which gives each Jest worker emulators of its own.
+ */
 export function getPortOffset(): number {
-  return Number(process.env.ONETWO_PORT_OFFSET ?? 0);
+  const workerIndex = Number(process.env.JEST_WORKER_ID ?? 1) - 1;
+  const workerStep = Number(process.env.ONETWO_WORKER_PORT_STEP ?? 0);
+  return Number(process.env.ONETWO_PORT_OFFSET ?? 0) + workerIndex * workerStep;
 }
 
 export function getPorts(offset: number = getPortOffset()): Ports {
@@ -40,5 +48,5 @@ export function getLoopbackUrl(portName: keyof Ports): string {
 
 /** Moves this process and its children off the ports of `npm run dev`, which may be running. */
 export function selectTestPorts(): void {
-  process.env.ONETWO_PORT_OFFSET = String(getPortOffset() + 20);
+  process.env.ONETWO_PORT_OFFSET = String(getPortOffset() + PORT_STEP);
 }

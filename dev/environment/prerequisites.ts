@@ -1,6 +1,6 @@
 import { createServer } from 'node:net';
 import which from 'which';
-import { getPorts } from './ports';
+import type { Ports } from './ports';
 
 /** A problem with the machine, which a command reports in one line. */
 export class SetupError extends Error {}
@@ -35,8 +35,8 @@ function isPortFree(port: number, host: string): Promise<boolean> {
   });
 }
 
-export async function requireFreePorts(host: string): Promise<void> {
-  for (const [name, port] of Object.entries(getPorts())) {
+export async function requireFreePorts(host: string, ports: Ports): Promise<void> {
+  for (const [name, port] of Object.entries(ports)) {
     if (!(await isPortFree(port, host))) {
       throw new SetupError(
         `Port ${port} (${name}) is busy. Free it, or set ONETWO_PORT_OFFSET=100 to move all ports.`,

@@ -1,4 +1,10 @@
 import { createFunctions } from '@onetwo/backend/createFunctions';
+import { FUNCTIONS_REGION } from '@onetwo/domain/common/functions';
+import { onRequest } from 'firebase-functions/https';
 import { createEmulatorContext } from './context';
 
-module.exports = createFunctions(createEmulatorContext());
+module.exports = {
+  ...createFunctions(createEmulatorContext()),
+  // Called by waitForQueuedFunctions.
+  ping: onRequest({ region: FUNCTIONS_REGION }, (_request, response) => void response.end()),
+};
