@@ -1,7 +1,7 @@
 import { expect, test, type Page } from '@playwright/test';
 import { openApp } from '../../environment/browser';
 import { runWithoutTriggers } from '../../environment/emulatorApi';
-import { createEmulatorContext } from '../../functions/context';
+import { writeDocuments } from '../support/admin';
 import { createMessageDocuments } from '../support/messages';
 
 async function sendText(page: Page, text: string) {
@@ -28,14 +28,8 @@ test('two members hold a live conversation', async ({ page: sender, browser }) =
 });
 
 test('a long conversation opens at its end and loads history on scroll', async ({ page }) => {
-  const { firestore } = createEmulatorContext();
-  const batch = firestore.batch();
-  for (const [path, message] of Object.entries(
-    createMessageDocuments('boxer-22_boxer-23', 'boxer-22', 100),
-  )) {
-    batch.set(firestore.doc(path), message);
-  }
-  await runWithoutTriggers(async () => void (await batch.commit()));
+  const messages = createMessageDocuments('boxer-22_boxer-23', 'boxer-22', 100);
+  await runWithoutTriggers(() => writeDocuments(messages));
 
   await openApp(page, 'boxer-23', '/messages/boxer-22');
   await expect(page.getByText('Message 100')).toBeInViewport();

@@ -1,7 +1,12 @@
+import { getSeoulInstant } from '@onetwo/domain/common/calendar';
 import { expect, test } from '@playwright/test';
 import { openApp } from '../../environment/browser';
+import { readDocument } from '../support/admin';
 
 test('the pinned bout stays in view while the list scrolls', async ({ page }) => {
+  // The bout is on the day of seeding, which may have ended in Seoul since.
+  const { startDate } = (await readDocument('tournaments/tournament-live'))!;
+  await page.clock.install({ time: getSeoulInstant(startDate, '12:00') });
   await openApp(page, 'boxerkim', '/tournaments/tournament-live');
   await page.getByTestId('my-bout-card').hover();
   await page.mouse.wheel(0, 700);

@@ -1,4 +1,5 @@
 import 'react-native-gesture-handler/jestSetup';
+import './closeFetchConnections';
 
 // Firestore's React Native build talks over XMLHttpRequest, which Node lacks.
 globalThis.XMLHttpRequest = class extends require('xhr2') {
@@ -10,14 +11,6 @@ globalThis.XMLHttpRequest = class extends require('xhr2') {
     super.send(body || null);
   }
 } as never;
-
-// Node's fetch reuses idle sockets too, for Auth and the callables.
-const nodeFetch = globalThis.fetch;
-globalThis.fetch = (input, init) => {
-  const request = new Request(input, init);
-  request.headers.set('Connection', 'close');
-  return nodeFetch(request);
-};
 
 jest.mock('zustand', () => require('./stores').createResettableZustand());
 

@@ -1,18 +1,11 @@
 import { initializeTestEnvironment, type RulesTestEnvironment } from '@firebase/rules-unit-testing';
 import { initializeApp } from 'firebase/app';
-import {
-  connectFirestoreEmulator,
-  doc,
-  getFirestore,
-  setLogLevel,
-  terminate,
-  writeBatch,
-  type DocumentData,
-  type Firestore,
-} from 'firebase/firestore';
+import { FieldValue, setLogLevel, type DocumentData, type Firestore } from 'firebase/firestore';
+import * as lite from 'firebase/firestore/lite';
 import { getPorts, LOOPBACK_HOST } from '../../environment/ports';
 import { readRules } from '../../environment/rules';
 import { createMemberDocuments, type MemberOptions } from '../../seed/memberDocuments';
+import './closeFetchConnections';
 
 /** The members that exist in every rules test. A role's name is also its uid. */
 const MEMBERS = {
@@ -34,7 +27,8 @@ export const ALL_ROLES = ['guest', 'unregistered', ...Object.keys(MEMBERS)] as T
 export const MEMBER_ROLES = Object.keys(MEMBERS) as TestRole[];
 
 let environment: RulesTestEnvironment;
-let adminFirestore: Firestore;
+/** The full SDK would apply each seeded write to its cache, which takes most of a test's time. */
+let adminFirestore: lite.Firestore;
 const clients = new Map<string, Firestore>();
 
 /** Returns a client that is signed in as `uid`, or signed out for `guest`. */
@@ -49,16 +43,28 @@ export function getFirestoreAs(uid: TestRole | (string & {})): Firestore {
   return clients.get(uid)!;
 }
 
+/** The Lite build refuses the full SDK's `serverTimestamp()`, the one sentinel that tests seed. */
+function convertSentinels(data: DocumentData): DocumentData {
+  return Object.fromEntries(
+    Object.entries(data).map(([field, value]) => [
+      field,
+      value instanceof FieldValue ? lite.serverTimestamp() : value,
+    ]),
+  );
+}
+
 /** Writes documents by path, bypassing the rules. */
 export async function seedDocuments(documents: Record<string, DocumentData>) {
-  const batch = writeBatch(adminFirestore);
-  for (const [path, data] of Object.entries(documents)) batch.set(doc(adminFirestore, path), data);
+  const batch = lite.writeBatch(adminFirestore);
+  for (const [path, data] of Object.entries(documents)) {
+    batch.set(lite.doc(adminFirestore, path), convertSentinels(data));
+  }
   await batch.commit();
 }
 
 export async function deleteDocuments(paths: string[]) {
-  const batch = writeBatch(adminFirestore);
-  for (const path of paths) batch.delete(doc(adminFirestore, path));
+  const batch = lite.writeBatch(adminFirestore);
+  for (const path of paths) batch.delete(lite.doc(adminFirestore, path));
   await batch.commit();
 }
 
@@ -111,8 +117,8 @@ beforeAll(async () => {
     projectId,
     firestore: { host: LOOPBACK_HOST, port, rules: readRules() },
   });
-  adminFirestore = getFirestore(initializeApp({ projectId }, 'admin'));
-  connectFirestoreEmulator(adminFirestore, LOOPBACK_HOST, port, { mockUserToken: 'owner' });
+  adminFirestore = lite.getFirestore(initializeApp({ projectId }, 'admin'));
+  lite.connectFirestoreEmulator(adminFirestore, LOOPBACK_HOST, port, { mockUserToken: 'owner' });
 });
 
 beforeEach(async () => {
@@ -120,4 +126,4 @@ beforeEach(async () => {
   await seedDocuments(createBaseDocuments());
 });
 
-afterAll(() => Promise.all([environment.cleanup(), terminate(adminFirestore)]));
+afterAll(() => environment.cleanup());

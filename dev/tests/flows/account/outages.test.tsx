@@ -7,8 +7,7 @@ import { createMember, writeDocuments } from '../../support/admin';
 import { launchApp } from '../../support/app';
 import { createPostDocument } from '../../support/community';
 import { createDevice, stopServices } from '../../support/device';
-import { confirmDialog } from '../../support/moderationScreens';
-import { pressButton } from '../../support/screenActions';
+import { confirmDialog, pressButton } from '../../support/screenActions';
 import { corruptPages } from '../../support/sqlDriver';
 import { createEntry, readServerNotes } from '../../support/training';
 

@@ -7,16 +7,12 @@ import { createFakeGrant } from '../../../fakes/providerGrant';
 import { createMember, readCollection } from '../../support/admin';
 import { launchApp } from '../../support/app';
 import { createDevice } from '../../support/device';
-import { pressButton } from '../../support/screenActions';
+import { confirmDialog, pressButton, typeText } from '../../support/screenActions';
 
 function createConsentingDevice(provider: Provider) {
   const device = createDevice();
   device.providerAuthorizer.authorize.mockResolvedValue(createFakeGrant(provider, 'subject'));
   return device;
-}
-
-async function typeText(label: string, text: string) {
-  fireEvent.changeText(await screen.findByLabelText(label), text);
 }
 
 /** Starts a write as a guest, and returns the action that should run after sign-in. */
@@ -107,8 +103,7 @@ it('signs out from the My tab after a confirmation', async () => {
   const { services } = await launchApp({ login: 'southpaw', url: '/my' });
 
   await pressButton('Sign out');
-  await screen.findByText('Sign out?');
-  fireEvent.press(screen.getAllByRole('button', { name: 'Sign out' }).at(-1)!);
+  await confirmDialog('Sign out?', 'Sign out');
 
   await screen.findByText('Signed out.');
   expect(services.auth.currentUser).toBeNull();

@@ -10,7 +10,7 @@ import {
 import { createMember, readCollection, readDocument, writeDocuments } from '../../support/admin';
 import { launchApp } from '../../support/app';
 import { createDevice } from '../../support/device';
-import { confirmDialog, pressButton } from '../../support/moderationScreens';
+import { confirmDialog, pressButton, pressLastButton } from '../../support/screenActions';
 
 const POST = createTarget('post', 'reported', 'author');
 const REPORTED_TITLE = 'Cheap gloves, pay first';
@@ -40,10 +40,10 @@ it('acceptance 4: three reports hide a post from others, and its author sees the
   await reportAs('first');
   await reportAs('second');
   const reporterApp = await launchApp({ login: 'third', url: '/posts/reported' });
-  await pressButton('More');
-  await pressButton('Report');
+  await pressLastButton('More');
+  await pressLastButton('Report');
   fireEvent.press(await screen.findByRole('radio', { name: 'Spam or advertising' }));
-  await pressButton('Report');
+  await pressLastButton('Report');
   await screen.findByText('Report sent.');
   await waitForPostStatus('auto_hidden');
   await reporterApp.killApp();
@@ -101,8 +101,8 @@ it('shows an operator the overdue report as it was, and restores the post', asyn
 it('hides a blocked author at once, also after a launch without a network', async () => {
   const { device, killApp } = await launchApp({ login: 'first' });
   fireEvent.press(await screen.findByText(REPORTED_TITLE));
-  await pressButton('More');
-  await pressButton('Block');
+  await pressLastButton('More');
+  await pressLastButton('Block');
   await confirmDialog('Block this member?', 'Block');
   await screen.findByText(/^Blocked\./);
   await screen.findByText(CONTROL_TITLE);

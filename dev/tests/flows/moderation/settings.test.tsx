@@ -4,7 +4,7 @@ import { createPost } from '../../../seed/moderationDocuments';
 import { createMember, readCollection, readDocument, writeDocuments } from '../../support/admin';
 import { launchApp } from '../../support/app';
 import { createDevice } from '../../support/device';
-import { confirmDialog, pressButton } from '../../support/moderationScreens';
+import { confirmDialog, pressButton, typeText } from '../../support/screenActions';
 
 beforeEach(() => createMember('kim'));
 
@@ -22,7 +22,7 @@ it("shows a suspended member the operator's answer to their request", async () =
   await createMember('operator', { roles: ['member', 'operator'] });
   await launchApp({ login: 'kim', url: '/settings/contact' });
   await pressButton('New request');
-  fireEvent.changeText(await screen.findByLabelText('Message'), 'Please look again.');
+  await typeText('Message', 'Please look again.');
   await pressButton('Send');
   await screen.findByText('Waiting');
 

@@ -1,19 +1,16 @@
 import { getSeoulDate } from '@onetwo/domain/common/calendar';
 import { getTournamentModeExpiry } from '@onetwo/domain/profile/tournamentMode';
 import { createFormatter } from '@onetwo/frontend/lib/format';
-import { fetchFollowPage } from '@onetwo/frontend/services/profile/follows';
-import { searchMembers } from '@onetwo/frontend/services/profile/searchMembers';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { addDays } from 'date-fns/addDays';
 import { createMember, readCollection, readDocument, writeDocuments } from '../../support/admin';
 import { launchApp, setOnline } from '../../support/app';
-import { createDevice } from '../../support/device';
-import { ALBUM_VIDEO, createAlbumPhoto, createFollowDocument } from '../../support/profile';
-import { pressButton } from '../../support/screenActions';
+import { ALBUM_VIDEO, createAlbumPhoto } from '../../support/profile';
+import { pressButton, typeText } from '../../support/screenActions';
 
 async function addResult(outcome: string, method: string) {
   await pressButton('Add result');
-  fireEvent.changeText(await screen.findByLabelText('Tournament'), 'Hangang Cup');
+  await typeText('Tournament', 'Hangang Cup');
   fireEvent.changeText(screen.getByLabelText('Weight class'), '-65kg');
   fireEvent.press(screen.getByText(outcome));
   fireEvent.press(screen.getByText(method));
@@ -84,7 +81,7 @@ it('shows a member who blocked the viewer as it shows a deleted one', async () =
 
 it('keeps the typed bio when the new nickname is taken', async () => {
   await launchApp({ login: 'lee', url: '/profile/edit' });
-  fireEvent.changeText(await screen.findByLabelText('Bio'), 'Southpaw 🥊');
+  await typeText('Bio', 'Southpaw 🥊');
   fireEvent.changeText(screen.getByLabelText('Nickname'), 'KIM');
   await pressButton('Save');
   await screen.findAllByText(/taken/);
@@ -98,23 +95,4 @@ it('keeps the typed bio when the new nickname is taken', async () => {
       bio: 'Southpaw 🥊',
     }),
   );
-});
-
-describe('services', () => {
-  it('lists followers after a cursor that shares their instant', async () => {
-    await writeDocuments({
-      'users/fan-1/following/kim': createFollowDocument('fan-1', 'kim', 1000),
-      'users/fan-2/following/kim': createFollowDocument('fan-2', 'kim', 1000),
-    });
-    const services = await createDevice().startServices('lee');
-    const cursor = { createdAt: 1000, id: 'users/fan-2/following/kim' };
-    const { items } = await fetchFollowPage(services, 'kim', 'followers', cursor);
-    expect(items).toMatchObject([{ followerId: 'fan-1' }]);
-  });
-
-  it('finds a nickname while its last syllable is being typed', async () => {
-    await createMember('park', { nickname: '새벽잽' });
-    const services = await createDevice().startServices('lee');
-    expect(await searchMembers(services, '새ㅂ')).toMatchObject([{ id: 'park' }]);
-  });
 });

@@ -13,6 +13,7 @@ import { startProductionBackend, type ProductionBackend } from '../../release/pr
 import { createMember, readCollection, writeDocuments } from '../../support/admin';
 import { launchApp } from '../../support/app';
 import { createDevice } from '../../support/device';
+import { typeText } from '../../support/screenActions';
 
 jest.mock('expo-web-browser', () => ({ openAuthSessionAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({
@@ -72,7 +73,7 @@ async function pressControl(role: string, name: string | RegExp) {
 
 async function signUpWithKakao() {
   await pressControl('button', 'Login with Kakao');
-  fireEvent.changeText(await screen.findByLabelText('Year of birth'), '1995');
+  await typeText('Year of birth', '1995');
   fireEvent.changeText(screen.getByLabelText('Nickname'), 'southpaw');
   await pressControl('checkbox', /I have read and accept/);
   await pressControl('button', 'Create account');

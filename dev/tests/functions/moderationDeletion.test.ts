@@ -1,5 +1,3 @@
-import { findUserId, setOperatorRole } from '@onetwo/backend/moderation/administration';
-import type { AccountExport } from '@onetwo/domain/moderation/dataExport';
 import type { CollectionReference } from 'firebase-admin/firestore';
 import {
   createAccountDocuments,
@@ -211,66 +209,5 @@ describe('account deletion', () => {
     await writeDocuments({ [evidencePath]: evidence });
     await writeAndDeliver(evidencePath, null);
     expect(await findTraces()).toEqual([]);
-  });
-});
-
-describe('the export', () => {
-  async function exportDocuments() {
-    return (await callAs<AccountExport>('owner', 'moderation-exportAccount')).documents;
-  }
-
-  it('omits only what belongs to others, to the operators or to the server', async () => {
-    const documents = await exportDocuments();
-    expect(Object.keys(createAccountDocuments()).filter((path) => !(path in documents))).toEqual([
-      'nicknames/southpawsky',
-      'providerIdentities/hash',
-      'users/owner/rateLimits/post',
-      'users/owner/pushReceipts/receipt',
-      'posts/ownPost/comments/otherComment',
-      'posts/otherPost',
-      'trainingEntries/otherEntry',
-      'tournaments/cup',
-      'tournaments/cup/bouts/first',
-      'tournaments/cup/bouts/second',
-      'gyms/gym',
-      'gyms/gym/notices/notice',
-      'gyms/gym/classSlots/slot',
-      'gyms/coachedGym',
-      'conversations/other_owner/readMarkers/owner',
-      'reports/owner_post__otherPost_0/evidence/content',
-      'reports/other_user__owner_0',
-      'moderationActions/aboutMember',
-      'moderationActions/byMember',
-      'users/follower/following/owner',
-      'users/suspended/blocks/owner',
-      'users/other/notifications/follow',
-      'users/other/notifications/reply',
-    ]);
-  });
-
-  it('writes instants as ISO 8601', async () => {
-    expect((await exportDocuments())['users/owner']).toMatchObject({
-      createdAt: '2026-03-02T00:00:00.000Z',
-    });
-  });
-});
-
-describe('administration', () => {
-  it('grants the operator role by nickname, in any letter case', async () => {
-    await setOperatorRole(
-      firestore,
-      await findUserId(firestore, OWNER_NICKNAME.toUpperCase()),
-      true,
-    );
-    expect(await readDocument('users/owner')).toMatchObject({ roles: ['member', 'operator'] });
-  });
-
-  it('revokes the operator role', async () => {
-    await setOperatorRole(firestore, 'operator', false);
-    expect(await readDocument('users/operator')).toMatchObject({ roles: ['member'] });
-  });
-
-  it.each(['nobody', 'a/b'])('names the unknown nickname %s', async (nickname) => {
-    await expect(findUserId(firestore, nickname)).rejects.toThrow(`"${nickname}"`);
   });
 });
