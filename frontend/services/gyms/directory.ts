@@ -31,7 +31,7 @@ export interface GymDirectory {
 const EMPTY_DIRECTORY: GymDirectory = { gyms: [], cursor: { seconds: 0, nanoseconds: 0 } };
 
 /** One request for thousands of gyms would exceed the request timeout on a slow connection. */
-const DIRECTORY_PAGE_SIZE = 500;
+export const DIRECTORY_PAGE_SIZE = 500;
 
 async function fetchChangedGyms(
   firestore: Firestore,

@@ -1,6 +1,6 @@
 import { getErrorReason } from '@onetwo/frontend/lib/errors';
 import { callGymFunction } from '@onetwo/frontend/services/gyms/callGymFunction';
-import { syncGymDirectory } from '@onetwo/frontend/services/gyms/directory';
+import { DIRECTORY_PAGE_SIZE, syncGymDirectory } from '@onetwo/frontend/services/gyms/directory';
 import { createFeedback } from '@onetwo/frontend/services/gyms/feedback';
 import { requestMembership } from '@onetwo/frontend/services/gyms/memberships';
 import { submitGymRequest } from '@onetwo/frontend/services/gyms/requests';
@@ -10,6 +10,7 @@ import {
 } from '@onetwo/frontend/services/gyms/sharedEntries';
 import { Timestamp } from 'firebase/firestore/lite';
 import { createMember, readCollection, writeDocuments } from '../../support/admin';
+import { createDocuments } from '../../support/community';
 import { createDevice } from '../../support/device';
 import { buildGym, buildMembership, buildSharedEntry } from '../../support/gymsDocuments';
 
@@ -45,6 +46,15 @@ describe('the directory', () => {
     expect((await syncGymDirectory(services, { gyms: [], cursor })).gyms).toMatchObject([
       { id: 'added' },
     ]);
+  });
+
+  it('reads gyms with one timestamp on both sides of a page boundary', async () => {
+    const services = await startServices();
+    // The emulator loses messages of a large first response on a connection.
+    const { cursor } = await syncGymDirectory(services);
+    const [gym, gymCount] = [buildGym(), DIRECTORY_PAGE_SIZE + 1];
+    await writeDocuments(createDocuments(gymCount, (index) => [`gyms/${index}`, gym]));
+    expect((await syncGymDirectory(services, { gyms: [], cursor })).gyms).toHaveLength(gymCount);
   });
 
   it('skips a malformed gym', async () => {
