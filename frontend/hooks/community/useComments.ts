@@ -16,7 +16,6 @@ import {
   type UseMutationResult,
 } from '@tanstack/react-query';
 import { useEffect, useRef } from 'react';
-import { createDocumentId } from '../../services/common/documents';
 import {
   createComment,
   deleteComment,
@@ -26,6 +25,7 @@ import {
   type NewComment,
 } from '../../services/community/comments';
 import { usePagePersister } from '../common/usePagePersister';
+import { useRepeatableCreation } from '../common/useRepeatableCreation';
 import { useServices } from '../common/useServices';
 import { useBlockedUserIds } from '../moderation/useBlockedUserIds';
 import { useLikeLookup } from './useLike';
@@ -86,19 +86,12 @@ export function useComments(post: Post, focusedCommentId: string | null): Commen
 /** Resolves with the comment's id. Sending the same text again after a failure reuses the id. */
 export function useCreateComment(): UseMutationResult<string, Error, Omit<NewComment, 'id'>> {
   const services = useServices();
-  const unconfirmedRef = useRef<NewComment | null>(null);
+  const runCreation = useRepeatableCreation();
   return useMutation({
-    mutationFn: async (fields) => {
-      const unconfirmed = unconfirmedRef.current;
-      const isRetry =
-        unconfirmed?.body === fields.body &&
-        unconfirmed.repliedComment?.id === fields.repliedComment?.id;
-      const id = isRetry ? unconfirmed.id : createDocumentId(services.firestore);
-      unconfirmedRef.current = { ...fields, id };
-      await createComment(services, { ...fields, id });
-      unconfirmedRef.current = null;
-      return id;
-    },
+    mutationFn: (fields) =>
+      runCreation({ body: fields.body, repliedId: fields.repliedComment?.id }, (id) =>
+        createComment(services, { ...fields, id }),
+      ),
   });
 }
 

@@ -9,7 +9,7 @@ import {
 import { createFeedback, deleteFeedback, watchFeedback } from '../../services/gyms/feedback';
 import { useUid } from '../account/useSession';
 import { useLiveQuery } from '../common/useLiveQuery';
-import { useNewDocumentId } from '../common/useNewDocumentId';
+import { useRepeatableCreation } from '../common/useRepeatableCreation';
 import { useServices } from '../common/useServices';
 import { getMemberActivityQueryKey } from './useSharedEntries';
 
@@ -26,13 +26,15 @@ export function useFeedback(entryId: string, ownerId: string): UseQueryResult<Fe
 export function useCreateFeedback(
   entry: TrainingEntry,
   coachId: string,
-): UseMutationResult<void, Error, string> {
+): UseMutationResult<string, Error, string> {
   const services = useServices();
   const queryClient = useQueryClient();
-  const id = useNewDocumentId();
+  const runCreation = useRepeatableCreation();
   return useMutation({
     mutationFn: (body: string) =>
-      createFeedback(services, entry.id, { id, coachId, entryOwnerId: entry.userId, body }),
+      runCreation({ body }, (id) =>
+        createFeedback(services, entry.id, { id, coachId, entryOwnerId: entry.userId, body }),
+      ),
     onSuccess: () =>
       void queryClient.invalidateQueries({ queryKey: getMemberActivityQueryKey(entry.userId) }),
   });
