@@ -7,7 +7,7 @@ import {
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { fetchFirstValue, type Subscribe } from '../../services/common/documents';
 import { useUid } from '../account/useSession';
 import { listenToQuery } from './listenToQuery';
@@ -31,9 +31,17 @@ export function useLiveQuery<T>({
   const persister = useQueryPersister();
   const uid = useUid();
   const isFocused = useIsFocused();
+  const [isCacheMiss, setIsCacheMiss] = useState(false);
+
+  function fetchFromServer(subscribeToServer: Subscribe<T>): Promise<T> {
+    // The listener joins this request, so that the documents are read once.
+    setIsCacheMiss(true);
+    return fetchFirstValue(subscribeToServer);
+  }
+
   const query = useQuery<T>({
     queryKey,
-    queryFn: subscribe ? () => fetchFirstValue(subscribe) : skipToken,
+    queryFn: subscribe ? () => fetchFromServer(subscribe) : skipToken,
     persister: isPersisted ? persister.persisterFn : undefined,
     staleTime: Infinity,
   });
@@ -43,7 +51,9 @@ export function useLiveQuery<T>({
       ? listenToQuery(queryClient, queryKey, subscribe, isPersisted ? persister : null)
       : undefined,
   );
-  const isListening = isFocused && subscribe !== null;
+  // Decoding the listener's first snapshot would delay the cached data, so it waits for SQLite.
+  const isRestoring = isPersisted && query.isPending && !isCacheMiss;
+  const isListening = isFocused && subscribe !== null && !isRestoring;
   const queryHash = hashKey(queryKey);
   useEffect(() => (isListening ? startListener() : undefined), [isListening, queryHash, uid]);
 
