@@ -15,18 +15,24 @@ import { useTrainingSync } from '../../hooks/training/useTrainingSync';
 import { SignInSheet } from '../account/SignInSheet';
 import { ActionSheetHost } from '../common/ActionSheetHost';
 import { ConfirmDialogHost } from '../common/ConfirmDialogHost';
+import { Deferred } from '../common/Deferred';
 import { ScreenLayer } from '../common/SheetLayers';
 import { ToastHost } from '../common/ToastHost';
 import { ThemeProvider } from '../theme/ThemeProvider';
 
-/** A leaf, so that the state of these hooks never renders the navigator again. */
-function BackgroundTasks(): null {
+// These two are leaves, so that the state of their hooks never renders the navigator again.
+
+function NavigationTasks(): null {
   useFirstLaunch();
   useSignInNavigation();
+  useTimerRestore();
+  return null;
+}
+
+function BackgroundTasks(): null {
   useBlockSync();
   useTrainingSync();
   useDatabaseRecovery();
-  useTimerRestore();
   usePhotoRecovery();
   useRegistrationAlerts();
   usePushNotifications();
@@ -47,9 +53,12 @@ export function RootLayout(): ReactElement {
                   <Stack.Screen name="timer" options={{ gestureEnabled: false }} />
                 </Stack>
               </ScreenLayer>
-              <SignInSheet />
-              <ActionSheetHost />
-              <BackgroundTasks />
+              <NavigationTasks />
+              <Deferred>
+                <SignInSheet />
+                <ActionSheetHost />
+                <BackgroundTasks />
+              </Deferred>
             </BottomSheetModalProvider>
           </ConfirmDialogHost>
           <ToastHost />

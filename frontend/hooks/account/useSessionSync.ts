@@ -2,6 +2,7 @@ import type { Profile } from '@onetwo/domain/account/profile';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { onAuthStateChanged, signOut } from 'firebase/auth';
 import { useEffect, useState } from 'react';
+import { createQueryPersister } from '../../lib/database/queryCache';
 import { logError } from '../../lib/logError';
 import type { Services } from '../../lib/ports';
 import {
@@ -16,10 +17,16 @@ import { useSettingsStore } from '../../store/settingsStore';
 import { useServices } from '../common/useServices';
 import { getProfileQueryKey } from './useProfile';
 
-async function restoreSession(services: Services): Promise<void> {
+async function restoreSession(services: Services, queryClient: QueryClient): Promise<void> {
   const profile = await storedSessionProfile.read(services.databases, null);
   useSessionStore.setState({ profile });
-  useSettingsStore.setState(await readSettings(services, profile?.id ?? null));
+  const uid = profile?.id ?? null;
+  const [settings] = await Promise.all([
+    readSettings(services, uid),
+    // With its data in memory, the first screen renders once, complete.
+    createQueryPersister(services.databases, uid).restoreQueries(queryClient),
+  ]);
+  useSettingsStore.setState(settings);
 }
 
 function setSessionProfile(
@@ -91,10 +98,10 @@ export function useSessionSync(): boolean {
   const [isRestored, setIsRestored] = useState(false);
 
   useEffect(() => {
-    void restoreSession(services)
+    void restoreSession(services, queryClient)
       .catch((error) => logError('Restoring the session failed', error))
       .then(() => setIsRestored(true));
-  }, [services]);
+  }, [services, queryClient]);
 
   useEffect(
     () => (isRestored ? watchSession(services, queryClient) : undefined),

@@ -6,7 +6,7 @@ import { createQueryPersister } from './queryCache';
 
 jest.mock('../logError');
 
-const queryKey = ['feed'];
+const queryKey = ['postList', 'feed'];
 
 function createClient() {
   return new QueryClient({
@@ -14,11 +14,11 @@ function createClient() {
   });
 }
 
-async function createDatabasesWithCache(data: unknown) {
+async function createDatabasesWithCache(data: unknown, key = queryKey) {
   const databases = createDatabases(createMemorySqlDriver());
   const queryClient = createClient();
-  queryClient.setQueryData(queryKey, data);
-  await createQueryPersister(databases, null).persistQueryByKey(queryKey, queryClient);
+  queryClient.setQueryData(key, data);
+  await createQueryPersister(databases, null).persistQueryByKey(key, queryClient);
   await databases.open(null);
   return databases;
 }
@@ -47,4 +47,21 @@ it('asks the server when SQLite cannot be opened', async () => {
   const openDatabase = () => Promise.reject(new Error('disk I/O error'));
   const databases = createDatabases({ ...createMemorySqlDriver(), openDatabase });
   expect(await fetchAfterRestart(databases)).toBe('from the server');
+});
+
+async function preloadAfterRestart(databases: Databases) {
+  const queryClient = createClient();
+  await createQueryPersister(databases, null).restoreQueries(queryClient);
+  return queryClient;
+}
+
+it('preloads the feed', async () => {
+  const queryClient = await preloadAfterRestart(await createDatabasesWithCache('cached'));
+  expect(queryClient.getQueryData(queryKey)).toBe('cached');
+});
+
+it('does not preload a query that no tab shows', async () => {
+  const boutsKey = ['bouts', 'postList'];
+  const queryClient = await preloadAfterRestart(await createDatabasesWithCache('cached', boutsKey));
+  expect(queryClient.getQueryData(boutsKey)).toBeUndefined();
 });

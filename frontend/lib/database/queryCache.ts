@@ -8,6 +8,21 @@ import { logError } from '../logError';
 import type { Databases, SqlValue } from '../ports';
 
 const MAX_AGE_MS = 30 * DAY_MS;
+/** The first key of each query that `restoreQueries` loads. Any other loads when it is used. */
+const PRELOADED_QUERY_NAMES = [
+  'blocks',
+  'postList',
+  'profile',
+  'gym',
+  'tournaments',
+  'favoriteTournamentIds',
+];
+const PRELOAD_MAX_COUNT = 200;
+
+interface CacheRow {
+  key: string;
+  value: string;
+}
 
 export type QueryPersister = ReturnType<typeof experimental_createQueryPersister<string>>;
 
@@ -24,14 +39,13 @@ function serializeQuery(query: PersistedQuery): string {
 
 /** Persists queries in one account's database. A cache that cannot be used is only a miss. */
 export function createQueryPersister(databases: Databases, uid: string | null): QueryPersister {
-  async function executeSql(sql: string, parameters: SqlValue[]): Promise<string | undefined> {
+  async function executeSql(sql: string, parameters: SqlValue[]): Promise<CacheRow[]> {
     try {
       const database = await databases.open(uid);
-      const [row] = await database.getAllAsync<{ value: string }>(sql, parameters);
-      return row?.value;
+      return await database.getAllAsync<CacheRow>(sql, parameters);
     } catch (error) {
       logError('Query cache access failed', error);
-      return undefined;
+      return [];
     }
   }
 
@@ -40,7 +54,17 @@ export function createQueryPersister(databases: Databases, uid: string | null): 
     buster: Constants.expoConfig?.version,
     serialize: serializeQuery,
     storage: {
-      getItem: (key) => executeSql('SELECT value FROM query_cache WHERE key = ?', [key]),
+      getItem: async (key) =>
+        (await executeSql('SELECT key, value FROM query_cache WHERE key = ?', [key]))[0]?.value,
+      entries: async () => {
+        const rows = await executeSql(
+          `SELECT key, value FROM query_cache
+           WHERE substr(key, instr(key, '[')) ->> 0 IN (SELECT value FROM json_each(?))
+           ORDER BY stored_at DESC LIMIT ?`,
+          [JSON.stringify(PRELOADED_QUERY_NAMES), PRELOAD_MAX_COUNT],
+        );
+        return rows.map(({ key, value }) => [key, value]);
+      },
       setItem: (key, value) =>
         executeSql('INSERT OR REPLACE INTO query_cache VALUES (?, ?, ?)', [key, value, Date.now()]),
       removeItem: async (key) => {
