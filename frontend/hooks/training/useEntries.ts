@@ -19,7 +19,12 @@ import {
 } from '../../services/training/entries';
 import { useUid } from '../account/useSession';
 import { useServices } from '../common/useServices';
-import { getLocalQueryKey, LOCAL_QUERY_OPTIONS, useLocalQuery } from './useLocalQuery';
+import {
+  getLocalQueryKey,
+  LOCAL_QUERY_OPTIONS,
+  useFocusedQueryOptions,
+  useLocalQuery,
+} from './useLocalQuery';
 
 function getCursor({ date, createdAt, id }: EntryCursor): EntryCursor {
   return { date, createdAt, id };
@@ -31,6 +36,7 @@ export function useEntryList(): UseInfiniteQueryResult<OwnEntry[]> {
   const uid = useUid();
   return useInfiniteQuery({
     ...LOCAL_QUERY_OPTIONS,
+    ...useFocusedQueryOptions(),
     queryKey: getLocalQueryKey(uid, ['list']),
     queryFn: ({ pageParam }) => (uid === null ? [] : listEntryPage(services, uid, pageParam)),
     initialPageParam: null as EntryCursor | null,

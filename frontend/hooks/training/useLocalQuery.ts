@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import {
   useQuery,
   type QueryClient,
@@ -10,6 +11,11 @@ import { useServices } from '../common/useServices';
 
 /** SQLite needs no network, and changes only through `invalidateLocalQueries`. */
 export const LOCAL_QUERY_OPTIONS = { networkMode: 'always', staleTime: Infinity } as const;
+
+/** A covered screen keeps its data, and reads a change when it is focused again. */
+export function useFocusedQueryOptions(): { subscribed: boolean; gcTime: number } {
+  return { subscribed: useIsFocused(), gcTime: Infinity };
+}
 
 /** Invalidation alone would join a first fetch that began before the change. */
 export async function restartQueries(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
@@ -35,6 +41,7 @@ export function useLocalQuery<T>(
   const uid = useUid();
   return useQuery({
     ...LOCAL_QUERY_OPTIONS,
+    ...useFocusedQueryOptions(),
     queryKey: getLocalQueryKey(uid, key),
     queryFn: () => (uid === null ? guestData : readData(services, uid)),
   });
