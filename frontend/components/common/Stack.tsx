@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing } from '../theme/tokens';
 
 interface ColumnProps extends ViewProps {
@@ -12,16 +12,29 @@ interface RowProps extends ColumnProps {
 }
 
 export function Column({ gap, style, ...props }: ColumnProps): ReactElement {
-  return <View {...props} style={[{ gap: gap && spacing[gap] }, style]} />;
+  return <View {...props} style={[gap && gapStyles[gap], style]} />;
 }
 
 export function Row({ gap, justify, isWrapping, style, ...props }: RowProps): ReactElement {
-  const layout: ViewStyle = {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: justify,
-    flexWrap: isWrapping ? 'wrap' : 'nowrap',
-    gap: gap && spacing[gap],
-  };
-  return <View {...props} style={[layout, style]} />;
+  return (
+    <View
+      {...props}
+      style={[
+        styles.row,
+        isWrapping && styles.wrapping,
+        gap && gapStyles[gap],
+        justify && { justifyContent: justify },
+        style,
+      ]}
+    />
+  );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center' },
+  wrapping: { flexWrap: 'wrap' },
+});
+
+const gapStyles = StyleSheet.create(
+  Object.fromEntries(Object.entries(spacing).map(([name, gap]) => [name, { gap }])),
+);

@@ -1,4 +1,3 @@
-import { useFonts } from 'expo-font';
 import type { ReactElement } from 'react';
 import {
   Text as NativeText,
@@ -6,14 +5,8 @@ import {
   type TextStyle,
 } from 'react-native';
 import type { ColorName } from '../theme/colors';
-import {
-  MAX_SYSTEM_FONT_SCALE,
-  NUMERAL_FONT_FAMILY,
-  numeralFonts,
-  textVariants,
-  type TextVariant,
-} from '../theme/typography';
-import { useTheme } from '../theme/useTheme';
+import { createStyles } from '../theme/createStyles';
+import { MAX_SYSTEM_FONT_SCALE, textVariants, type TextVariant } from '../theme/typography';
 
 const FIXED_LINE_HEIGHT_RATIO = 1.25;
 
@@ -26,13 +19,6 @@ interface TextProps extends NativeTextProps {
   fontSize?: number;
 }
 
-/** Uses the system font until the numeral font has loaded, so that launch does not wait for it. */
-function NumeralText({ style, ...props }: NativeTextProps): ReactElement {
-  const [isLoaded] = useFonts(numeralFonts);
-  const font: TextStyle = isLoaded ? { fontFamily: NUMERAL_FONT_FAMILY } : { fontWeight: '800' };
-  return <NativeText {...props} style={[font, { fontVariant: ['tabular-nums'] }, style]} />;
-}
-
 export function Text({
   variant = 'body',
   color = 'text',
@@ -42,26 +28,42 @@ export function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors, fontScale } = useTheme();
-  const variantStyle = textVariants[variant];
-  const textStyle: TextStyle = {
-    ...variantStyle,
-    ...(isBold && { fontWeight: '700' }),
-    color: colors[color],
-    textAlign: align,
-    fontSize: fontSize ?? Math.round(variantStyle.fontSize * fontScale),
-    lineHeight: Math.round(
-      fontSize ? fontSize * FIXED_LINE_HEIGHT_RATIO : variantStyle.lineHeight * fontScale,
-    ),
-  };
-  const Component = variant.startsWith('numeral') ? NumeralText : NativeText;
+  const styles = useStyles();
   return (
-    <Component
+    <NativeText
       lineBreakStrategyIOS="hangul-word"
       allowFontScaling={fontSize === undefined}
       maxFontSizeMultiplier={MAX_SYSTEM_FONT_SCALE}
       {...props}
-      style={[textStyle, style]}
+      style={[
+        styles[variant],
+        styles[color],
+        isBold && styles.bold,
+        align && { textAlign: align },
+        fontSize !== undefined && {
+          fontSize,
+          lineHeight: Math.round(fontSize * FIXED_LINE_HEIGHT_RATIO),
+        },
+        style,
+      ]}
     />
   );
 }
+
+function mapToStyles<Key extends string, Value>(
+  values: Record<Key, Value>,
+  createStyle: (value: Value) => TextStyle,
+): Record<Key, TextStyle> {
+  const entries = Object.entries<Value>(values).map(([key, value]) => [key, createStyle(value)]);
+  return Object.fromEntries(entries);
+}
+
+const useStyles = createStyles(({ colors, fontScale }) => ({
+  ...mapToStyles(textVariants, (variant) => ({
+    ...variant,
+    fontSize: Math.round(variant.fontSize * fontScale),
+    lineHeight: Math.round(variant.lineHeight * fontScale),
+  })),
+  ...mapToStyles(colors, (color) => ({ color })),
+  bold: { fontWeight: '700' },
+}));

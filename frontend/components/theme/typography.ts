@@ -1,9 +1,15 @@
 import { PlusJakartaSans_800ExtraBold } from '@expo-google-fonts/plus-jakarta-sans/800ExtraBold';
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
 import type { Settings } from '@onetwo/domain/account/settings';
 import type { TextStyle } from 'react-native';
 
-export const NUMERAL_FONT_FAMILY = 'PlusJakartaSans_800ExtraBold';
-export const numeralFonts = { [NUMERAL_FONT_FAMILY]: PlusJakartaSans_800ExtraBold };
+export const fonts = { PlusJakartaSans_800ExtraBold, ...MaterialIcons.font };
+
+// A weight would make Android replace this font with the system's bold.
+const numeralFont: TextStyle = {
+  fontFamily: 'PlusJakartaSans_800ExtraBold',
+  fontVariant: ['tabular-nums'],
+};
 
 export const fontScales: Record<Settings['textScale'], number> = {
   standard: 1,
@@ -24,10 +30,9 @@ export const textVariants = {
   label: { fontSize: 14, lineHeight: 20, fontWeight: '600' },
   caption: { fontSize: 12, lineHeight: 17, fontWeight: '400' },
   micro: { fontSize: 11, lineHeight: 15, fontWeight: '700' },
-  // A weight would make Android replace the numeral font with the system's bold.
-  numeralSmall: { fontSize: 16, lineHeight: 22 },
-  numeral: { fontSize: 24, lineHeight: 31, letterSpacing: -0.4 },
-  numeralLarge: { fontSize: 40, lineHeight: 50, letterSpacing: -1 },
+  numeralSmall: { ...numeralFont, fontSize: 16, lineHeight: 22 },
+  numeral: { ...numeralFont, fontSize: 24, lineHeight: 31, letterSpacing: -0.4 },
+  numeralLarge: { ...numeralFont, fontSize: 40, lineHeight: 50, letterSpacing: -1 },
 } as const satisfies Record<string, TextStyle>;
 
 export type TextVariant = keyof typeof textVariants;
