@@ -12,15 +12,26 @@ interface IconProps {
   name: IconName;
   size?: number;
   color?: ColorName;
+  /** Without a label, the icon is decorative and screen readers skip it. */
+  label?: string;
   style?: StyleProp<TextStyle>;
 }
 
-/** A decorative icon: screen readers skip it. */
-export function Icon({ name, size = 20, color = 'text', style }: IconProps): ReactElement {
+export function Icon({ name, size = 20, color = 'text', label, style }: IconProps): ReactElement {
   const { colors } = useTheme();
   // MaterialIcons' only glove is the fingerless kind, which boxers do not wear.
   if (name === 'sports-mma') {
     return <GloveIcon size={size} fill={StyleSheet.flatten(style)?.color ?? colors[color]} />;
   }
-  return <MaterialIcons aria-hidden name={name} size={size} color={colors[color]} style={style} />;
+  return (
+    <MaterialIcons
+      aria-hidden={label === undefined}
+      aria-label={label}
+      role={label === undefined ? undefined : 'img'}
+      name={name}
+      size={size}
+      color={colors[color]}
+      style={style}
+    />
+  );
 }

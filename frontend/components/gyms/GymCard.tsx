@@ -1,23 +1,20 @@
-import type { Gym } from '@onetwo/domain/gyms/gym';
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Card } from '../common/Card';
 import { createStyles } from '../theme/createStyles';
 import { spacing } from '../theme/tokens';
-import { GymRow } from './GymRow';
+import { GymRow, type GymRowProps } from './GymRow';
 
-interface GymCardProps {
-  gym: Gym;
-  trailing?: ReactNode;
+interface GymCardProps extends GymRowProps {
   /** Opens the gym by default. */
   onPress?: () => void;
 }
 
-export function GymCard({ gym, trailing, onPress }: GymCardProps): ReactElement {
+export function GymCard({ onPress, ...rowProps }: GymCardProps): ReactElement {
   const styles = useStyles();
   return (
-    <Card style={styles.card} onPress={onPress ?? (() => router.push(`/gyms/${gym.id}`))}>
-      <GymRow gym={gym} trailing={trailing} />
+    <Card style={styles.card} onPress={onPress ?? (() => router.push(`/gyms/${rowProps.gym.id}`))}>
+      <GymRow {...rowProps} />
     </Card>
   );
 }

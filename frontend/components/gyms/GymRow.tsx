@@ -1,47 +1,47 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../common/Icon';
-import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
-import { createStyles } from '../theme/createStyles';
+import { spacing } from '../theme/tokens';
 import { GymMonogram } from './GymMonogram';
 
-interface GymRowProps {
+export interface GymRowProps {
   gym: Gym;
+  /** Leads the second line, such as the distance or the member's role. */
+  highlight?: string;
   trailing?: ReactNode;
 }
 
 /** A gym's monogram, name and neighbourhood. The caller supplies the card or tap target. */
-export function GymRow({ gym, trailing }: GymRowProps): ReactElement {
+export function GymRow({ gym, highlight, trailing }: GymRowProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
-
   return (
-    <Row gap="md" testID="gym-row">
+    <View testID="gym-row" style={styles.row}>
       <GymMonogram gym={gym} />
-      <Column gap="xxs" style={styles.details}>
-        <Row gap="xs">
-          <Text variant="subheading" numberOfLines={2} style={styles.name} testID="gym-name">
-            {gym.name}
-          </Text>
-          {gym.coachIds.length > 0 && (
-            <View accessible role="img" aria-label={t('gyms.hasCoach')}>
-              <Icon name="verified" size={16} color="primaryText" />
-            </View>
-          )}
-        </Row>
-        <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
-          {gym.neighbourhood}
+      <View style={styles.details}>
+        <Text variant="subheading" numberOfLines={2} testID="gym-name">
+          {gym.name}
         </Text>
-      </Column>
+        <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
+          {highlight !== undefined && (
+            <Text variant="bodySmall" color="primaryText" isBold>
+              {highlight}
+            </Text>
+          )}
+          {highlight === undefined ? gym.neighbourhood : ` · ${gym.neighbourhood}`}
+        </Text>
+      </View>
+      {gym.coachIds.length > 0 && (
+        <Icon name="verified" color="primaryText" label={t('gyms.hasCoach')} />
+      )}
       {trailing}
-    </Row>
+    </View>
   );
 }
 
-const useStyles = createStyles(() => ({
-  details: { flex: 1 },
-  name: { flexShrink: 1 },
-}));
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  details: { flex: 1, gap: spacing.xxs },
+});

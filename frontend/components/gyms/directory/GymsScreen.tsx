@@ -88,12 +88,8 @@ export function GymsScreen(): ReactElement {
             renderItem={({ item: gym }) => (
               <GymCard
                 gym={gym}
-                trailing={
-                  origin && (
-                    <Text variant="numeralSmall" color="primaryText">
-                      {formatDistance(calculateDistanceMeters(origin, gym))}
-                    </Text>
-                  )
+                highlight={
+                  origin ? formatDistance(calculateDistanceMeters(origin, gym)) : undefined
                 }
               />
             )}

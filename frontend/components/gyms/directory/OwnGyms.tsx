@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../../../hooks/account/useSession';
 import { useOwnPendingMemberships } from '../../../hooks/gyms/useMemberships';
-import { Pill } from '../../common/Pill';
 import { Column } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { createStyles } from '../../theme/createStyles';
@@ -41,16 +40,7 @@ export function OwnGyms({ gyms, isHidden }: OwnGymsProps): ReactElement | null {
         {t('gyms.directory.ownGyms')}
       </Text>
       {ownGyms.map(({ gym, role }) => (
-        <GymCard
-          key={gym.id}
-          gym={gym}
-          trailing={
-            <Pill
-              label={t(`gyms.roles.${role}`)}
-              tone={role === 'pending' ? 'warning' : 'primary'}
-            />
-          }
-        />
+        <GymCard key={gym.id} gym={gym} highlight={t(`gyms.roles.${role}`)} />
       ))}
       <Text variant="label" color="textSecondary" role="heading" style={styles.nextHeading}>
         {t('gyms.directory.allGyms')}
@@ -60,6 +50,6 @@ export function OwnGyms({ gyms, isHidden }: OwnGymsProps): ReactElement | null {
 }
 
 const useStyles = createStyles(() => ({
-  section: { paddingBottom: spacing.sm },
+  section: { paddingVertical: spacing.sm },
   nextHeading: { marginTop: spacing.md },
 }));
