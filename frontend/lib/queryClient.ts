@@ -1,5 +1,11 @@
 import NetInfo from '@react-native-community/netinfo';
-import { focusManager, MutationCache, onlineManager, QueryClient } from '@tanstack/react-query';
+import {
+  focusManager,
+  MutationCache,
+  notifyManager,
+  onlineManager,
+  QueryClient,
+} from '@tanstack/react-query';
 import { AppState } from 'react-native';
 import { getErrorReason } from './errors';
 
@@ -9,6 +15,9 @@ declare module '@tanstack/react-query' {
     mutationMeta: { showsOwnError?: boolean };
   }
 }
+
+// The default, a timer, would show a tap's result one frame after the tap.
+notifyManager.setScheduler(queueMicrotask);
 
 onlineManager.setEventListener((setOnline) =>
   NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),

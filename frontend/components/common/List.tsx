@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
+import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { RefreshControl, View, type ScrollViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, spacing } from '../theme/tokens';
@@ -9,6 +9,8 @@ import { useRefreshControl } from './useRefreshControl';
 
 /** Keeps the first results in view between a search field and the keyboard. */
 const RESULTS_CLEARANCE = 200;
+/** How far past the screen rows are rendered, once the user has started to scroll. */
+const DRAW_DISTANCE = 250;
 
 function renderSearchScrollView(props: ScrollViewProps): ReactElement {
   return <KeyboardAwareScrollView {...props} bottomOffset={RESULTS_CLEARANCE} />;
@@ -36,6 +38,7 @@ export function List<Item>({
   hasFloatingButton = false,
   hasSearchHeader = false,
   contentContainerStyle,
+  onScroll,
   ...props
 }: ListProps<Item>): ReactElement {
   const listRef = useRef<FlashListRef<Item>>(null);
@@ -45,6 +48,7 @@ export function List<Item>({
   );
   useScrollToTop(listRef);
   const refreshProps = useRefreshControl(onRefresh);
+  const [hasScrolled, setHasScrolled] = useState(false);
   const gapHeight = typeof gap === 'string' ? spacing[gap] : gap;
   const renderSeparator = (): ReactElement => <View style={{ height: gapHeight }} />;
 
@@ -63,6 +67,11 @@ export function List<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       renderScrollComponent={hasSearchHeader ? renderSearchScrollView : undefined}
       refreshControl={refreshProps && <RefreshControl {...refreshProps} />}
+      drawDistance={hasScrolled ? DRAW_DISTANCE : 0}
+      onScroll={(event) => {
+        setHasScrolled(true);
+        onScroll?.(event);
+      }}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
       ItemSeparatorComponent={gapHeight ? renderSeparator : undefined}

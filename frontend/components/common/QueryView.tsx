@@ -1,9 +1,23 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/tokens';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { NotFoundState } from './NotFoundState';
+
+/** Data from SQLite arrives within this time, so its screen shows no flash of a skeleton. */
+const SKELETON_DELAY_MS = 200;
+
+function DelayedSkeleton({ children }: { children: ReactNode }): ReactNode {
+  const [isShown, setIsShown] = useState(false);
+  useEffect(() => {
+    const timeoutId = setTimeout(() => setIsShown(true), SKELETON_DELAY_MS);
+    return () => clearTimeout(timeoutId);
+  }, []);
+  return isShown ? children : <View aria-busy style={styles.placeholder} />;
+}
 
 interface QueryViewProps<Data> {
   query: Pick<UseQueryResult, 'error' | 'fetchStatus'> & {
@@ -39,5 +53,7 @@ export function QueryView<Data>({
   if (query.error && query.fetchStatus === 'idle') {
     return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
   }
-  return skeleton;
+  return <DelayedSkeleton>{skeleton}</DelayedSkeleton>;
 }
+
+const styles = StyleSheet.create({ placeholder: { height: spacing.xxl } });

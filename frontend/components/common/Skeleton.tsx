@@ -1,16 +1,16 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { radius } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 
-const PULSE_DURATION_MS = 900;
+const PULSE = {
+  animationName: { to: { opacity: 0.45 } },
+  animationDuration: 900,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+} satisfies CSSAnimationProperties;
 
 interface SkeletonProps {
   width?: DimensionValue;
@@ -37,15 +37,8 @@ interface SkeletonGroupProps {
 /** Pulses the skeletons inside it with one animation, and announces them as loading. */
 export function SkeletonGroup({ children, style }: SkeletonGroupProps): ReactElement {
   const { t } = useTranslation();
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    opacity.set(withRepeat(withTiming(0.45, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [opacity]);
-
   return (
-    <Animated.View accessible aria-busy aria-label={t('ui.loading')} style={[style, pulseStyle]}>
+    <Animated.View accessible aria-busy aria-label={t('ui.loading')} style={[style, PULSE]}>
       {children}
     </Animated.View>
   );

@@ -53,7 +53,7 @@ export function CommentRow({
         <View style={styles.text}>
           <LinkedText variant="bodySmall" text={comment.body} mentionedUserIds={comment.mentions} />
         </View>
-        <Row gap="xs" style={styles.actions}>
+        <Row gap="sm" style={styles.actions}>
           <Text variant="caption" color="textSecondary">
             {formatRelativeTime(comment.createdAt)}
           </Text>

@@ -11,6 +11,7 @@ import { requireSignIn } from '../../store/signInPromptStore';
 import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 import { RegionSheet } from '../region/RegionSheet';
+import { useTheme } from '../theme/useTheme';
 
 const SORTS: FeedSort[] = ['recommended', 'newest'];
 
@@ -28,6 +29,7 @@ export function FeedFilters({
   isFollowing,
 }: FeedFiltersProps): ReactElement {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   const [isChoosingRegion, setIsChoosingRegion] = useState(false);
   const regionName = useRegionName(regionCode);
 
@@ -73,14 +75,14 @@ export function FeedFilters({
         />
         <Chip
           size="small"
-          icon="place"
+          icon={isCompact ? undefined : 'place'}
           label={regionName ?? t('community.feed.myRegion')}
           isSelected={regionCode !== null}
           onPress={toggleRegion}
         />
         <Chip
           size="small"
-          icon="people"
+          icon={isCompact ? undefined : 'people'}
           label={t('community.feed.following')}
           isSelected={isFollowing}
           onPress={toggleFollowing}

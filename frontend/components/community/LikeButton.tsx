@@ -1,12 +1,7 @@
 import type { LikeTarget } from '@onetwo/domain/community/like';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withSequence,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useLike } from '../../hooks/community/useLike';
 import { playHaptic } from '../../lib/haptics';
@@ -16,8 +11,10 @@ import { Touchable } from '../common/Touchable';
 import { createStyles } from '../theme/createStyles';
 import { radius, spacing } from '../theme/tokens';
 
-const PULSE_SCALE = 1.3;
-const PULSE_TIMING = { duration: 110 };
+const PULSE = {
+  animationName: { '50%': { transform: [{ scale: 1.3 }] } },
+  animationDuration: 220,
+} satisfies CSSAnimationProperties;
 
 interface LikeButtonProps extends LikeTarget {
   serverCount: number;
@@ -35,18 +32,25 @@ export function LikeButton({
   const styles = useStyles();
   const { formatNumber } = useFormat();
   const { isLiked, likeCount, toggleLike } = useLike({ postId, commentId }, serverCount);
-  const scale = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  // A list reuses this button for other rows, which must not pulse.
+  const [tappedId, setTappedId] = useState<string | null>(null);
+  const targetId = commentId ?? postId;
   const label = t('community.post.like', { count: likeCount });
   const color = isLiked ? 'primaryText' : 'textSecondary';
 
   function handlePress(): void {
     toggleLike();
-    if (isLiked) return;
-    playHaptic('light');
-    scale.set(withSequence(withTiming(PULSE_SCALE, PULSE_TIMING), withTiming(1, PULSE_TIMING)));
+    setTappedId(targetId);
+    if (!isLiked) playHaptic('light');
   }
 
+  const icon = (
+    <Icon
+      name={isLiked ? 'favorite' : 'favorite-border'}
+      size={isProminent ? 20 : 16}
+      color={color}
+    />
+  );
   return (
     <Touchable
       label={label}
@@ -54,16 +58,16 @@ export function LikeButton({
       onPress={handlePress}
       style={[styles.button, isProminent && [styles.prominent, isLiked && styles.liked]]}
     >
-      <Animated.View style={pulseStyle}>
-        <Icon
-          name={isLiked ? 'favorite' : 'favorite-border'}
-          size={isProminent ? 20 : 16}
-          color={color}
-        />
-      </Animated.View>
-      <Text variant={isProminent ? 'label' : 'caption'} color={color}>
-        {isProminent ? label : formatNumber(likeCount)}
-      </Text>
+      {isLiked && tappedId === targetId ? (
+        <Animated.View style={PULSE}>{icon}</Animated.View>
+      ) : (
+        icon
+      )}
+      {(isProminent || likeCount > 0) && (
+        <Text variant={isProminent ? 'label' : 'caption'} color={color}>
+          {isProminent ? label : formatNumber(likeCount)}
+        </Text>
+      )}
     </Touchable>
   );
 }

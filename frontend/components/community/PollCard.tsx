@@ -1,9 +1,9 @@
 import { calculatePercentages } from '@onetwo/domain/community/poll';
 import type { Poll, Post } from '@onetwo/domain/community/post';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useFormat } from '../../hooks/common/useFormat';
 import { usePollVote } from '../../hooks/community/usePollVote';
 import { playHaptic } from '../../lib/haptics';
@@ -15,6 +15,11 @@ import { Touchable } from '../common/Touchable';
 import { createStyles } from '../theme/createStyles';
 import { radius, spacing } from '../theme/tokens';
 
+const BAR_ANIMATION = {
+  animationName: { from: { transform: [{ scaleX: 0 }] } },
+  animationDuration: 300,
+} satisfies CSSAnimationProperties;
+
 interface PollResultProps {
   option: string;
   percentage: number;
@@ -24,9 +29,6 @@ interface PollResultProps {
 function PollResult({ option, percentage, isChosen }: PollResultProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const barPercentage = useSharedValue(0);
-  const barStyle = useAnimatedStyle(() => ({ width: `${barPercentage.get()}%` }));
-  useEffect(() => barPercentage.set(withTiming(percentage)), [barPercentage, percentage]);
 
   return (
     <View
@@ -35,7 +37,14 @@ function PollResult({ option, percentage, isChosen }: PollResultProps): ReactEle
       aria-selected={isChosen}
       style={[styles.option, isChosen && styles.chosenOption]}
     >
-      <Animated.View style={[styles.bar, isChosen && styles.chosenBar, barStyle]} />
+      <Animated.View
+        style={[
+          styles.bar,
+          isChosen && styles.chosenBar,
+          BAR_ANIMATION,
+          { width: `${percentage}%` },
+        ]}
+      />
       <Text variant="bodySmall" isBold={isChosen} style={styles.optionText}>
         {option}
       </Text>
@@ -123,6 +132,13 @@ const useStyles = createStyles(({ colors }) => ({
   },
   chosenOption: { borderColor: colors.primary },
   optionText: { flex: 1 },
-  bar: { position: 'absolute', top: 0, bottom: 0, left: 0, backgroundColor: colors.surfaceMuted },
+  bar: {
+    position: 'absolute',
+    top: 0,
+    bottom: 0,
+    left: 0,
+    transformOrigin: 'left',
+    backgroundColor: colors.surfaceMuted,
+  },
   chosenBar: { backgroundColor: colors.primaryTint },
 }));

@@ -3,7 +3,7 @@ import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
 import { getPostQueryKey } from '../../hooks/community/postCache';
 import { MemberLabel } from '../account/MemberLabel';
@@ -15,9 +15,9 @@ import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { Photo } from '../media/Photo';
 import { radius, spacing } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 import { LikeButton } from './LikeButton';
 
-const THUMBNAIL_SIZE = 76;
 /** More than two lines can show; laying out the whole body would slow scrolling. */
 const SNIPPET_MAX_LENGTH = 160;
 
@@ -35,6 +35,7 @@ function Mark({ icon, text }: { icon: IconName; text: string }): ReactElement {
 export function PostRow({ post }: { post: Post }): ReactElement {
   const { t } = useTranslation();
   const { formatNumber, formatRelativeTime } = useFormat();
+  const { isCompact } = useTheme();
   const queryClient = useQueryClient();
   const thumbnailKey = post.thumbnailKey ?? post.photoKeys[0];
 
@@ -64,16 +65,19 @@ export function PostRow({ post }: { post: Post }): ReactElement {
           <Text variant="subheading" numberOfLines={2}>
             {post.title}
           </Text>
-          <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
+          <Text variant="bodySmall" color="textSecondary" numberOfLines={isCompact ? 1 : 2}>
             {post.body.slice(0, SNIPPET_MAX_LENGTH).replace(/\s+/g, ' ')}
           </Text>
         </Column>
-        {thumbnailKey && <Photo mediaKey={thumbnailKey} style={styles.thumbnail} />}
+        {thumbnailKey && (
+          <Photo
+            mediaKey={thumbnailKey}
+            style={isCompact ? styles.compactThumbnail : styles.thumbnail}
+          />
+        )}
       </Touchable>
       <Row gap="xs" style={styles.footer}>
-        <View style={styles.fill}>
-          <MemberLabel userId={post.authorId} showsAvatar />
-        </View>
+        <MemberLabel userId={post.authorId} showsAvatar style={styles.fill} />
         <LikeButton postId={post.id} commentId={null} serverCount={post.likeCount} />
         <Touchable
           label={t('community.post.commentCount', { count: post.commentCount })}
@@ -81,9 +85,11 @@ export function PostRow({ post }: { post: Post }): ReactElement {
           style={styles.commentCount}
         >
           <Icon name="chat-bubble-outline" size={15} color="textSecondary" />
-          <Text variant="caption" color="textSecondary">
-            {formatNumber(post.commentCount)}
-          </Text>
+          {post.commentCount > 0 && (
+            <Text variant="caption" color="textSecondary">
+              {formatNumber(post.commentCount)}
+            </Text>
+          )}
         </Touchable>
       </Row>
     </Card>
@@ -99,7 +105,8 @@ const styles = StyleSheet.create({
     paddingTop: spacing.md,
   },
   fill: { flex: 1 },
-  thumbnail: { width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radius.md },
+  thumbnail: { width: 76, height: 76, borderRadius: radius.md },
+  compactThumbnail: { alignSelf: 'flex-start', width: 52, height: 52, borderRadius: radius.md },
   footer: { paddingLeft: spacing.lg, paddingRight: spacing.sm },
   commentCount: {
     flexDirection: 'row',

@@ -72,10 +72,14 @@ export function PostThread(props: PostThreadProps): ReactElement {
   const header = (
     <Column gap="lg" style={styles.header}>
       <PostArticle post={post} />
-      <Divider />
-      <Text variant="subheading" role="heading">
-        {t('community.post.commentCount', { count: post.commentCount })}
-      </Text>
+      {(post.status === 'visible' || items.length > 0) && (
+        <>
+          <Divider />
+          <Text variant="subheading" role="heading">
+            {t('community.post.commentCount', { count: post.commentCount })}
+          </Text>
+        </>
+      )}
       {query.hasPreviousPage && (
         <Button
           variant="secondary"

@@ -19,14 +19,41 @@ const TABS = [
   { name: 'my', icon: 'person' },
 ] as const;
 
-export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+interface TabButtonProps {
+  tab: (typeof TABS)[number];
+  isSelected: boolean;
+  onSelect: (name: string) => void;
+}
+
+function TabButton({ tab: { name, icon }, isSelected, onSelect }: TabButtonProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const labelSize = useWindowDimensions().width < NARROW_SCREEN_WIDTH ? 10 : 11;
+  const color = isSelected ? 'primaryText' : 'textSecondary';
+  return (
+    <Touchable
+      role="tab"
+      label={t(`ui.tabs.${name}`)}
+      aria-selected={isSelected}
+      onPress={() => onSelect(name)}
+      style={styles.tab}
+    >
+      <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
+        <Icon name={icon} size={24} color={color} />
+      </View>
+      <Text variant="micro" fontSize={labelSize} color={color} numberOfLines={1}>
+        {t(`ui.tabs.${name}`)}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
+  const styles = useStyles();
 
   function selectTab(name: string): void {
     playHaptic('selection');
-    const target = state.routes.find((route) => route.name === name)?.key;
+    const target = navigation.getState().routes.find((route) => route.name === name)?.key;
     // A focused list scrolls to its top on this event.
     navigation.emit({ type: 'tabPress', target, canPreventDefault: true });
     navigation.navigate(name);
@@ -34,27 +61,14 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {TABS.map(({ name, icon }) => {
-        const isSelected = state.routes[state.index]?.name === name;
-        const color = isSelected ? 'primaryText' : 'textSecondary';
-        return (
-          <Touchable
-            key={name}
-            role="tab"
-            label={t(`ui.tabs.${name}`)}
-            aria-selected={isSelected}
-            onPress={() => selectTab(name)}
-            style={styles.tab}
-          >
-            <View style={[styles.indicator, isSelected && styles.selectedIndicator]}>
-              <Icon name={icon} size={24} color={color} />
-            </View>
-            <Text variant="micro" fontSize={labelSize} color={color} numberOfLines={1}>
-              {t(`ui.tabs.${name}`)}
-            </Text>
-          </Touchable>
-        );
-      })}
+      {TABS.map((tab) => (
+        <TabButton
+          key={tab.name}
+          tab={tab}
+          isSelected={state.routes[state.index]?.name === tab.name}
+          onSelect={selectTab}
+        />
+      ))}
     </View>
   );
 }

@@ -35,7 +35,6 @@ export function RingDayChips({
         dates.map((option) => (
           <Chip
             key={option}
-            size="small"
             label={formatShortDate(option)}
             isSelected={option === date}
             onPress={() => onChange({ date: option, ring })}

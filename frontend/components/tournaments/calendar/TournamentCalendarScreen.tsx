@@ -22,6 +22,8 @@ import { FavoriteButton } from '../FavoriteButton';
 import { TournamentCard } from '../TournamentCard';
 import { MonthCalendar } from './MonthCalendar';
 
+const NO_TOURNAMENTS: Tournament[] = [];
+
 type Section = 'thisMonth' | 'later' | 'finished';
 
 /** Lists the month's coming tournaments first, then later ones, then its finished ones. */
@@ -56,9 +58,10 @@ export function TournamentCalendarScreen(): ReactElement {
   const [isStarredOnly, setIsStarredOnly] = useState(false);
   const favoriteIds = useFavoriteIds();
   const query = useTournaments({ pastMonth: month < currentMonth ? month : null });
-  const tournaments = (query.data ?? []).filter(
-    ({ id }) => !isStarredOnly || favoriteIds?.includes(id),
-  );
+  const allTournaments = query.data ?? NO_TOURNAMENTS;
+  const tournaments = isStarredOnly
+    ? allTournaments.filter(({ id }) => favoriteIds?.includes(id))
+    : allTournaments;
 
   function showAll(): void {
     setMonth(currentMonth);

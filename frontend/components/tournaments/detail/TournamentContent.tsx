@@ -23,6 +23,7 @@ import { SearchField } from '../../common/SearchField';
 import { Segments } from '../../common/Segments';
 import { Column, Row } from '../../common/Stack';
 import { GUTTER, spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { createBoutIndex } from '../boutIndex';
 import { BoutOrderList } from '../bouts/BoutOrderList';
 import { RingDayChips } from '../bouts/RingDayChips';
@@ -40,6 +41,7 @@ const PINNED_BAR_OFFSET = 130;
 
 export function TournamentContent({ tournament, bouts }: TournamentData): ReactElement {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   const now = useNow();
   const viewer = useViewer(tournament.id);
   const saveClaim = useSaveClaim(tournament.id);
@@ -114,19 +116,19 @@ export function TournamentContent({ tournament, bouts }: TournamentData): ReactE
           onChange={selectSegment}
         />
         {segment !== 'info' && bouts.length > 0 && (
-          <Row isWrapping style={styles.filters}>
+          <Row gap="sm">
             <SearchField
               value={query}
               onChangeText={setQuery}
               onFocus={() => setIsSearchFocused(true)}
               onBlur={() => setIsSearchFocused(false)}
               placeholder={t('tournaments.filters.search')}
-              style={styles.search}
+              style={styles.fill}
             />
             {viewer.gymIds.length > 0 && (
               <Chip
                 size="small"
-                icon="shield"
+                icon={isCompact ? undefined : 'shield'}
                 label={t('tournaments.filters.ownGym')}
                 isSelected={isGymOnly}
                 onPress={() => setIsGymOnly(!isGymOnly)}
@@ -187,8 +189,6 @@ export function TournamentContent({ tournament, bouts }: TournamentData): ReactE
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  filters: { columnGap: spacing.sm },
-  search: { flexGrow: 1, flexBasis: 220 },
   header: { paddingVertical: spacing.xs },
   gutter: { paddingHorizontal: GUTTER },
 });
