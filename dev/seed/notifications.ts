@@ -76,7 +76,13 @@ async function listGymNotifications(
 ): Promise<SeedNotification[]> {
   if (uid !== 'coach') {
     return [
-      { type: 'gymNotice', actorId: null, ...GYM, createdAt: now - 5 * HOUR_MS },
+      {
+        type: 'gymNotice',
+        actorId: null,
+        ...GYM,
+        path: `${GYM.path}/notices`,
+        createdAt: now - 5 * HOUR_MS,
+      },
       {
         type: 'feedback',
         actorId: 'coach',

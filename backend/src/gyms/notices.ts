@@ -51,7 +51,7 @@ export async function notifyMembersOfNotice(
         cause: `gymNotice:${gym.id}:${params.noticeId}`,
         type: 'gymNotice',
         actorId: null,
-        path: `/gyms/${gym.id}`,
+        path: `/gyms/${gym.id}/notices`,
         subject: gym.name,
       }),
     ),

@@ -7,15 +7,20 @@ import { useSessionStore } from '../../store/sessionStore';
 import { useSettingsStore } from '../../store/settingsStore';
 import { closeSignInPrompt } from '../../store/signInPromptStore';
 import { useServices } from '../common/useServices';
+import { useNotificationPermission } from '../notifications/useNotificationPermission';
 
 /** Submits the sign-up form. Unmounting without a submission under way cancels the sign-up. */
 export function useSignUp(): UseMutationResult<void, Error, SignUpValues> {
   const services = useServices();
+  const { requestIfUndetermined } = useNotificationPermission();
   const mutation = useMutation({
     mutationFn: (values: SignUpValues) => {
       const { locale, theme, textScale, regionCode } = useSettingsStore.getState();
       const settings = { locale, theme, textScale, regionCode };
       return completeSignUp(services, { ...values, settings });
+    },
+    onSuccess: (_result, { gymId }) => {
+      if (gymId !== null) void requestIfUndetermined();
     },
     meta: { showsOwnError: true },
   });

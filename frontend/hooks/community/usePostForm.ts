@@ -17,6 +17,7 @@ import {
   type DraftOwner,
 } from '../../services/community/drafts';
 import { useServices } from '../common/useServices';
+import { useNotificationPermission } from '../notifications/useNotificationPermission';
 import { refreshPostLists } from './postCache';
 
 export type PostFormControl = UseFormReturn<PostDraft, unknown, ValidPostDraft>['control'];
@@ -45,6 +46,7 @@ export function usePostForm(options: PostFormOptions): PostForm {
   const { owner, initialDraft, onInvalid } = options;
   const services = useServices();
   const queryClient = useQueryClient();
+  const { requestIfUndetermined } = useNotificationPermission();
   const [draftStatus, setDraftStatus] = useState<PostForm['draftStatus']>('unchanged');
   const [uploadedCount, setUploadedCount] = useState(0);
   // State would change a render too late for a double tap.
@@ -90,6 +92,7 @@ export function usePostForm(options: PostFormOptions): PostForm {
     onSuccess: (_result, { photos }) => {
       void refreshPostLists(queryClient);
       void discardDraft(photos);
+      void requestIfUndetermined();
     },
     onSettled: () => {
       isSubmittingRef.current = false;

@@ -12,6 +12,7 @@ import { useUid } from '../account/useSession';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useNewDocumentId } from '../common/useNewDocumentId';
 import { useServices } from '../common/useServices';
+import { useNotificationPermission } from '../notifications/useNotificationPermission';
 
 export function useLatestCoachApplication(gymId: string): CoachApplication | undefined {
   const services = useServices();
@@ -37,6 +38,7 @@ export function useSubmitCoachApplication(
 ): UseMutationResult<void, Error, CoachApplicationForm> {
   const services = useServices();
   const applicationId = useNewDocumentId();
+  const { requestIfUndetermined } = useNotificationPermission();
   return useMutation({
     mutationFn: async ({ photos, note }: CoachApplicationForm) => {
       const [proofPhotoKey = null] = await uploadDraftPhotos(services, photos, (drafts) =>
@@ -46,6 +48,7 @@ export function useSubmitCoachApplication(
     },
     onSuccess: (_result, { photos: [photo] }) => {
       if (photo?.local) void deleteLocalPhoto(services, photo.local);
+      void requestIfUndetermined();
     },
   });
 }

@@ -15,6 +15,7 @@ import { useUid } from '../account/useSession';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useNewDocumentId } from '../common/useNewDocumentId';
 import { useServices } from '../common/useServices';
+import { useNotificationPermission } from '../notifications/useNotificationPermission';
 
 export function useOwnGymRequests(uid: string): UseQueryResult<GymRequest[]> {
   return useLiveQuery({
@@ -44,8 +45,10 @@ export function useSubmitGymRequest(
 ): UseMutationResult<void, Error, GymRequestContent> {
   const services = useServices();
   const requestId = useNewDocumentId();
+  const { requestIfUndetermined } = useNotificationPermission();
   return useMutation({
     mutationFn: (content: GymRequestContent) =>
       submitGymRequest(services, requestId, { ...content, userId: uid }),
+    onSuccess: () => void requestIfUndetermined(),
   });
 }

@@ -19,6 +19,7 @@ import {
 import { useUid } from '../account/useSession';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useServices } from '../common/useServices';
+import { useNotificationPermission } from '../notifications/useNotificationPermission';
 
 const MEMBERSHIP_MAX_COUNT = 1000;
 
@@ -86,10 +87,13 @@ export function useRequestMembership(
 ): UseMutationResult<void, Error, MembershipApplication> {
   const services = useServices();
   const queryClient = useQueryClient();
+  const { requestIfUndetermined } = useNotificationPermission();
   return useMutation({
     mutationFn: (application: MembershipApplication) =>
       requestMembership(services, ids, application),
-    onSuccess: (_result, application) =>
-      queryClient.setQueryData(getApplicationQueryKey(ids.userId, ids), application),
+    onSuccess: (_result, application) => {
+      queryClient.setQueryData(getApplicationQueryKey(ids.userId, ids), application);
+      void requestIfUndetermined();
+    },
   });
 }

@@ -20,6 +20,7 @@ import { useUid } from '../account/useSession';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useNewDocumentId } from '../common/useNewDocumentId';
 import { useServices } from '../common/useServices';
+import { useNotificationPermission } from '../notifications/useNotificationPermission';
 
 export function useOwnContactRequests(uid: string): UseQueryResult<ContactRequest[]> {
   const services = useServices();
@@ -33,8 +34,10 @@ export function useOwnContactRequests(uid: string): UseQueryResult<ContactReques
 export function useSubmitContactRequest(uid: string): UseMutationResult<void, Error, ContactForm> {
   const services = useServices();
   const requestId = useNewDocumentId();
+  const { requestIfUndetermined } = useNotificationPermission();
   return useMutation({
     mutationFn: (form) => submitContactRequest(services, uid, requestId, form),
+    onSuccess: () => void requestIfUndetermined(),
   });
 }
 
