@@ -10,7 +10,7 @@ import { createSecurePersistence } from './lib/adapters/secureStorage';
 import { createFirebaseClients } from './lib/firebase';
 import { keepFirestoreConnected } from './lib/firestoreReconnection';
 import type { Services } from './lib/ports';
-import { createSignedUploadStore } from './services/uploads/signedUploadStore';
+import { createSignedUploadStore } from './services/media/signedUploadStore';
 
 const settings = readAppSettings();
 

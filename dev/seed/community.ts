@@ -1,11 +1,12 @@
 import { resolveMentions } from '@onetwo/backend/community/resolveMentions';
+import { HOUR_MS } from '@onetwo/domain/common/durations';
 import { calculateScore } from '@onetwo/domain/community/score';
 import { createSearchTokens } from '@onetwo/domain/community/search';
 import type { Timestamp } from 'firebase-admin/firestore';
 import { OLDER_POSTS } from './community/olderPosts';
 import { RECENT_POSTS } from './community/recentPosts';
 import type { SeedComment, SeedPost } from './community/seedPost';
-import { getTimestampBefore, HOUR_MS, type SeedContext } from './context';
+import { getTimestampBefore, type SeedContext } from './context';
 
 /** The test logins have liked and voted on nothing, so that they can try both. */
 const BOXER_IDS = Array.from(

@@ -2,10 +2,6 @@ import type { BackendContext } from '@onetwo/backend/common/context';
 import { Timestamp, type DocumentData } from 'firebase-admin/firestore';
 import type { IllustrationName } from './illustrations';
 
-export const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
-export const DAY_MS = 24 * HOUR_MS;
-
 export interface SeedContext extends BackendContext {
   now: number;
   /** Queues a write. `merge` adds fields to a document that another area seeds. */

@@ -1,7 +1,8 @@
 import { fetchDocuments } from '@onetwo/backend/common/documents';
 import { getClassSlotId } from '@onetwo/backend/gyms/timetable';
 import { profileSchema, type Profile } from '@onetwo/domain/account/profile';
-import { DAY_MS, getTimestampBefore, HOUR_MS, MINUTE_MS, type SeedContext } from './context';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@onetwo/domain/common/durations';
+import { getTimestampBefore, type SeedContext } from './context';
 import { CLASSES_BY_GYM_ID, FEEDBACK_BY_ENTRY_ID, NOTICES_BY_GYM_ID } from './gyms/content';
 import { SEED_GYMS } from './gyms/directory';
 import { seedMemberships } from './gyms/memberships';

@@ -1,5 +1,6 @@
+import { MINUTE_MS } from '@onetwo/domain/common/durations';
 import { getConversationId } from '@onetwo/domain/messages/conversation';
-import { getTimestampBefore, MINUTE_MS, type SeedContext } from './context';
+import { getTimestampBefore, type SeedContext } from './context';
 import type { IllustrationName } from './illustrations';
 
 type Line = [ageMinutes: number, senderId: string, content: string | { photo: IllustrationName }];

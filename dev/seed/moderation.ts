@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@onetwo/domain/common/durations';
 import {
   getReportId,
   type Evidence,
@@ -11,7 +12,7 @@ import {
   createReport,
   createTarget,
 } from './moderationDocuments';
-import { DAY_MS, getTimestampBefore, HOUR_MS, MINUTE_MS, type SeedContext } from './context';
+import { getTimestampBefore, type SeedContext } from './context';
 import { createMemberDocuments } from './memberDocuments';
 
 type SeedReport = [reporterId: string, ageMs: number, reason: ReportReason, note?: string];

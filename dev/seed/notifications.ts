@@ -1,9 +1,10 @@
 import { fetchDocuments } from '@onetwo/backend/common/documents';
+import { DAY_MS, HOUR_MS } from '@onetwo/domain/common/durations';
 import { commentSchema, getPostPath } from '@onetwo/domain/community/comment';
 import type { Notification } from '@onetwo/domain/notifications/notification';
 import { followSchema } from '@onetwo/domain/profile/follow';
 import { getTournamentPath } from '@onetwo/domain/tournaments/tournament';
-import { DAY_MS, HOUR_MS, type SeedContext } from './context';
+import type { SeedContext } from './context';
 
 type SeedNotification = Omit<Notification, 'id' | 'read'>;
 

@@ -1,7 +1,8 @@
 import { getSeoulDate } from '@onetwo/domain/common/calendar';
+import { DAY_MS, HOUR_MS } from '@onetwo/domain/common/durations';
 import type { FightResult } from '@onetwo/domain/profile/fightResult';
 import { getTournamentModeExpiry } from '@onetwo/domain/profile/tournamentMode';
-import { DAY_MS, getTimestampBefore, HOUR_MS, type SeedContext } from './context';
+import { getTimestampBefore, type SeedContext } from './context';
 import type { IllustrationName } from './illustrations';
 
 function listBoxers(...numbers: number[]): string[] {

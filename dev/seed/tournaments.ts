@@ -2,9 +2,10 @@ import { serializeBout } from '@onetwo/backend/tournaments/boutStore';
 import { serializeTournament } from '@onetwo/backend/tournaments/tournamentEdits';
 import { getSeoulDate, getSeoulInstant } from '@onetwo/domain/common/calendar';
 import { addCalendarDays } from '@onetwo/domain/common/days';
+import { DAY_MS, MINUTE_MS } from '@onetwo/domain/common/durations';
 import type { Bout } from '@onetwo/domain/tournaments/bout';
 import { type Tournament } from '@onetwo/domain/tournaments/tournament';
-import { DAY_MS, getTimestampBefore, MINUTE_MS, type SeedContext } from './context';
+import { getTimestampBefore, type SeedContext } from './context';
 import { createRingBouts, finishBouts } from './tournaments/rings';
 
 const WEIGHT_CLASSES = ['-50kg', '-55kg', '-60kg', '-65kg', '-70kg', '-75kg', '-80kg', '+80kg'];

@@ -1,8 +1,9 @@
 import { getLocalDate } from '@onetwo/domain/common/calendar';
 import { addCalendarDays } from '@onetwo/domain/common/days';
+import { DAY_MS, MINUTE_MS } from '@onetwo/domain/common/durations';
 import { listEarnedBadges } from '@onetwo/domain/training/badges';
 import { countSparringRounds, type Visibility } from '@onetwo/domain/training/entry';
-import { DAY_MS, getTimestampBefore, MINUTE_MS, type SeedContext } from './context';
+import { getTimestampBefore, type SeedContext } from './context';
 import { ROUTINES, WORKOUTS } from './training/workouts';
 
 interface TrainingHistory {

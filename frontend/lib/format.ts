@@ -1,5 +1,6 @@
 import type { Locale } from '@onetwo/domain/account/settings';
 import { getSeoulTime } from '@onetwo/domain/common/calendar';
+import { MINUTE_MS } from '@onetwo/domain/common/durations';
 import { format } from 'date-fns/format';
 import { isThisYear } from 'date-fns/isThisYear';
 import { enUS } from 'date-fns/locale/en-US';
@@ -67,7 +68,7 @@ export function createFormatter(locale: Locale): Formatter {
   }
 
   function formatRelativeTime(instant: number): string {
-    const minutes = Math.floor((Date.now() - instant) / 60_000);
+    const minutes = Math.floor((Date.now() - instant) / MINUTE_MS);
     const hours = Math.floor(minutes / 60);
     const days = Math.floor(hours / 24);
     if (minutes < 1) return t('ui.relativeTime.now');

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@onetwo/domain/common/durations';
 import type { Position } from '@onetwo/domain/gyms/directory';
 import {
   Accuracy,
@@ -11,7 +12,7 @@ import { logError } from './logError';
 import type { PermissionStatus } from './ports';
 
 const POSITION_TIMEOUT_MS = 15_000;
-const POSITION_MAX_AGE_MS = 5 * 60_000;
+const POSITION_MAX_AGE_MS = 5 * MINUTE_MS;
 
 type PositionResult =
   | { status: 'granted'; position: Position }

@@ -51,6 +51,11 @@ export function confirmAction(confirmation: Confirmation): Promise<boolean> {
   });
 }
 
+export function confirmDeletion(title: string, message?: string): Promise<boolean> {
+  const confirmLabel = i18n.t('common.actions.delete');
+  return confirmAction({ title, message, confirmLabel, isDestructive: true });
+}
+
 export function showActionSheet(actionSheet: ActionSheet): void {
   useDialogStore.setState({ actionSheet });
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@onetwo/domain/common/durations';
 import { Timestamp, type QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import type { BackendContext } from '../common/context';
@@ -11,7 +12,7 @@ import {
   type Identity,
 } from './identities';
 
-const SIGN_UP_TIMEOUT_MS = 24 * 60 * 60_000;
+const SIGN_UP_TIMEOUT_MS = DAY_MS;
 
 /** Never rejects: an outage at the provider must not make us keep a refused user's data. */
 function revokeGrant({ providerClient }: BackendContext, identity: Identity): Promise<void> {

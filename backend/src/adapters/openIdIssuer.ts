@@ -19,7 +19,7 @@ interface OpenIdIssuer {
 
 const issuersByUrl = new Map<string, OpenIdIssuer>();
 
-async function fetchDocument(url: string): Promise<Response> {
+async function fetchMetadata(url: string): Promise<Response> {
   const response = await fetchWithTimeout(url);
   assertSuccess(response, `Request for ${url}`);
   return response;
@@ -30,9 +30,9 @@ export async function discoverIssuer(issuerUrl: string): Promise<OpenIdIssuer> {
   const cachedIssuer = issuersByUrl.get(issuerUrl);
   if (cachedIssuer) return cachedIssuer;
 
-  const response = await fetchDocument(`${issuerUrl}/.well-known/openid-configuration`);
+  const response = await fetchMetadata(`${issuerUrl}/.well-known/openid-configuration`);
   const discovery = discoverySchema.parse(await response.json());
-  const keys = createRemoteJWKSet(new URL(discovery.jwks_uri), { [customFetch]: fetchDocument });
+  const keys = createRemoteJWKSet(new URL(discovery.jwks_uri), { [customFetch]: fetchMetadata });
   const issuer: OpenIdIssuer = {
     tokenEndpoint: discovery.token_endpoint,
     revocationEndpoint: discovery.revocation_endpoint,

@@ -1,9 +1,7 @@
+import { IN_QUERY_MAX_COUNT, splitIntoChunks } from '@onetwo/domain/common/chunks';
 import type { Firestore } from 'firebase-admin/firestore';
 import type { BackendContext } from '../common/context';
 import { createReferenceQueries, getMediaKeys, isMediaKey } from './mediaReferences';
-
-/** Firestore's limit on the values of an `in` or `array-contains-any` filter. */
-const KEYS_PER_QUERY = 30;
 
 async function findReferencedKeys(firestore: Firestore, keys: string[]): Promise<Set<string>> {
   const queries = createReferenceQueries(firestore, keys);
@@ -16,9 +14,7 @@ export async function deleteUnreferencedMedia(
   { firestore, mediaBucket }: BackendContext,
   keys: string[],
 ): Promise<void> {
-  const mediaKeys = keys.filter(isMediaKey);
-  for (let offset = 0; offset < mediaKeys.length; offset += KEYS_PER_QUERY) {
-    const chunk = mediaKeys.slice(offset, offset + KEYS_PER_QUERY);
+  for (const chunk of splitIntoChunks(keys.filter(isMediaKey), IN_QUERY_MAX_COUNT)) {
     const referencedKeys = await findReferencedKeys(firestore, chunk);
     await mediaBucket.deleteObjects(chunk.filter((key) => !referencedKeys.has(key)));
   }

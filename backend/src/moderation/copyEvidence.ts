@@ -1,4 +1,5 @@
 import { profileSchema } from '@onetwo/domain/account/profile';
+import { MINUTE_MS } from '@onetwo/domain/common/durations';
 import { commentSchema } from '@onetwo/domain/community/comment';
 import { postSchema, postVideoSchema } from '@onetwo/domain/community/post';
 import { messageSchema } from '@onetwo/domain/messages/message';
@@ -19,7 +20,7 @@ import { parseSnapshot } from '../common/documents';
 import { getEvidenceReference } from './references';
 
 /** Firestore serves past versions for an hour. The rest is a margin for clock differences. */
-const MAX_READ_AGE_MS = 50 * 60_000;
+const MAX_READ_AGE_MS = 50 * MINUTE_MS;
 
 type ReadEvidence = (
   transaction: Transaction,

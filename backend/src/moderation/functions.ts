@@ -7,11 +7,11 @@ import type { BackendContext } from '../common/context';
 import { defineSchedule, defineTrigger, type FunctionGroup } from '../common/triggers';
 import { answerContactRequest } from './answerContactRequest';
 import { applyAction } from './applyAction';
-import { handleDeletionJobWrite, resumeDeletions } from './deletion/runDeletion';
+import { handleDeletionJobChange, resumeDeletions } from './deletion/runDeletion';
 import { startDeletion } from './deletion/startDeletion';
 import { exportAccount } from './exportAccount';
 import { flagOverdueReports } from './flagOverdueReports';
-import { handleReportWrite } from './handleReportWrite';
+import { handleReportChange } from './handleReportChange';
 import { removeBlockedFollows } from './removeBlockedFollows';
 
 export function createModerationFunctions(context: BackendContext): FunctionGroup {
@@ -25,9 +25,9 @@ export function createModerationFunctions(context: BackendContext): FunctionGrou
     ),
     exportAccount: defineCallable(context, 'signedIn', z.object({}), exportAccount),
     deleteAccount: defineCallable(context, 'signedIn', deletionRequestSchema, startDeletion),
-    onDeletionJobWritten: defineTrigger(context, 'accountDeletions/{uid}', handleDeletionJobWrite),
+    onDeletionJobWritten: defineTrigger(context, 'accountDeletions/{uid}', handleDeletionJobChange),
     resumeDeletions: defineSchedule(context, 'every 60 minutes', resumeDeletions),
-    onReportWritten: defineTrigger(context, 'reports/{reportId}', handleReportWrite),
+    onReportWritten: defineTrigger(context, 'reports/{reportId}', handleReportChange),
     onBlockWritten: defineTrigger(context, 'users/{uid}/blocks/{blockedId}', removeBlockedFollows),
     flagOverdueReports: defineSchedule(context, 'every 15 minutes', flagOverdueReports),
   };

@@ -1,4 +1,5 @@
 import { getSeoulDate } from '@onetwo/domain/common/calendar';
+import { MINUTE_MS } from '@onetwo/domain/common/durations';
 import {
   boutSchema,
   isContested,
@@ -21,7 +22,7 @@ import { createNotification } from '../notifications/createNotification';
 import { getBoutCollection } from './boutStore';
 
 /** The day's first boxers have no result to wait for, so they hear this long before the start. */
-const OPENING_LEAD_MS = 20 * 60_000;
+const OPENING_LEAD_MS = 20 * MINUTE_MS;
 
 function isDayUnderway(tournament: Tournament, date: string, now: number): boolean {
   return date === getSeoulDate(now) && now >= getDayStart(tournament, date) - OPENING_LEAD_MS;

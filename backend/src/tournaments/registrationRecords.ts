@@ -1,3 +1,4 @@
+import { HOUR_MS } from '@onetwo/domain/common/durations';
 import {
   listRegistrationAlerts,
   type RegistrationAlert,
@@ -13,7 +14,7 @@ import { fetchDocuments, parseSnapshot } from '../common/documents';
 import { createNotification } from '../notifications/createNotification';
 
 /** Several runs long, so that a failed run loses nothing. A repeat writes no second record. */
-const LOOKBACK_MS = 60 * 60_000;
+const LOOKBACK_MS = HOUR_MS;
 
 async function recordAlert(
   context: BackendContext,

@@ -1,8 +1,9 @@
+import { MINUTE_MS } from '@onetwo/domain/common/durations';
 import { FieldValue, Timestamp, type DocumentSnapshot } from 'firebase-admin/firestore';
 import type { BackendContext } from '../common/context';
 import type { DocumentChange } from '../common/triggers';
 
-const CLOCK_TOLERANCE_MS = 5 * 60_000;
+const CLOCK_TOLERANCE_MS = 5 * MINUTE_MS;
 
 function isDatedAfterArrival(entry: DocumentSnapshot): boolean {
   const createdAt: unknown = entry.get('createdAt');

@@ -1,6 +1,7 @@
 import type { Profile } from '@onetwo/domain/account/profile';
+import { DAY_MS, HOUR_MS } from '@onetwo/domain/common/durations';
 import type { Membership } from '@onetwo/domain/gyms/membership';
-import { DAY_MS, getTimestampBefore, HOUR_MS, type SeedContext } from '../context';
+import { getTimestampBefore, type SeedContext } from '../context';
 
 const REAL_NAMES = (
   '박민재 정다은 최현우 강태호 이수진 윤서연 한동욱 송지훈 오세영 임재원 ' +

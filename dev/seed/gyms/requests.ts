@@ -1,4 +1,5 @@
-import { DAY_MS, getTimestampBefore, HOUR_MS, type SeedContext } from '../context';
+import { DAY_MS, HOUR_MS } from '@onetwo/domain/common/durations';
+import { getTimestampBefore, type SeedContext } from '../context';
 
 const GYM_REQUESTS = [
   {

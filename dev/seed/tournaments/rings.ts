@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@onetwo/domain/common/durations';
 import { applyResult } from '@onetwo/domain/tournaments/advancement';
 import {
   hasBothEntrants,
@@ -7,7 +8,6 @@ import {
 } from '@onetwo/domain/tournaments/bout';
 import { getRoundSizes, listBrackets } from '@onetwo/domain/tournaments/brackets';
 import { generateBracket } from '@onetwo/domain/tournaments/generateBracket';
-import { MINUTE_MS } from '../context';
 import { createBoxerKim, createEntrant } from './entrants';
 
 /** `kimIndex` is the position of `boxerkim` in the draw. */

@@ -3,7 +3,7 @@ import { once } from 'node:events';
 import path from 'node:path';
 import { createProviderAuthorizer } from '@onetwo/frontend/lib/adapters/providerAuthorizer';
 import type { FirebaseClients } from '@onetwo/frontend/lib/ports';
-import { createSignedUploadStore } from '@onetwo/frontend/services/uploads/signedUploadStore';
+import { createSignedUploadStore } from '@onetwo/frontend/services/media/signedUploadStore';
 import { connectFunctionsEmulator } from 'firebase/functions';
 import type { BackendAddresses, BackendMessage } from './productionBackend';
 

@@ -1,4 +1,5 @@
 import { getLocalDate } from '../common/calendar';
+import { MINUTE_MS } from '../common/durations';
 import type { Message } from './message';
 
 /** Consecutive messages, newest first. `hasMore` says whether older ones may exist. */
@@ -29,6 +30,6 @@ export function startsNewDay(message: TimedMessage, previous: TimedMessage | und
 
 /** Messages of one sender within one clock minute form a group, which shows one time. */
 export function isSameGroup(message: TimedMessage, neighbor: TimedMessage | undefined): boolean {
-  const getMinute = ({ createdAt }: TimedMessage): number => Math.floor(createdAt / 60_000);
+  const getMinute = ({ createdAt }: TimedMessage): number => Math.floor(createdAt / MINUTE_MS);
   return neighbor?.senderId === message.senderId && getMinute(neighbor) === getMinute(message);
 }

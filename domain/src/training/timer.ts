@@ -1,6 +1,7 @@
 import * as z from 'zod';
 import { calendarDateSchema } from '../common/calendar';
 import { idSchema, instantSchema } from '../common/document';
+import { MINUTE_MS } from '../common/durations';
 import { countSparringRounds, ENTRY_LIMITS, type LocalEntry } from './entry';
 import { routineItemSchema } from './routine';
 import { listPhases, type TimerPhase } from './timerPhases';
@@ -104,7 +105,7 @@ export function summarizeWorkout(timer: Timer): Workout {
     exercise,
     rounds: Math.min(rounds, ENTRY_LIMITS.rounds),
   }));
-  const activeMin = Math.round(timer.activeMs / 60_000);
+  const activeMin = Math.round(timer.activeMs / MINUTE_MS);
   return {
     date: timer.date,
     durationMin: Math.min(Math.max(1, activeMin), ENTRY_LIMITS.durationMin),

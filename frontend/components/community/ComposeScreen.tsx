@@ -7,7 +7,7 @@ import { useTranslation } from 'react-i18next';
 import { useUid } from '../../hooks/account/useSession';
 import { useServices } from '../../hooks/common/useServices';
 import { usePost, usePostVideoId } from '../../hooks/community/usePost';
-import { useStoredDraft } from '../../hooks/community/useStoredDraft';
+import { usePostDraft } from '../../hooks/community/usePostDraft';
 import { createDocumentId } from '../../services/common/documents';
 import type { DraftOwner } from '../../services/community/drafts';
 import { useFeedStore } from '../../store/feedStore';
@@ -36,7 +36,7 @@ function UnavailableForm({ query }: { query: UseQueryResult<unknown> }): ReactEl
 }
 
 function DraftLoader(props: { owner: DraftOwner; createDraft: () => PostDraft }): ReactElement {
-  const query = useStoredDraft(props.owner);
+  const query = usePostDraft(props.owner);
   if (!query.data) return <UnavailableForm query={query} />;
   return <PostForm {...props} storedDraft={query.data.draft} />;
 }

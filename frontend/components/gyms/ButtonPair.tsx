@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Button } from '../common/Button';
 import { Row } from '../common/Stack';
-import { createStyles } from '../theme/createStyles';
 
 interface ButtonPairProps {
   left: ComponentProps<typeof Button>;
@@ -10,7 +10,6 @@ interface ButtonPairProps {
 
 /** Two buttons of equal size, such as reject and approve. */
 export function ButtonPair({ left, right }: ButtonPairProps): ReactElement {
-  const styles = useStyles();
   return (
     <Row gap="sm">
       <Button size="small" {...left} style={styles.button} />
@@ -19,4 +18,4 @@ export function ButtonPair({ left, right }: ButtonPairProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(() => ({ button: { flex: 1, alignSelf: 'stretch' } }));
+const styles = StyleSheet.create({ button: { flex: 1, alignSelf: 'stretch' } });

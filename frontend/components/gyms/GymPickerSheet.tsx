@@ -2,6 +2,7 @@ import { searchGyms } from '@onetwo/domain/gyms/directory';
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useGymDirectory } from '../../hooks/gyms/useGymDirectory';
 import { EmptyState } from '../common/EmptyState';
 import { ListSheet } from '../common/ListSheet';
@@ -9,7 +10,6 @@ import { ListSkeleton } from '../common/ListSkeleton';
 import { QueryView } from '../common/QueryView';
 import { SearchField } from '../common/SearchField';
 import { Touchable } from '../common/Touchable';
-import { createStyles } from '../theme/createStyles';
 import { spacing } from '../theme/tokens';
 import { GymRow } from './GymRow';
 
@@ -21,7 +21,6 @@ interface GymPickerSheetProps {
 
 export function GymPickerSheet({ isOpen, onClose, onSelect }: GymPickerSheetProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [searchText, setSearchText] = useState('');
   const directory = useGymDirectory({ isEnabled: isOpen });
 
@@ -67,6 +66,6 @@ export function GymPickerSheet({ isOpen, onClose, onSelect }: GymPickerSheetProp
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   row: { paddingVertical: spacing.sm },
-}));
+});

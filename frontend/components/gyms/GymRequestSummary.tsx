@@ -1,19 +1,18 @@
 import type { GymRequest } from '@onetwo/domain/gyms/requests';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
 import { IconTile } from '../common/IconTile';
 import { Pill } from '../common/Pill';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
-import { createStyles } from '../theme/createStyles';
 
 const TONES_BY_STATUS = { pending: 'warning', approved: 'primary', rejected: 'danger' } as const;
 
 export function GymRequestSummary({ request }: { request: GymRequest }): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormat();
-  const styles = useStyles();
   const tone = TONES_BY_STATUS[request.status];
 
   return (
@@ -35,6 +34,6 @@ export function GymRequestSummary({ request }: { request: GymRequest }): ReactEl
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   details: { flex: 1 },
-}));
+});

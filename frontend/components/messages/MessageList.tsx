@@ -2,11 +2,10 @@ import type { DraftPhoto } from '@onetwo/domain/media/photo';
 import { isSameGroup, startsNewDay } from '@onetwo/domain/messages/thread';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, FlatList, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import type { Thread } from '../../hooks/messages/useThread';
 import { Button } from '../common/Button';
 import { PhotoViewer } from '../media/PhotoViewer';
-import { createStyles } from '../theme/createStyles';
 import { spacing } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { MessageRow } from './MessageRow';
@@ -21,7 +20,6 @@ export function MessageList({ thread, uid }: MessageListProps): ReactElement {
   const { conversationId, messages, peerReadAt, history, outbox } = thread;
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const styles = useStyles();
   const listRef = useRef<FlatList>(null);
   const [openPhoto, setOpenPhoto] = useState<DraftPhoto | null>(null);
 
@@ -87,7 +85,7 @@ export function MessageList({ thread, uid }: MessageListProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   olderStatus: { alignItems: 'center' },
-}));
+});

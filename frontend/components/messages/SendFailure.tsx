@@ -1,7 +1,7 @@
 import type { OutboxMessage } from '@onetwo/domain/messages/outbox';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { confirmAction } from '../../store/dialogStore';
+import { confirmDeletion } from '../../store/dialogStore';
 import { requireMember } from '../../store/signInPromptStore';
 import { Button } from '../common/Button';
 import { Row } from '../common/Stack';
@@ -17,11 +17,7 @@ export function SendFailure({ message, onRetry, onDiscard }: SendFailureProps): 
   const { t } = useTranslation();
 
   async function confirmDiscard(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('messages.discardTitle'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion(t('messages.discardTitle'));
     if (isConfirmed) onDiscard(message);
   }
 

@@ -1,13 +1,11 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Skeleton, SkeletonGroup } from '../common/Skeleton';
-import { createStyles } from '../theme/createStyles';
 import { GUTTER, radius, spacing } from '../theme/tokens';
 
 const BUBBLE_WIDTHS = [200, 140, 230, 170];
 
 export function ThreadSkeleton(): ReactElement {
-  const styles = useStyles();
   return (
     <View style={styles.thread}>
       <SkeletonGroup>
@@ -21,8 +19,8 @@ export function ThreadSkeleton(): ReactElement {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   thread: { flex: 1, justifyContent: 'flex-end', paddingHorizontal: GUTTER },
   row: { marginBottom: spacing.md },
   ownRow: { alignItems: 'flex-end' },
-}));
+});

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useUid } from '../../hooks/account/useSession';
 import {
   useMarkAllNotificationsRead,
@@ -17,14 +17,12 @@ import { List } from '../common/List';
 import { ListSkeleton } from '../common/ListSkeleton';
 import { QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
-import { createStyles } from '../theme/createStyles';
 import { GUTTER, spacing } from '../theme/tokens';
 import { NotificationRow } from './NotificationRow';
 import { PermissionNotice } from './PermissionNotice';
 
 function NotificationList({ uid }: { uid: string }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { query, notifications, loadMore } = useNotifications(uid);
   const openNotification = useOpenNotification(uid);
   return (
@@ -98,6 +96,6 @@ export function NotificationsScreen(): ReactElement {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   notice: { paddingHorizontal: GUTTER, paddingBottom: spacing.sm },
-}));
+});

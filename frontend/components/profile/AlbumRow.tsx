@@ -7,7 +7,7 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useDeleteAlbumItem } from '../../hooks/profile/useAlbumMutations';
 import { ALBUM_COLUMN_COUNT } from '../../hooks/profile/useProfileContent';
 import { useTournamentMode } from '../../hooks/profile/useTournamentMode';
-import { confirmAction } from '../../store/dialogStore';
+import { confirmDeletion } from '../../store/dialogStore';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
@@ -33,11 +33,7 @@ export function AlbumRow({ items, ownerId, isEditing, onOpen }: AlbumRowProps): 
   const deleteItem = useDeleteAlbumItem(ownerId);
 
   async function confirmRemoval({ id }: AlbumItem): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('profile.album.removeTitle'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
-    });
+    const isConfirmed = await confirmDeletion(t('profile.album.removeTitle'));
     if (isConfirmed) deleteItem.mutate(id);
   }
 

@@ -3,18 +3,17 @@ import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useUid } from '../../hooks/account/useSession';
 import { useVisibleProfile } from '../../hooks/profile/useVisibleProfile';
 import type { FollowDirection } from '../../services/profile/follows';
 import { BackHeader } from '../common/BackHeader';
 import { ListSkeleton } from '../common/ListSkeleton';
+import { MemberGate } from '../common/MemberGate';
 import { NotFoundState } from '../common/NotFoundState';
 import { QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
 import { Segments } from '../common/Segments';
 import { GUTTER, spacing } from '../theme/tokens';
 import { FollowList } from './FollowList';
-import { ProfileGuestScreen } from './ProfileGuestScreen';
 
 function FollowSegments({
   profile,
@@ -53,20 +52,25 @@ export function FollowsScreen(): ReactElement {
   const { t } = useTranslation();
   const params = useLocalSearchParams<{ userId: string; direction?: string }>();
   const direction = params.direction === 'following' ? 'following' : 'followers';
-  const uid = useUid();
+
   const { query, profile } = useVisibleProfile(params.userId);
   const notFound = <NotFoundState message={t('profile.notFound')} />;
 
-  if (uid === null) return <ProfileGuestScreen title={t(`profile.follows.${direction}`)} />;
   return (
-    <Screen header={<BackHeader title={profile?.nickname ?? t('profile.title')} />}>
-      <QueryView
-        query={query}
-        skeleton={<ListSkeleton rowCount={8} variant="row" />}
-        notFound={notFound}
-      >
-        {() => (profile ? <FollowSegments profile={profile} direction={direction} /> : notFound)}
-      </QueryView>
-    </Screen>
+    <MemberGate title={t(`profile.follows.${direction}`)}>
+      {() => (
+        <Screen header={<BackHeader title={profile?.nickname ?? t('profile.title')} />}>
+          <QueryView
+            query={query}
+            skeleton={<ListSkeleton rowCount={8} variant="row" />}
+            notFound={notFound}
+          >
+            {() =>
+              profile ? <FollowSegments profile={profile} direction={direction} /> : notFound
+            }
+          </QueryView>
+        </Screen>
+      )}
+    </MemberGate>
   );
 }

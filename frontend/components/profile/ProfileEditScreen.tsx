@@ -20,8 +20,8 @@ import { showToast } from '../../store/toastStore';
 import { NicknameField } from '../account/NicknameField';
 import { FormScreen } from '../common/FormScreen';
 import { FormTextField } from '../common/FormTextField';
+import { MemberGate } from '../common/MemberGate';
 import { AvatarField } from './AvatarField';
-import { ProfileGuestScreen } from './ProfileGuestScreen';
 
 function ProfileEditor({ profile }: { profile: Profile }): ReactElement {
   const { t } = useTranslation();
@@ -99,6 +99,9 @@ function ProfileEditor({ profile }: { profile: Profile }): ReactElement {
 export function ProfileEditScreen(): ReactElement {
   const { t } = useTranslation();
   const profile = useOwnProfile();
-  if (profile === null) return <ProfileGuestScreen title={t('profile.edit.title')} />;
-  return <ProfileEditor key={profile.id} profile={profile} />;
+  return (
+    <MemberGate title={t('profile.edit.title')}>
+      {(uid) => profile && <ProfileEditor key={uid} profile={profile} />}
+    </MemberGate>
+  );
 }

@@ -2,6 +2,7 @@ import type { Profile } from '@onetwo/domain/account/profile';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
 import type { FollowDirection } from '../../services/profile/follows';
 import { requireMember, requireSignIn } from '../../store/signInPromptStore';
@@ -12,7 +13,6 @@ import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { GymBadge } from '../gyms/GymBadge';
-import { createStyles } from '../theme/createStyles';
 import { spacing } from '../theme/tokens';
 import { BadgeShelf } from '../training/BadgeShelf';
 
@@ -24,7 +24,6 @@ interface FollowCountProps {
 
 function FollowCount({ userId, direction, count }: FollowCountProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { formatNumber } = useFormat();
   const label = t(`profile.follows.${direction}`);
   return (
@@ -50,7 +49,6 @@ interface ProfileIdentityProps {
 
 export function ProfileIdentity({ profile, isOwner }: ProfileIdentityProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const gymIds = [...new Set([...profile.coachedGymIds, ...profile.gymIds])];
 
   return (
@@ -94,9 +92,9 @@ export function ProfileIdentity({ profile, isOwner }: ProfileIdentityProps): Rea
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   names: { flex: 1 },
   // The touch targets are taller than their text.
   statistics: { marginTop: -spacing.sm, marginBottom: -spacing.xs },
   followCount: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
-}));
+});

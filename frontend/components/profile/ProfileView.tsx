@@ -17,6 +17,7 @@ import { ListSkeleton } from '../common/ListSkeleton';
 import { QueryView } from '../common/QueryView';
 import { Segments } from '../common/Segments';
 import { Column } from '../common/Stack';
+import { openCompose } from '../community/openCompose';
 import { PostRow } from '../community/PostRow';
 import { spacing } from '../theme/tokens';
 import { AlbumControls } from './AlbumControls';
@@ -99,7 +100,7 @@ export function ProfileView({ profile }: { profile: Profile }): ReactElement {
             isOwner && section === 'posts'
               ? {
                   label: t('profile.writePost'),
-                  onPress: () => requireMember(() => router.push('/compose')),
+                  onPress: openCompose,
                 }
               : undefined
           }

@@ -15,22 +15,15 @@ import { Text } from '../common/Text';
 interface TournamentModeSheetProps {
   isOpen: boolean;
   onClose: () => void;
-  /** Such as the last day of the member's next tournament. */
-  suggestedEndDate?: string;
 }
 
-export function TournamentModeSheet({
-  isOpen,
-  onClose,
-  suggestedEndDate,
-}: TournamentModeSheetProps): ReactElement {
+export function TournamentModeSheet({ isOpen, onClose }: TournamentModeSheetProps): ReactElement {
   const { t } = useTranslation();
   const mode = useTournamentMode();
   const saveMode = useSaveTournamentMode();
   const [now] = useState(Date.now);
   const [chosenDate, setChosenDate] = useState<string | null>(null);
-  const endDate =
-    chosenDate ?? suggestedEndDate ?? mode.endDate ?? getSeoulDate(now + millisecondsInWeek);
+  const endDate = chosenDate ?? mode.endDate ?? getSeoulDate(now + millisecondsInWeek);
 
   function saveEndDate(nextEndDate: string | null): void {
     function finishSave(): void {

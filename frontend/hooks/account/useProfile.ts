@@ -1,10 +1,11 @@
 import type { Profile } from '@onetwo/domain/account/profile';
+import { MINUTE_MS } from '@onetwo/domain/common/durations';
 import { skipToken, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { fetchProfile } from '../../services/account/profiles';
 import { useQueryPersister } from '../common/useQueryPersister';
 import { useServices } from '../common/useServices';
 
-const PROFILE_STALE_TIME_MS = 10 * 60_000;
+const PROFILE_STALE_TIME_MS = 10 * MINUTE_MS;
 
 export function getProfileQueryKey(uid: string | null): QueryKey {
   return ['profile', uid];

@@ -3,7 +3,7 @@ import type { Post } from '@onetwo/domain/community/post';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 import { goBack } from '../../lib/navigation';
-import { confirmAction, showActionSheet, type SheetAction } from '../../store/dialogStore';
+import { confirmDeletion, showActionSheet, type SheetAction } from '../../store/dialogStore';
 import { showToast } from '../../store/toastStore';
 import { useUid } from '../account/useSession';
 import { useModerationActions } from '../moderation/useModerationActions';
@@ -29,12 +29,10 @@ export function useContentActions(): ContentActions {
       icon: 'delete-outline',
       isDestructive: true,
       onPress: async () => {
-        const isConfirmed = await confirmAction({
-          title: t(`community.${kind}.deleteTitle`),
-          message: t(`community.${kind}.deleteMessage`),
-          confirmLabel: t('common.actions.delete'),
-          isDestructive: true,
-        });
+        const isConfirmed = await confirmDeletion(
+          t(`community.${kind}.deleteTitle`),
+          t(`community.${kind}.deleteMessage`),
+        );
         if (isConfirmed) onConfirm();
       },
     };

@@ -8,17 +8,12 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import type { Subscribe } from '../../services/common/documents';
+import { watchMissingDocument } from '../../services/common/documents';
 import { deletePost, fetchPostVideoId, watchPost } from '../../services/community/posts';
 import { useUid } from '../account/useSession';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useServices } from '../common/useServices';
 import { getPostQueryKey, refreshPostLists, updateListedPost } from './postCache';
-
-const watchNoPost: Subscribe<null> = (onData) => {
-  onData(null);
-  return () => undefined;
-};
 
 /** A live post, which also keeps its rows current. `data` is null if it cannot be shown. */
 export function usePost(postId: string): UseQueryResult<Post | null> {
@@ -27,7 +22,7 @@ export function usePost(postId: string): UseQueryResult<Post | null> {
   const isValidId = idSchema.safeParse(postId).success;
   const query = useLiveQuery<Post | null>({
     queryKey: getPostQueryKey(postId),
-    subscribe: isValidId ? watchPost(services, postId) : watchNoPost,
+    subscribe: isValidId ? watchPost(services, postId) : watchMissingDocument,
     isPersisted: true,
   });
 

@@ -11,9 +11,9 @@ import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
 import { logError } from '../../lib/logError';
 import {
-  deleteDraft,
-  publishDraft,
-  writeDraft,
+  deletePostDraft,
+  publishPostDraft,
+  savePostDraft,
   type DraftOwner,
 } from '../../services/community/drafts';
 import { useServices } from '../common/useServices';
@@ -62,7 +62,7 @@ export function usePostForm(options: PostFormOptions): PostForm {
   });
 
   function discardDraft(photos: PostDraft['photos']): Promise<void> {
-    return deleteDraft(services, owner, photos).catch((error: unknown) =>
+    return deletePostDraft(services, owner, photos).catch((error: unknown) =>
       logError('Deleting the post draft failed', error),
     );
   }
@@ -71,8 +71,8 @@ export function usePostForm(options: PostFormOptions): PostForm {
     function storeDraft({ values }: { values: PostDraft }): void {
       const hasContent = hasDraftContent(values);
       const storing = hasContent
-        ? writeDraft(services, owner, values)
-        : deleteDraft(services, owner, []);
+        ? savePostDraft(services, owner, values)
+        : deletePostDraft(services, owner, []);
       storing.then(
         () => setDraftStatus(hasContent ? 'stored' : 'unchanged'),
         () => setDraftStatus(hasContent ? 'failed' : 'unchanged'),
@@ -83,7 +83,7 @@ export function usePostForm(options: PostFormOptions): PostForm {
 
   const publishing = useMutation({
     mutationFn: (draft: ValidPostDraft) =>
-      publishDraft(services, owner, draft, (photos, count) => {
+      publishPostDraft(services, owner, draft, (photos, count) => {
         // With their keys in the form, a retry skips the photos that arrived.
         setValue('photos', photos);
         setUploadedCount(count);

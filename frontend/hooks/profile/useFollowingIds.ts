@@ -1,10 +1,11 @@
+import { MINUTE_MS } from '@onetwo/domain/common/durations';
 import { skipToken, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
 import { fetchFollowingIds } from '../../services/profile/follows';
 import { useOwnProfile } from '../account/useSession';
 import { useQueryPersister } from '../common/useQueryPersister';
 import { useServices } from '../common/useServices';
 
-const FOLLOWING_STALE_TIME_MS = 30 * 60_000;
+const FOLLOWING_STALE_TIME_MS = 30 * MINUTE_MS;
 
 export function getFollowingIdsQueryKey(uid: string | null): QueryKey {
   return ['followingIds', uid];

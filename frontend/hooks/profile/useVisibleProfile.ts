@@ -2,16 +2,11 @@ import type { Profile } from '@onetwo/domain/account/profile';
 import { idSchema } from '@onetwo/domain/common/document';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { watchProfile } from '../../services/account/profiles';
-import type { Subscribe } from '../../services/common/documents';
+import { watchMissingDocument } from '../../services/common/documents';
 import { getProfileQueryKey } from '../account/useProfile';
 import { useLiveQuery } from '../common/useLiveQuery';
 import { useServices } from '../common/useServices';
 import { useBlockedUserIds } from '../moderation/useBlockedUserIds';
-
-const subscribeToMissingProfile: Subscribe<null> = (onData) => {
-  onData(null);
-  return () => undefined;
-};
 
 interface VisibleProfile {
   query: UseQueryResult<Profile | null>;
@@ -27,7 +22,7 @@ export function useVisibleProfile(userId: string): VisibleProfile {
     queryKey: getProfileQueryKey(userId),
     subscribe: idSchema.safeParse(userId).success
       ? watchProfile(services, userId)
-      : subscribeToMissingProfile,
+      : watchMissingDocument,
     isPersisted: true,
   });
   return { query, profile: isBlocked ? null : (query.data ?? null) };

@@ -3,6 +3,7 @@ import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import {
   fetchCurrentTournaments,
   fetchMonthTournaments,
+  fetchRecentTournaments,
 } from '../../services/tournaments/tournaments';
 import { useQueryPersister } from '../common/useQueryPersister';
 import { useServices } from '../common/useServices';
@@ -26,5 +27,14 @@ export function useTournaments({
       pastMonth ? fetchMonthTournaments(services, pastMonth) : fetchCurrentTournaments(services),
     persister: useQueryPersister().persisterFn,
     enabled: isEnabled,
+  });
+}
+
+/** The latest tournaments, past and future, for the operator's list. */
+export function useRecentTournaments(): UseQueryResult<Tournament[]> {
+  const services = useServices();
+  return useQuery({
+    queryKey: [...TOURNAMENT_LISTS_QUERY_KEY, 'recent'],
+    queryFn: () => fetchRecentTournaments(services),
   });
 }

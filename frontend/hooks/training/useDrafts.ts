@@ -7,9 +7,9 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import {
-  deleteDraft,
-  listDrafts,
-  saveDraft,
+  deleteEntryDraft,
+  listEntryDrafts,
+  saveEntryDraft,
   type EntryDraft,
 } from '../../services/training/drafts';
 import {
@@ -32,7 +32,7 @@ export function useDrafts(): EntryDraft[] {
   const { data } = useQuery({
     ...LOCAL_QUERY_OPTIONS,
     queryKey: getDraftsQueryKey(uid),
-    queryFn: () => listDrafts(services, uid),
+    queryFn: () => listEntryDrafts(services, uid),
   });
   return data ?? [];
 }
@@ -54,7 +54,7 @@ export function useSaveDraft(): UseMutationResult<void, Error, LocalEntry> {
   const queryClient = useQueryClient();
   const uid = useUid();
   return useMutation({
-    mutationFn: (values) => saveDraft(services, uid, values),
+    mutationFn: (values) => saveEntryDraft(services, uid, values),
     onSuccess: () => void queryClient.invalidateQueries({ queryKey: getDraftsQueryKey(uid) }),
     meta: { showsOwnError: true },
     gcTime: 0,
@@ -66,7 +66,7 @@ export function useDeleteDraft(): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient();
   const uid = useUid();
   return useMutation({
-    mutationFn: (entryId) => deleteDraft(services, uid, entryId).catch(throwStorageError),
+    mutationFn: (entryId) => deleteEntryDraft(services, uid, entryId).catch(throwStorageError),
     onSuccess: () => queryClient.invalidateQueries({ queryKey: getDraftsQueryKey(uid) }),
   });
 }

@@ -120,6 +120,12 @@ export function watchDocuments<T>(query: Query, schema: z.ZodType<T>): Subscribe
     );
 }
 
+/** The listener of an id that cannot name a document, such as one from a malformed link. */
+export const watchMissingDocument: Subscribe<null> = (onData) => {
+  onData(null);
+  return () => undefined;
+};
+
 /** Resolves with the first value that `subscribe` delivers. */
 export async function fetchFirstValue<T>(subscribe: Subscribe<T>): Promise<T> {
   let unsubscribe: (() => void) | undefined;

@@ -2,7 +2,7 @@ import type { Post } from '@onetwo/domain/community/post';
 import type { ValidPostDraft } from '@onetwo/domain/community/postDraft';
 import { toDraftPhoto, type DraftPhoto } from '@onetwo/domain/media/photo';
 import type { Services } from '../../lib/ports';
-import { publishDraft, readDraft } from './drafts';
+import { publishPostDraft, readPostDraft } from './drafts';
 import { updatePost } from './posts';
 
 jest.mock('./posts', () => ({ updatePost: jest.fn() }));
@@ -31,7 +31,7 @@ it.each([
     thumbnailKey: 'thumbnail of first, stored',
   } as Post;
   const draft = createDraft(keys.map(toDraftPhoto));
-  await publishDraft(uploadServices, { uid: 'boxer', editedPost }, draft, jest.fn());
+  await publishPostDraft(uploadServices, { uid: 'boxer', editedPost }, draft, jest.fn());
   expect(jest.mocked(updatePost).mock.lastCall?.[2]).toMatchObject({ thumbnailKey });
 });
 
@@ -40,6 +40,6 @@ it('forgets the uploads of a stored draft, which the server may have deleted', a
   const value = JSON.stringify(createDraft([{ local, key: `boxer/${'0'.repeat(32)}` }]));
   const databases = { open: async () => ({ getAllAsync: async () => [{ value }] }) };
   const services = { databases } as unknown as Services;
-  const draft = await readDraft(services, { uid: 'boxer', editedPost: null });
+  const draft = await readPostDraft(services, { uid: 'boxer', editedPost: null });
   expect(draft?.photos).toEqual([{ local, key: null }]);
 });

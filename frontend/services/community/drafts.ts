@@ -25,7 +25,10 @@ function getStoredDraft({ editedPost }: DraftOwner): StoredValue<PostDraft> {
   return defineStoredValue(`postDraft:${editedPost?.id ?? 'new'}`, postDraftSchema);
 }
 
-export async function readDraft(services: Services, owner: DraftOwner): Promise<PostDraft | null> {
+export async function readPostDraft(
+  services: Services,
+  owner: DraftOwner,
+): Promise<PostDraft | null> {
   const draft = await getStoredDraft(owner).read(services.databases, owner.uid);
   if (draft === null) return null;
   // The server deletes uploads that no post uses, so a stored draft's photos are uploaded again.
@@ -33,11 +36,15 @@ export async function readDraft(services: Services, owner: DraftOwner): Promise<
   return { ...draft, photos };
 }
 
-export function writeDraft(services: Services, owner: DraftOwner, draft: PostDraft): Promise<void> {
+export function savePostDraft(
+  services: Services,
+  owner: DraftOwner,
+  draft: PostDraft,
+): Promise<void> {
   return getStoredDraft(owner).write(services.databases, owner.uid, draft);
 }
 
-export async function deleteDraft(
+export async function deletePostDraft(
   services: Services,
   owner: DraftOwner,
   photos: DraftPhoto[],
@@ -72,7 +79,7 @@ async function getThumbnailKey(
  * Uploads the photos, then writes the post and resolves with its id. `onProgress` reports the photos
  * with their keys.
  */
-export async function publishDraft(
+export async function publishPostDraft(
   services: Services,
   { uid, editedPost }: DraftOwner,
   draft: ValidPostDraft,

@@ -1,4 +1,3 @@
-import { idSchema } from '@onetwo/domain/common/document';
 import {
   contactRequestSchema,
   type ContactAnswer,
@@ -53,11 +52,10 @@ export function watchContactQueue(
   );
 }
 
-export async function fetchContactRequest(
+export function fetchContactRequest(
   { firestore }: FirebaseClients,
   requestId: string,
 ): Promise<ContactRequest | null> {
-  if (!idSchema.safeParse(requestId).success) return null;
   return fetchDocument(doc(firestore, 'contactRequests', requestId), contactRequestSchema);
 }
 

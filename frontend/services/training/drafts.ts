@@ -32,13 +32,16 @@ async function deleteDraftRow(
 }
 
 /** Lists the account's drafts, last changed first, then those written here as a guest. */
-export async function listDrafts(services: Services, uid: string | null): Promise<EntryDraft[]> {
+export async function listEntryDrafts(
+  services: Services,
+  uid: string | null,
+): Promise<EntryDraft[]> {
   const guestDrafts = await selectDrafts(services, null);
   return uid === null ? guestDrafts : [...(await selectDrafts(services, uid)), ...guestDrafts];
 }
 
 /** Each entry has its own draft. A guest's draft that a member changes moves to that account. */
-export async function saveDraft(
+export async function saveEntryDraft(
   services: Services,
   uid: string | null,
   values: LocalEntry,
@@ -52,7 +55,7 @@ export async function saveDraft(
   if (uid !== null) await deleteDraftRow(services, null, values.id);
 }
 
-export async function deleteDraft(
+export async function deleteEntryDraft(
   services: Services,
   uid: string | null,
   entryId: string,

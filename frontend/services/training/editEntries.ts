@@ -12,7 +12,7 @@ import { logError } from '../../lib/logError';
 import type { Services } from '../../lib/ports';
 import { createDocumentId } from '../common/documents';
 import { readEarnedBadges } from './badges';
-import { deleteDraft, listDrafts } from './drafts';
+import { deleteEntryDraft, listEntryDrafts } from './drafts';
 import { readEntry } from './entries';
 import { registerPhotoFiles } from './photoFiles';
 import { deleteRecord, saveRecord } from './records';
@@ -64,7 +64,7 @@ export async function readEditorState(
   { entryId, date }: EditorTarget,
 ): Promise<EditorState | null> {
   const [drafts, blankEntry, savedEntry] = await Promise.all([
-    listDrafts(services, profile?.id ?? null),
+    listEntryDrafts(services, profile?.id ?? null),
     createBlankEntry(services, profile),
     profile && entryId ? readEntry(services, profile.id, entryId) : null,
   ]);
@@ -98,7 +98,7 @@ export async function saveEntry(
   const previousBadges = await readEarnedBadges(services, uid);
   await registerPhotoFiles(database, entry.photos);
   await saveRecord(database, 'entries', localEntrySchema.parse(entry));
-  await deleteDraft(services, uid, entry.id).catch((error) =>
+  await deleteEntryDraft(services, uid, entry.id).catch((error) =>
     logError(`Deleting draft ${entry.id} failed`, error),
   );
   return (await readEarnedBadges(services, uid)).filter((code) => !previousBadges.includes(code));
@@ -114,6 +114,6 @@ export function storeVisibilityChoice(
 }
 
 export async function deleteEntry(services: Services, uid: string, entryId: string): Promise<void> {
-  await deleteDraft(services, uid, entryId);
+  await deleteEntryDraft(services, uid, entryId);
   await deleteRecord(await services.databases.open(uid), 'entries', entryId);
 }

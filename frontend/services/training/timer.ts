@@ -2,7 +2,7 @@ import type { Profile } from '@onetwo/domain/account/profile';
 import { summarizeWorkout, timerSchema, type Timer } from '@onetwo/domain/training/timer';
 import { defineStoredValue } from '../../lib/database/storedValues';
 import type { Services } from '../../lib/ports';
-import { saveDraft } from './drafts';
+import { saveEntryDraft } from './drafts';
 import { createBlankEntry } from './editEntries';
 
 /** The workout in progress, which survives the app being killed. */
@@ -16,6 +16,10 @@ export async function saveWorkoutAsDraft(
 ): Promise<void> {
   const uid = profile?.id ?? null;
   const blankEntry = await createBlankEntry(services, profile);
-  await saveDraft(services, uid, { ...blankEntry, ...summarizeWorkout(timer), id: timer.entryId });
+  await saveEntryDraft(services, uid, {
+    ...blankEntry,
+    ...summarizeWorkout(timer),
+    id: timer.entryId,
+  });
   await storedTimer.delete(services.databases, uid);
 }

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '@onetwo/domain/common/durations';
+import { HOUR_MS, MINUTE_MS } from '@onetwo/domain/common/durations';
 import { FieldValue, Timestamp, type DocumentReference } from 'firebase-admin/firestore';
 import * as logger from 'firebase-functions/logger';
 import { deleteAuthUser } from '../../account/identities';
@@ -10,11 +10,11 @@ import { deleteUnreferencedMedia } from '../../media/deleteUnreferencedMedia';
 import { createAccountQueries } from '../accountQueries';
 import { deletionJobSchema, type DeletionJob } from './deletionJob';
 import { deleteMatches, drainQuery, updateMatches } from './drainQuery';
-import { releaseContent } from './releaseContent';
-import { releaseReports } from './releaseReports';
+import { anonymizeContent } from './anonymizeContent';
+import { anonymizeReports } from './anonymizeReports';
 
 /** A younger job is left to its trigger. */
-const STALLED_JOB_AGE_MS = 10 * 60_000;
+const STALLED_JOB_AGE_MS = 10 * MINUTE_MS;
 /** A provider that keeps refusing must not keep the job, and the uid in it, for ever. */
 const REVOCATION_TIMEOUT_MS = 24 * HOUR_MS;
 
@@ -78,8 +78,8 @@ const revokeIdentities: DeletionStep = async ({ providerClient }, { identities, 
 /** Each step can be repeated. Other services come last, so that their outage delays no other step. */
 const DELETION_STEPS: DeletionStep[] = [
   (context, job) => deleteAuthUser(context, job.id),
-  releaseContent,
-  releaseReports,
+  anonymizeContent,
+  anonymizeReports,
   deleteConversations,
   (context, job) => removeUserFromGyms(context, job.id),
   deleteOwnDocuments,
@@ -98,7 +98,7 @@ async function runDeletion(
   await jobReference.delete();
 }
 
-export async function handleDeletionJobWrite(
+export async function handleDeletionJobChange(
   context: BackendContext,
   { after }: DocumentChange<unknown>,
 ): Promise<void> {

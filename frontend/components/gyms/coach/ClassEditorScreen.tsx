@@ -9,25 +9,24 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
-import { useEditedItem } from '../../../hooks/gyms/useEditedItem';
+import { useEditedItem } from '../../../hooks/common/useEditedItem';
 import { useClassSlots } from '../../../hooks/gyms/useGymContent';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
-import { confirmAction } from '../../../store/dialogStore';
+import { confirmDeletion } from '../../../store/dialogStore';
 import { FormScreen } from '../../common/FormScreen';
 import { FormTextField } from '../../common/FormTextField';
 import { IconButton } from '../../common/IconButton';
 import { QueryGate } from '../../common/QueryGate';
 import { Column, Row } from '../../common/Stack';
 import { TimeField } from '../../common/TimeField';
-import { createStyles } from '../../theme/createStyles';
 import { WeekdayField } from './WeekdayField';
 
 const NEW_CLASS = { title: '', start: '19:00', end: '20:00', weekdays: [] };
 
 function ClassForm({ gymId, slot }: { gymId: string; slot?: ClassSlot }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const saveClass = useGymMutation('saveClass', t('gyms.timetable.saved'));
   const deleteSlot = useGymMutation('deleteClassSlot', t('gyms.timetable.deleted'));
   const { control, handleSubmit, formState } = useForm({
@@ -45,13 +44,11 @@ function ClassForm({ gymId, slot }: { gymId: string; slot?: ClassSlot }): ReactE
     ),
   );
 
-  async function confirmDeletion(slotId: string): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('gyms.timetable.deleteTitle'),
-      message: t('gyms.timetable.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
-    });
+  async function handleDelete(slotId: string): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      t('gyms.timetable.deleteTitle'),
+      t('gyms.timetable.deleteMessage'),
+    );
     if (isConfirmed) deleteSlot.mutate({ gymId, slotId }, { onSuccess: () => leave() });
   }
 
@@ -66,7 +63,7 @@ function ClassForm({ gymId, slot }: { gymId: string; slot?: ClassSlot }): ReactE
           <IconButton
             icon="delete-outline"
             label={t('common.actions.delete')}
-            onPress={() => confirmDeletion(slot.id)}
+            onPress={() => handleDelete(slot.id)}
           />
         )
       }
@@ -132,7 +129,7 @@ export function ClassEditorScreen({ gym }: { gym: Gym }): ReactElement {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   times: { alignItems: 'flex-start' },
   time: { flex: 1 },
-}));
+});

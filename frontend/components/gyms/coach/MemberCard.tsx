@@ -2,6 +2,7 @@ import type { Membership } from '@onetwo/domain/gyms/membership';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
 import { useMemberNames } from '../../../hooks/gyms/useMemberNames';
 import { useMemberActivity } from '../../../hooks/gyms/useSharedEntries';
@@ -11,14 +12,12 @@ import { Icon } from '../../common/Icon';
 import { Pill } from '../../common/Pill';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
-import { createStyles } from '../../theme/createStyles';
 import { spacing } from '../../theme/tokens';
 
 export function MemberCard({ membership }: { membership: Membership }): ReactElement {
   const { gymId, userId } = membership;
   const { t } = useTranslation();
   const { formatShortDate } = useFormat();
-  const styles = useStyles();
   const { name, nickname } = useMemberNames(membership);
   const { data: activity, isError } = useMemberActivity(userId);
 
@@ -57,8 +56,8 @@ export function MemberCard({ membership }: { membership: Membership }): ReactEle
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   card: { padding: spacing.md },
   details: { flex: 1 },
   name: { flexShrink: 1 },
-}));
+});

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useNotices } from '../../../hooks/gyms/useGymContent';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
-import { confirmAction, showActionSheet } from '../../../store/dialogStore';
+import { confirmDeletion, showActionSheet } from '../../../store/dialogStore';
 import { FloatingButton } from '../../common/FloatingButton';
 import { IconButton } from '../../common/IconButton';
 import { QueryList } from '../../common/QueryList';
@@ -17,13 +17,8 @@ export function NoticeManager({ gym }: { gym: Gym }): ReactElement {
   const saveNotice = useGymMutation('saveNotice', t('gyms.notices.saved'));
   const deleteNotice = useGymMutation('deleteNotice', t('gyms.notices.deleted'));
 
-  async function confirmDeletion(notice: Notice): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('gyms.notices.deleteTitle'),
-      message: notice.title,
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
-    });
+  async function handleDelete(notice: Notice): Promise<void> {
+    const isConfirmed = await confirmDeletion(t('gyms.notices.deleteTitle'), notice.title);
     if (isConfirmed) deleteNotice.mutate({ gymId: gym.id, noticeId: notice.id });
   }
 
@@ -51,7 +46,7 @@ export function NoticeManager({ gym }: { gym: Gym }): ReactElement {
           icon: 'delete-outline',
           label: t('common.actions.delete'),
           isDestructive: true,
-          onPress: () => confirmDeletion(notice),
+          onPress: () => handleDelete(notice),
         },
       ],
     });

@@ -3,19 +3,19 @@ import { filterBlocked } from '@onetwo/domain/moderation/block';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../hooks/account/useProfile';
 import { useUid } from '../../../hooks/account/useSession';
 import { useFormat } from '../../../hooks/common/useFormat';
 import { useDeleteFeedback, useFeedback } from '../../../hooks/gyms/useFeedback';
 import { useBlockedUserIds } from '../../../hooks/moderation/useBlockedUserIds';
-import { confirmAction } from '../../../store/dialogStore';
+import { confirmDeletion } from '../../../store/dialogStore';
 import { Avatar } from '../../account/Avatar';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
 import { IconButton } from '../../common/IconButton';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
-import { createStyles } from '../../theme/createStyles';
 
 function FeedbackCard({
   entryId,
@@ -26,17 +26,12 @@ function FeedbackCard({
 }): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormat();
-  const styles = useStyles();
   const isAuthor = useUid() === feedback.coachId;
   const { data: coach } = useProfile(feedback.coachId);
   const deleteFeedback = useDeleteFeedback(entryId);
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('gyms.feedback.deleteTitle'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
-    });
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await confirmDeletion(t('gyms.feedback.deleteTitle'));
     if (isConfirmed) deleteFeedback.mutate(feedback);
   }
 
@@ -60,7 +55,7 @@ function FeedbackCard({
               icon="delete-outline"
               color="textSecondary"
               label={t('gyms.feedback.delete')}
-              onPress={confirmDeletion}
+              onPress={handleDelete}
             />
           )}
         </Row>
@@ -103,4 +98,4 @@ export function FeedbackList({ entryId, ownerId }: FeedbackListProps): ReactElem
   );
 }
 
-const useStyles = createStyles(() => ({ author: { flex: 1 } }));
+const styles = StyleSheet.create({ author: { flex: 1 } });

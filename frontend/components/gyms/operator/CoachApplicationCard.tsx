@@ -2,6 +2,7 @@ import type { CoachApplication } from '@onetwo/domain/gyms/requests';
 import { toDraftPhoto } from '@onetwo/domain/media/photo';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
 import { useGym } from '../../../hooks/gyms/useGym';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
@@ -14,7 +15,6 @@ import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
 import { Photo } from '../../media/Photo';
 import { PhotoViewer } from '../../media/PhotoViewer';
-import { createStyles } from '../../theme/createStyles';
 import { radius } from '../../theme/tokens';
 import { ButtonPair } from '../ButtonPair';
 import { GymRow } from '../GymRow';
@@ -22,7 +22,6 @@ import { RejectionSheet } from './RejectionSheet';
 
 function ProofPhoto({ mediaKey }: { mediaKey: string }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const [isEnlarged, setIsEnlarged] = useState(false);
   return (
     <>
@@ -102,6 +101,6 @@ export function CoachApplicationCard({
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   photo: { width: '100%', aspectRatio: 2, borderRadius: radius.md },
-}));
+});

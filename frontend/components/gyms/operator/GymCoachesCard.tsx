@@ -1,6 +1,7 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../hooks/account/useProfile';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
 import { confirmAction } from '../../../store/dialogStore';
@@ -10,12 +11,10 @@ import { Card } from '../../common/Card';
 import { Divider } from '../../common/Divider';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
-import { createStyles } from '../../theme/createStyles';
 import { GymRow } from '../GymRow';
 
 function CoachRow({ gym, userId }: { gym: Gym; userId: string }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const { data: coach } = useProfile(userId);
   const revokeCoach = useGymMutation('revokeCoach', t('gyms.operator.revoked'));
 
@@ -60,4 +59,4 @@ export function GymCoachesCard({ gym }: { gym: Gym }): ReactElement {
   );
 }
 
-const useStyles = createStyles(() => ({ coach: { flex: 1 } }));
+const styles = StyleSheet.create({ coach: { flex: 1 } });

@@ -5,7 +5,6 @@ import {
   type ContactAnswer,
   type ContactRequest,
 } from '@onetwo/domain/moderation/contactRequest';
-import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -16,12 +15,10 @@ import {
 } from '../../../hooks/moderation/useContactRequests';
 import { showToast } from '../../../store/toastStore';
 import { MemberLabel } from '../../account/MemberLabel';
-import { BackHeader } from '../../common/BackHeader';
 import { FormScreen } from '../../common/FormScreen';
 import { FormTextField } from '../../common/FormTextField';
-import { ListSkeleton } from '../../common/ListSkeleton';
-import { QueryView } from '../../common/QueryView';
-import { Screen } from '../../common/Screen';
+import { QueryGate } from '../../common/QueryGate';
+import { RouteIdGate } from '../../common/RouteIdGate';
 import { ContactRequestCard } from '../ContactRequestCard';
 
 function AnswerForm({ request }: { request: ContactRequest }): ReactElement {
@@ -60,16 +57,20 @@ function AnswerForm({ request }: { request: ContactRequest }): ReactElement {
   );
 }
 
+function RequestAnswer({ requestId }: { requestId: string }): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <QueryGate title={t('moderation.inbox.answerAction')} query={useContactRequest(requestId)}>
+      {(request) => <AnswerForm request={request} />}
+    </QueryGate>
+  );
+}
+
 export function ContactAnswerScreen(): ReactElement {
   const { t } = useTranslation();
-  const { requestId } = useLocalSearchParams<{ requestId: string }>();
-  const requestQuery = useContactRequest(requestId);
-  if (requestQuery.data) return <AnswerForm request={requestQuery.data} />;
   return (
-    <Screen header={<BackHeader title={t('moderation.inbox.answerAction')} isClose />}>
-      <QueryView query={requestQuery} skeleton={<ListSkeleton rowCount={1} variant="card" />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <RouteIdGate parameterName="requestId" title={t('moderation.inbox.answerAction')}>
+      {(requestId) => <RequestAnswer requestId={requestId} />}
+    </RouteIdGate>
   );
 }

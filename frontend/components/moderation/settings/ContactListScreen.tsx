@@ -5,12 +5,9 @@ import { useUid } from '../../../hooks/account/useSession';
 import { useOwnContactRequests } from '../../../hooks/moderation/useContactRequests';
 import { BackHeader } from '../../common/BackHeader';
 import { Button } from '../../common/Button';
-import { EmptyState } from '../../common/EmptyState';
 import { GuestState } from '../../common/GuestState';
-import { ListSkeleton } from '../../common/ListSkeleton';
-import { QueryView } from '../../common/QueryView';
+import { QueryList } from '../../common/QueryList';
 import { Screen } from '../../common/Screen';
-import { CardList } from '../CardList';
 import { ContactRequestCard } from '../ContactRequestCard';
 import { SupportEmailButton } from './SupportEmailButton';
 
@@ -18,22 +15,16 @@ function OwnRequestList({ uid }: { uid: string }): ReactElement {
   const { t } = useTranslation();
   const requestsQuery = useOwnContactRequests(uid);
   return (
-    <QueryView query={requestsQuery} skeleton={<ListSkeleton rowCount={3} variant="card" />}>
-      {(requests) => (
-        <CardList
-          data={requests}
-          keyExtractor={({ id }) => id}
-          renderItem={({ item }) => <ContactRequestCard request={item} />}
-          ListEmptyComponent={
-            <EmptyState
-              icon="support-agent"
-              title={t('moderation.contact.emptyTitle')}
-              message={t('moderation.contact.emptyMessage')}
-            />
-          }
-        />
-      )}
-    </QueryView>
+    <QueryList
+      query={requestsQuery}
+      getKey={({ id }) => id}
+      renderCard={(item) => <ContactRequestCard request={item} />}
+      emptyState={{
+        icon: 'support-agent',
+        title: t('moderation.contact.emptyTitle'),
+        message: t('moderation.contact.emptyMessage'),
+      }}
+    />
   );
 }
 

@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useNow } from '../../../hooks/common/useNow';
-import { useRecentTournaments } from '../../../hooks/tournaments/useRecentTournaments';
+import { useRecentTournaments } from '../../../hooks/tournaments/useTournaments';
 import { EmptyState } from '../../common/EmptyState';
 import { FloatingButton } from '../../common/FloatingButton';
 import { List } from '../../common/List';

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { playHaptic } from '../../../lib/haptics';
-import { confirmAction } from '../../../store/dialogStore';
+import { confirmAction, confirmDeletion } from '../../../store/dialogStore';
 import { Button } from '../../common/Button';
 import { Divider } from '../../common/Divider';
 import { Notice } from '../../common/Notice';
@@ -71,12 +71,10 @@ export function RingsideSheet({
     );
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('tournaments.ringside.deleteTitle', { slot: formatSlot(t, bout) }),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
-    });
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      t('tournaments.ringside.deleteTitle', { slot: formatSlot(t, bout) }),
+    );
     if (isConfirmed) deleteBout.mutate(boutInput, { onSuccess: onClose });
   }
 
@@ -147,7 +145,7 @@ export function RingsideSheet({
             icon="delete-outline"
             label={t('common.actions.delete')}
             isLoading={deleteBout.isPending}
-            onPress={confirmDeletion}
+            onPress={handleDelete}
             style={styles.action}
           />
         )}

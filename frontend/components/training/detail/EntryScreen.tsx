@@ -2,10 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnEntry } from '../../../hooks/training/useEntries';
-import { BackHeader } from '../../common/BackHeader';
-import { ListSkeleton } from '../../common/ListSkeleton';
-import { QueryView } from '../../common/QueryView';
-import { Screen } from '../../common/Screen';
+import { QueryGate } from '../../common/QueryGate';
 import { OwnEntryScreen } from './OwnEntryScreen';
 import { ServerEntryScreen } from './ServerEntryScreen';
 
@@ -15,13 +12,10 @@ export function EntryScreen(): ReactElement {
   const { entryId } = useLocalSearchParams<{ entryId: string }>();
   const ownEntry = useOwnEntry(entryId);
 
-  if (ownEntry.data) return <OwnEntryScreen entry={ownEntry.data} />;
   if (ownEntry.data === null) return <ServerEntryScreen entryId={entryId} />;
   return (
-    <Screen header={<BackHeader title={t('training.entry.title')} />}>
-      <QueryView query={ownEntry} skeleton={<ListSkeleton rowCount={3} variant="card" />}>
-        {() => null}
-      </QueryView>
-    </Screen>
+    <QueryGate title={t('training.entry.title')} query={ownEntry}>
+      {(entry) => <OwnEntryScreen entry={entry} />}
+    </QueryGate>
   );
 }

@@ -5,7 +5,7 @@ import { useUid } from '../../../hooks/account/useSession';
 import { useDeleteEntry } from '../../../hooks/training/useEntryMutations';
 import { goBack } from '../../../lib/navigation';
 import type { OwnEntry } from '../../../services/training/entries';
-import { confirmAction } from '../../../store/dialogStore';
+import { confirmDeletion } from '../../../store/dialogStore';
 import { showToast } from '../../../store/toastStore';
 import { BackHeader } from '../../common/BackHeader';
 import { Button } from '../../common/Button';
@@ -26,13 +26,11 @@ export function OwnEntryScreen({ entry }: { entry: OwnEntry }): ReactElement {
   const uid = useUid();
   const deleteEntry = useDeleteEntry();
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('training.entry.deleteTitle'),
-      message: t('training.entry.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
-    });
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      t('training.entry.deleteTitle'),
+      t('training.entry.deleteMessage'),
+    );
     if (!isConfirmed) return;
     deleteEntry.mutate(entry.id, {
       onSuccess: () => {
@@ -55,7 +53,7 @@ export function OwnEntryScreen({ entry }: { entry: OwnEntry }): ReactElement {
           <IconButton
             icon="delete-outline"
             label={t('common.actions.delete')}
-            onPress={() => void confirmDeletion()}
+            onPress={() => void handleDelete()}
           />
         </BackHeader>
       }

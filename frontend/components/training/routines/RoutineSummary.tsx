@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@onetwo/domain/common/durations';
 import type { RoutineItem } from '@onetwo/domain/training/routine';
 import { calculateDurationMs, countRounds, listPhases } from '@onetwo/domain/training/timerPhases';
 import type { ReactElement } from 'react';
@@ -6,7 +7,7 @@ import { Text } from '../../common/Text';
 
 export function RoutineSummary({ items }: { items: RoutineItem[] }): ReactElement {
   const { t } = useTranslation();
-  const minutes = Math.ceil(calculateDurationMs(listPhases(items, 0)) / 60_000);
+  const minutes = Math.ceil(calculateDurationMs(listPhases(items, 0)) / MINUTE_MS);
   return (
     <Text variant="label" color="textSecondary">
       {t('timer.routines.summary', { count: countRounds(items), minutes })}

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDeleteRoutine, useRoutines } from '../../../hooks/training/useRoutines';
 import type { OwnRoutine } from '../../../services/training/routines';
-import { confirmAction, type SheetAction } from '../../../store/dialogStore';
+import { confirmDeletion, type SheetAction } from '../../../store/dialogStore';
 import { requireSignIn } from '../../../store/signInPromptStore';
 import { BackHeader } from '../../common/BackHeader';
 import { IconButton } from '../../common/IconButton';
@@ -27,13 +27,11 @@ export function RoutinesScreen(): ReactElement {
   const routines = useRoutines();
   const deleteRoutine = useDeleteRoutine();
 
-  async function confirmDeletion({ id, name }: OwnRoutine): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('timer.routines.deleteTitle', { name }),
-      message: t('timer.routines.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
-    });
+  async function handleDelete({ id, name }: OwnRoutine): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      t('timer.routines.deleteTitle', { name }),
+      t('timer.routines.deleteMessage'),
+    );
     if (isConfirmed) deleteRoutine.mutate(id);
   }
 
@@ -57,7 +55,7 @@ export function RoutinesScreen(): ReactElement {
         label: t('common.actions.delete'),
         icon: 'delete-outline',
         isDestructive: true,
-        onPress: () => void confirmDeletion(routine),
+        onPress: () => void handleDelete(routine),
       },
     ];
     return (

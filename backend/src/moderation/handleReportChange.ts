@@ -6,7 +6,7 @@ import { autoHidePost } from './autoHidePost';
 import { copyEvidence } from './copyEvidence';
 
 /** Handles a report that has just become open. */
-export async function handleReportWrite(
+export async function handleReportChange(
   context: BackendContext,
   { before, after }: DocumentChange<unknown>,
 ): Promise<void> {

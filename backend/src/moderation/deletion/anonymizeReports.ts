@@ -29,7 +29,7 @@ async function detachReporter(reference: DocumentReference): Promise<void> {
 }
 
 /** Removes the member from moderation records. Open reports about the member stay until resolved. */
-export async function releaseReports(
+export async function anonymizeReports(
   { firestore }: BackendContext,
   { id: uid }: DeletionJob,
 ): Promise<void> {

@@ -29,7 +29,7 @@ function keepsText(job: DeletionJob, content: QueryDocumentSnapshot): boolean {
   return !job.deletesContent && content.get('status') === 'visible';
 }
 
-async function releasePost(
+async function anonymizePost(
   context: BackendContext,
   job: DeletionJob,
   post: QueryDocumentSnapshot,
@@ -60,7 +60,7 @@ async function releasePost(
   });
 }
 
-async function releaseComment(
+async function anonymizeComment(
   context: BackendContext,
   job: DeletionJob,
   comment: QueryDocumentSnapshot,
@@ -77,8 +77,8 @@ async function releaseComment(
 }
 
 /** Anonymizes the member's posts and comments, or deletes them if the member asked for that. */
-export async function releaseContent(context: BackendContext, job: DeletionJob): Promise<void> {
+export async function anonymizeContent(context: BackendContext, job: DeletionJob): Promise<void> {
   const { posts, comments } = createAccountQueries(context.firestore, job.id);
-  await drainQuery(posts, (post) => releasePost(context, job, post));
-  await drainQuery(comments, (comment) => releaseComment(context, job, comment));
+  await drainQuery(posts, (post) => anonymizePost(context, job, post));
+  await drainQuery(comments, (comment) => anonymizeComment(context, job, comment));
 }

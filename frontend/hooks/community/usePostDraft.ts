@@ -1,16 +1,16 @@
 import type { PostDraft } from '@onetwo/domain/community/postDraft';
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { logError } from '../../lib/logError';
-import { readDraft, type DraftOwner } from '../../services/community/drafts';
+import { readPostDraft, type DraftOwner } from '../../services/community/drafts';
 import { useServices } from '../common/useServices';
 
 /** Reads the draft once. `data.draft` is null if there is none, or SQLite cannot be read. */
-export function useStoredDraft(owner: DraftOwner): UseQueryResult<{ draft: PostDraft | null }> {
+export function usePostDraft(owner: DraftOwner): UseQueryResult<{ draft: PostDraft | null }> {
   const services = useServices();
   return useQuery({
     queryKey: ['postDraft', owner.uid, owner.editedPost?.id],
     queryFn: async () => ({
-      draft: await readDraft(services, owner).catch((error: unknown) => {
+      draft: await readPostDraft(services, owner).catch((error: unknown) => {
         logError('Reading the post draft failed', error);
         return null;
       }),
