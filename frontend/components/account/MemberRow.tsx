@@ -6,6 +6,7 @@ import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { spacing } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 import { Avatar } from './Avatar';
 import { MemberName } from './MemberName';
 
@@ -29,6 +30,7 @@ export function MemberRow({
   onPress,
   style,
 }: MemberRowProps): ReactElement {
+  const { isCompact } = useTheme();
   const inset = use(RowInsetContext);
   const openProfile = (): void => router.push(`/members/${userId}`);
   return (
@@ -38,7 +40,7 @@ export function MemberRow({
         onPress={() => (onPress ?? openProfile)()}
         style={styles.member}
       >
-        <Avatar userId={userId} />
+        {!(isCompact && trailing) && <Avatar userId={userId} />}
         <Column gap="xxs" style={styles.text}>
           <Row style={styles.name}>
             <MemberName userId={userId} variant="subheading" showsGym={showsGym} />

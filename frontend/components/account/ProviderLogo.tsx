@@ -1,7 +1,7 @@
 import type { Provider } from '@onetwo/domain/account/provider';
 import type { ReactElement } from 'react';
 import Svg, { Path } from 'react-native-svg';
-import { googleLogoColors, providerColors } from '../theme/fixedColors';
+import { googleLogoColors, KAKAO_SYMBOL_COLOR, providerColors } from '../theme/fixedColors';
 
 const LOGO_SIZE = 20;
 
@@ -9,7 +9,7 @@ const LOGO_SIZE = 20;
 const LOGO_PATHS: Record<Provider, { fill: string; d: string }[]> = {
   kakao: [
     {
-      fill: providerColors.kakao.foreground,
+      fill: KAKAO_SYMBOL_COLOR,
       d: 'M12 1.5C5.4 1.5 0 5.7 0 10.8c0 3.2 2.1 6 5.3 7.7l-1.4 4.9c-.1.4.4.8.7.5l5.9-3.9c.5.1 1 .1 1.5.1 6.6 0 12-4.2 12-9.3S18.6 1.5 12 1.5z',
     },
   ],

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { playHaptic } from '../../lib/haptics';
+import { createStyles } from '../theme/createStyles';
 import { spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -22,6 +23,8 @@ export function Checkbox({
   isLabelHidden = false,
   style,
 }: CheckboxProps): ReactElement {
+  const styles = useStyles();
+
   function toggleValue(): void {
     playHaptic('selection');
     onChange(!isChecked);
@@ -35,11 +38,9 @@ export function Checkbox({
       onPress={toggleValue}
       style={[styles.row, style]}
     >
-      <Icon
-        name={isChecked ? 'check-box' : 'check-box-outline-blank'}
-        size={24}
-        color={isChecked ? 'primaryText' : 'borderStrong'}
-      />
+      <View style={[styles.box, isChecked && styles.checkedBox]}>
+        {isChecked && <Icon name="check" size={16} color="onPrimary" />}
+      </View>
       {!isLabelHidden && (
         <Text variant="bodySmall" style={styles.label}>
           {label}
@@ -49,7 +50,18 @@ export function Checkbox({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  box: {
+    width: 22,
+    height: 22,
+    alignItems: 'center',
+    justifyContent: 'center',
+    margin: 1,
+    borderWidth: 1.5,
+    borderColor: colors.borderStrong,
+    borderRadius: 7,
+  },
+  checkedBox: { borderColor: colors.primary, backgroundColor: colors.primary },
   label: { flexShrink: 1 },
-});
+}));

@@ -43,5 +43,5 @@ const styles = StyleSheet.create({
   },
   title: { marginTop: spacing.md },
   message: { maxWidth: 300 },
-  action: { minWidth: 148, marginTop: spacing.lg },
+  action: { minWidth: 148, marginTop: spacing.lg, paddingHorizontal: spacing.xl },
 });

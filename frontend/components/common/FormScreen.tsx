@@ -9,6 +9,7 @@ import { BackHeader } from './BackHeader';
 import { Button } from './Button';
 import { OfflineBanner } from './OfflineBanner';
 import { ScreenFooter } from './ScreenFooter';
+import { Row } from './Stack';
 
 /** Room for the footer and for the error line under the focused field. */
 const KEYBOARD_CLEARANCE = 120;
@@ -22,6 +23,8 @@ interface FormScreenProps {
   headerActions?: ReactNode;
   /** Shown above the submit button, such as upload progress. */
   footer?: ReactNode;
+  /** Icon buttons that share the submit button's line. */
+  toolbar?: ReactNode;
   children: ReactNode;
 }
 
@@ -33,6 +36,7 @@ export function FormScreen({
   isSubmitDisabled,
   headerActions,
   footer,
+  toolbar,
   children,
 }: FormScreenProps): ReactElement {
   const styles = useStyles();
@@ -54,13 +58,17 @@ export function FormScreen({
       <KeyboardStickyView offset={{ opened: insets.bottom }}>
         <ScreenFooter bottomInset={insets.bottom}>
           {footer}
-          <Button
-            label={submitLabel}
-            size="large"
-            isLoading={isSubmitting}
-            disabled={isSubmitDisabled || isSubmitLocked}
-            onPress={onSubmit}
-          />
+          <Row gap="sm">
+            {toolbar}
+            <Button
+              label={submitLabel}
+              size="large"
+              isLoading={isSubmitting}
+              disabled={isSubmitDisabled || isSubmitLocked}
+              onPress={onSubmit}
+              style={styles.submit}
+            />
+          </Row>
         </ScreenFooter>
       </KeyboardStickyView>
     </View>
@@ -69,6 +77,7 @@ export function FormScreen({
 
 const useStyles = createStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
+  submit: { flex: 1, paddingHorizontal: spacing.sm },
   content: {
     gap: spacing.xl,
     paddingHorizontal: GUTTER,

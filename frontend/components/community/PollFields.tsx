@@ -20,16 +20,14 @@ import { SectionHeader } from '../common/SectionHeader';
 import { Column, Row } from '../common/Stack';
 import { spacing } from '../theme/tokens';
 
-const DEFAULT_DURATION_DAYS = 3;
-
-interface PollEditorProps {
+interface PollFieldsProps {
   control: PostFormControl;
-  now: number;
   onRemove: () => void;
 }
 
-function PollEditor({ control, now, onRemove }: PollEditorProps): ReactElement {
+export function PollFields({ control, onRemove }: PollFieldsProps): ReactElement {
   const { t } = useTranslation();
+  const [now] = useState(Date.now);
   const { fields, append, remove } = useFieldArray({ control, name: 'poll.options' });
   const endDate = useController({ control, name: 'poll.endDate' });
   return (
@@ -39,13 +37,14 @@ function PollEditor({ control, now, onRemove }: PollEditorProps): ReactElement {
           title={t('community.post.poll')}
           action={{ label: t('community.compose.removePoll'), onPress: onRemove }}
         />
-        {fields.map(({ id }, index) => (
+        {fields.map(({ id, text }, index) => (
           <Row key={id} gap="xs" style={styles.option}>
             <View style={styles.optionField}>
               <FormTextField
                 control={control}
                 name={`poll.options.${index}.text`}
                 label={t('community.compose.pollOption', { number: index + 1 })}
+                autoFocus={index === 0 && text === ''}
                 characterLimit={POLL_OPTION_MAX_LENGTH}
               />
             </View>
@@ -79,28 +78,6 @@ function PollEditor({ control, now, onRemove }: PollEditorProps): ReactElement {
         />
       </Column>
     </Card>
-  );
-}
-
-export function PollFields({ control }: { control: PostFormControl }): ReactElement {
-  const { t } = useTranslation();
-  const [now] = useState(Date.now);
-  const { field } = useController({ control, name: 'poll' });
-  if (field.value !== null) {
-    return <PollEditor control={control} now={now} onRemove={() => field.onChange(null)} />;
-  }
-  const addPoll = (): void =>
-    field.onChange({
-      options: Array.from({ length: POLL_OPTION_MIN_COUNT }, () => ({ text: '' })),
-      endDate: getSeoulDate(now + DEFAULT_DURATION_DAYS * millisecondsInDay),
-    });
-  return (
-    <Button
-      variant="secondary"
-      icon="poll"
-      label={t('community.compose.addPoll')}
-      onPress={addPoll}
-    />
   );
 }
 

@@ -1,127 +1,148 @@
+import { getTextLength } from '@onetwo/domain/common/text';
 import {
   boardSchema,
   POST_BODY_MAX_LENGTH,
-  POST_PHOTO_MAX_COUNT,
   POST_TITLE_MAX_LENGTH,
+  type Board,
 } from '@onetwo/domain/community/post';
-import { parseYouTubeId } from '@onetwo/domain/media/youtube';
 import { useState, type ReactElement } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, type TextInputProps } from 'react-native';
+import { View, type TextInputProps } from 'react-native';
 import type { PostFormControl } from '../../hooks/community/usePostForm';
-import { useRegionName } from '../../hooks/region/useRegionName';
+import { Chip } from '../common/Chip';
 import { ChoiceField } from '../common/ChoiceField';
-import { FormTextField } from '../common/FormTextField';
-import { PickerField } from '../common/PickerField';
-import { Column } from '../common/Stack';
+import { Divider } from '../common/Divider';
+import { FieldError } from '../common/FieldError';
+import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
-import { PhotoField } from '../media/PhotoField';
-import { YouTubeThumbnail } from '../media/YouTubeThumbnail';
-import { RegionSheet } from '../region/RegionSheet';
-import { radius } from '../theme/tokens';
+import { TextInput } from '../common/TextInput';
+import { createStyles } from '../theme/createStyles';
+import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens';
+import { textVariants } from '../theme/typography';
 
-interface FieldProps {
-  control: PostFormControl;
-}
+/** The fraction of its limit from which an input shows its counter. */
+const COUNTER_THRESHOLD = 0.8;
 
-function VideoField({ control }: FieldProps): ReactElement {
+/** Offers every board until one is chosen, then only that one, which leaves room to write. */
+function BoardField({ control }: { control: PostFormControl }): ReactElement {
   const { t } = useTranslation();
-  const youtubeId = parseYouTubeId(useWatch({ control, name: 'videoLink' }));
+  const { field, fieldState } = useController({ control, name: 'board' });
+  const [isChanging, setIsChanging] = useState(false);
+
+  function selectBoard(board: Board): void {
+    field.onChange(board);
+    setIsChanging(false);
+  }
+
+  if (field.value !== null && !isChanging) {
+    return (
+      <Row>
+        <Chip
+          isSelected
+          label={t(`community.boards.${field.value}`)}
+          trailingIcon="expand-more"
+          onPress={() => setIsChanging(true)}
+        />
+      </Row>
+    );
+  }
   return (
-    <Column gap="sm">
-      <FormTextField
-        control={control}
-        name="videoLink"
-        label={t('community.compose.videoLink')}
-        placeholder="https://youtu.be/…"
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
-      />
-      {youtubeId !== null && <YouTubeThumbnail youtubeId={youtubeId} style={styles.video} />}
-    </Column>
+    <ChoiceField
+      label={t('community.compose.board')}
+      options={boardSchema.options.map((value) => ({
+        value,
+        label: t(`community.boards.${value}`),
+      }))}
+      value={field.value}
+      onChange={selectBoard}
+      error={fieldState.error?.message}
+    />
   );
 }
 
-function RegionField({ control }: FieldProps): ReactElement {
+interface PostInputProps extends TextInputProps {
+  control: PostFormControl;
+  name: 'title' | 'body';
+  characterLimit: number;
+}
+
+/** An input without a box, set in the type that the published post has. */
+function PostInput({ control, name, characterLimit, ...props }: PostInputProps): ReactElement {
   const { t } = useTranslation();
-  const { field } = useController({ control, name: 'regionCode' });
-  const [isChoosing, setIsChoosing] = useState(false);
-  const regionName = useRegionName(field.value);
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState,
+  } = useController({ control, name });
+  const textLength = getTextLength(value);
   return (
-    <Column gap="xs">
-      <PickerField
-        icon="place"
-        label={t('community.compose.region')}
-        placeholder={t('community.compose.regionPlaceholder')}
-        text={regionName}
-        onPress={() => setIsChoosing(true)}
-        onClear={() => field.onChange(null)}
+    <View>
+      <TextInput
+        {...props}
+        ref={ref}
+        aria-label={t(`community.compose.${name}`)}
+        placeholder={t(`community.compose.${name}Placeholder`)}
+        value={value}
+        onChangeText={onChange}
+        onBlur={onBlur}
       />
-      {regionName !== null && (
-        <Text variant="caption" color="textSecondary">
-          {t('community.compose.regionHint')}
+      {textLength >= characterLimit * COUNTER_THRESHOLD && (
+        <Text
+          variant="caption"
+          align="right"
+          color={textLength > characterLimit ? 'danger' : 'textSecondary'}
+        >
+          {`${textLength}/${characterLimit}`}
         </Text>
       )}
-      <RegionSheet
-        isOpen={isChoosing}
-        onClose={() => setIsChoosing(false)}
-        onSelect={field.onChange}
-      />
-    </Column>
+      <FieldError reason={fieldState.error?.message} />
+    </View>
   );
 }
 
-interface PostFieldsProps extends FieldProps {
+interface PostFieldsProps {
+  control: PostFormControl;
   onBodySelectionChange: TextInputProps['onSelectionChange'];
 }
 
 export function PostFields({ control, onBodySelectionChange }: PostFieldsProps): ReactElement {
-  const { t } = useTranslation();
-  const board = useController({ control, name: 'board' });
-  const photos = useController({ control, name: 'photos' });
+  const styles = useStyles();
   return (
-    <>
-      <ChoiceField
-        label={t('community.compose.board')}
-        options={boardSchema.options.map((value) => ({
-          value,
-          label: t(`community.boards.${value}`),
-        }))}
-        value={board.field.value}
-        onChange={board.field.onChange}
-        error={board.fieldState.error?.message}
-      />
-      <FormTextField
+    <View style={styles.fields}>
+      <BoardField control={control} />
+      <PostInput
         control={control}
         name="title"
-        label={t('community.compose.title')}
-        placeholder={t('community.compose.titlePlaceholder')}
         characterLimit={POST_TITLE_MAX_LENGTH}
+        style={styles.title}
       />
-      <FormTextField
+      <Divider />
+      <PostInput
         multiline
+        scrollEnabled={false}
         control={control}
         name="body"
-        label={t('community.compose.body')}
-        placeholder={t('community.compose.bodyPlaceholder')}
         characterLimit={POST_BODY_MAX_LENGTH}
         onSelectionChange={onBodySelectionChange}
+        style={styles.body}
       />
-      <PhotoField
-        label={t('community.compose.photos')}
-        hint={t('community.compose.photosHint')}
-        photos={photos.field.value}
-        onChange={photos.field.onChange}
-        maxCount={POST_PHOTO_MAX_COUNT}
-      />
-      <VideoField control={control} />
-      <RegionField control={control} />
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({
-  video: { width: 160, aspectRatio: 16 / 9, borderRadius: radius.md },
-});
+const useStyles = createStyles(({ fontScale }) => ({
+  fields: { gap: spacing.sm },
+  title: {
+    minHeight: MIN_TOUCH_SIZE,
+    padding: 0,
+    fontSize: Math.round(textVariants.heading.fontSize * fontScale),
+    fontWeight: textVariants.heading.fontWeight,
+  },
+  body: {
+    minHeight: 200,
+    paddingHorizontal: 0,
+    paddingVertical: spacing.sm,
+    lineHeight: Math.round(textVariants.body.lineHeight * fontScale),
+    textAlignVertical: 'top',
+  },
+}));

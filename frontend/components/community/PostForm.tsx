@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
 import { useMentionInput } from '../../hooks/community/useMentionInput';
+import { usePostAttachments } from '../../hooks/community/usePostAttachments';
 import { usePostForm } from '../../hooks/community/usePostForm';
 import { playHaptic } from '../../lib/haptics';
 import type { DraftOwner } from '../../services/community/drafts';
@@ -20,8 +21,9 @@ import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
 import { spacing } from '../theme/tokens';
 import { MentionSuggestions } from './MentionSuggestions';
-import { PollFields } from './PollFields';
+import { PostAttachmentFields } from './PostAttachmentFields';
 import { PostFields } from './PostFields';
+import { PostToolbar } from './PostToolbar';
 
 interface PublishStatusProps {
   hasFailed: boolean;
@@ -68,7 +70,8 @@ export function PostForm({ owner, storedDraft, createDraft }: PostFormProps): Re
   const { control, draftStatus, isPublishing, uploadedCount } = form;
   // A stored draft survives leaving, so only one that SQLite refused needs the question.
   const { leave } = useDiscardGuard(draftStatus === 'failed');
-  const photoCount = useWatch({ control, name: 'photos' }).length;
+  const attachments = usePostAttachments(control);
+  const photoCount = attachments.draftPhotos.photos.length;
   const mentionInput = useMentionInput(useWatch({ control, name: 'body' }), form.setBody);
 
   function showPublishedPost({ postId, board }: ValidPostDraft): void {
@@ -99,7 +102,14 @@ export function PostForm({ owner, storedDraft, createDraft }: PostFormProps): Re
       submitLabel={t(editedPost ? 'common.actions.save' : 'community.compose.submit')}
       onSubmit={() => requireMember(() => form.submitForm(showPublishedPost))}
       isSubmitting={isPublishing}
-      isSubmitDisabled={!isOnline}
+      isSubmitDisabled={!isOnline || attachments.draftPhotos.isPreparing}
+      toolbar={
+        <PostToolbar
+          attachments={attachments}
+          canAddPoll={editedPost === null}
+          disabled={isPublishing}
+        />
+      }
       headerActions={
         draftStatus === 'stored' && (
           <Text variant="caption" color="textSecondary" style={{ paddingRight: spacing.md }}>
@@ -135,7 +145,7 @@ export function PostForm({ owner, storedDraft, createDraft }: PostFormProps): Re
       )}
       <Column gap="lg" style={{ pointerEvents: isPublishing ? 'none' : 'auto' }}>
         <PostFields control={control} onBodySelectionChange={mentionInput.onSelectionChange} />
-        {editedPost === null && <PollFields control={control} />}
+        <PostAttachmentFields control={control} attachments={attachments} />
         {editedPost?.poll && (
           <Text variant="caption" color="textSecondary">
             {t('community.compose.pollLocked')}

@@ -11,17 +11,30 @@ import { GuestState } from '../common/GuestState';
 import { Screen } from '../common/Screen';
 import { SearchField } from '../common/SearchField';
 import { Segments } from '../common/Segments';
-import { Column } from '../common/Stack';
 import { GUTTER, spacing } from '../theme/tokens';
 import { MemberResults, PostResults } from './SearchResults';
+import { SearchSuggestions } from './SearchSuggestions';
 
 const SCOPES = ['posts', 'members'] as const;
 type Scope = (typeof SCOPES)[number];
 
-function SearchBody({ scope, searchText }: { scope: Scope; searchText: string }): ReactElement {
+interface SearchBodyProps {
+  scope: Scope;
+  searchText: string;
+  onSearch: (text: string) => void;
+}
+
+function SearchBody({ scope, searchText, onSearch }: SearchBodyProps): ReactElement {
   const { t } = useTranslation();
   const isGuest = useUid() === null;
-  if (scope === 'members' && isGuest) {
+  if (scope === 'posts') {
+    return searchText === '' ? (
+      <SearchSuggestions onSearch={onSearch} />
+    ) : (
+      <PostResults searchText={searchText} />
+    );
+  }
+  if (isGuest) {
     return (
       <GuestState
         icon="person-search"
@@ -33,17 +46,13 @@ function SearchBody({ scope, searchText }: { scope: Scope; searchText: string })
   if (searchText === '') {
     return (
       <EmptyState
-        icon="search"
+        icon="person-search"
         title={t('community.search.idleTitle')}
         message={t('community.search.idleMessage')}
       />
     );
   }
-  return scope === 'posts' ? (
-    <PostResults searchText={searchText} />
-  ) : (
-    <MemberResults searchText={searchText} />
-  );
+  return <MemberResults searchText={searchText} />;
 }
 
 export function SearchScreen(): ReactElement {
@@ -53,26 +62,30 @@ export function SearchScreen(): ReactElement {
   const [text, setText] = useState('');
   const searchText = useDebouncedText(normalizeText(text));
 
+  const searchField = (
+    <SearchField
+      autoFocus
+      value={text}
+      onChangeText={setText}
+      placeholder={t('community.search.placeholder')}
+      style={styles.field}
+    />
+  );
+
   return (
-    <Screen avoidsKeyboard header={<BackHeader title={t('common.actions.search')} />}>
-      <Column gap="md" style={styles.controls}>
-        <SearchField
-          autoFocus
-          value={text}
-          onChangeText={setText}
-          placeholder={t('community.search.placeholder')}
-        />
-        <Segments
-          options={SCOPES.map((value) => ({ value, label: t(`community.search.${value}`) }))}
-          value={scope}
-          onChange={setScope}
-        />
-      </Column>
-      <SearchBody scope={scope} searchText={searchText} />
+    <Screen avoidsKeyboard header={<BackHeader title={searchField} />}>
+      <Segments
+        options={SCOPES.map((value) => ({ value, label: t(`community.search.${value}`) }))}
+        value={scope}
+        onChange={setScope}
+        style={styles.scopes}
+      />
+      <SearchBody scope={scope} searchText={searchText} onSearch={setText} />
     </Screen>
   );
 }
 
 const styles = StyleSheet.create({
-  controls: { paddingHorizontal: GUTTER, paddingBottom: spacing.sm },
+  field: { marginRight: spacing.sm },
+  scopes: { marginHorizontal: GUTTER, marginVertical: spacing.xs },
 });

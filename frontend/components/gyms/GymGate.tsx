@@ -14,7 +14,7 @@ function LiveGym({ gymId, children }: GymGateProps & { gymId: string }): ReactEl
   const { query, gym } = useLiveGym(gymId);
   return (
     <QueryGate
-      title={t('gyms.title')}
+      title={t('gyms.detail.title')}
       query={{ ...query, data: gym }}
       notFoundMessage={t('gyms.detail.notFound')}
     >
@@ -27,7 +27,7 @@ function LiveGym({ gymId, children }: GymGateProps & { gymId: string }): ReactEl
 export function GymGate({ children }: GymGateProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <RouteIdGate parameterName="gymId" title={t('gyms.title')}>
+    <RouteIdGate parameterName="gymId" title={t('gyms.detail.title')}>
       {(gymId) => <LiveGym gymId={gymId}>{children}</LiveGym>}
     </RouteIdGate>
   );

@@ -8,22 +8,18 @@ import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
 import { createStyles } from '../theme/createStyles';
 
-const PREVIEW_LINE_COUNT = 3;
-
 interface NoticeCardProps {
   notice: Notice;
-  /** Makes the card a preview: its body is cut short, and a tap leads to the rest. */
-  onPress?: () => void;
   trailing?: ReactNode;
 }
 
-export function NoticeCard({ notice, onPress, trailing }: NoticeCardProps): ReactElement {
+export function NoticeCard({ notice, trailing }: NoticeCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormat();
   const styles = useStyles();
 
   return (
-    <Card onPress={onPress}>
+    <Card>
       <Column gap="sm">
         <Row gap="sm">
           <Column gap="xs" style={styles.heading}>
@@ -39,12 +35,7 @@ export function NoticeCard({ notice, onPress, trailing }: NoticeCardProps): Reac
           </Column>
           {trailing}
         </Row>
-        <Text
-          variant="bodySmall"
-          color="textSecondary"
-          selectable={!onPress}
-          numberOfLines={onPress && PREVIEW_LINE_COUNT}
-        >
+        <Text variant="bodySmall" color="textSecondary" selectable>
           {notice.body}
         </Text>
       </Column>

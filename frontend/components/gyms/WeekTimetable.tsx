@@ -11,12 +11,12 @@ import { View } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
-import { Icon } from '../common/Icon';
 import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { createStyles } from '../theme/createStyles';
-import { MIN_TOUCH_SIZE, radius, spacing } from '../theme/tokens';
+import { radius, spacing } from '../theme/tokens';
+import { WeekdayRow } from './WeekdayRow';
 
 const MAX_DOT_COUNT = 5;
 
@@ -62,9 +62,9 @@ function WeekdayTab({
   );
 }
 
-function SlotRow({ slot, onPress }: { slot: ClassSlot; onPress?: () => void }): ReactElement {
+function SlotRow({ slot }: { slot: ClassSlot }): ReactElement {
   const styles = useStyles();
-  const content = (
+  return (
     <View style={styles.slot}>
       <View>
         <Text variant="numeralSmall">{slot.start}</Text>
@@ -72,19 +72,11 @@ function SlotRow({ slot, onPress }: { slot: ClassSlot; onPress?: () => void }): 
       </View>
       <View style={styles.accent} />
       <Text style={styles.title}>{slot.title}</Text>
-      {onPress && <Icon name="edit" color="textSecondary" />}
     </View>
   );
-  return onPress ? <Touchable onPress={onPress}>{content}</Touchable> : content;
 }
 
-interface WeekTimetableProps {
-  slots: ClassSlot[];
-  /** Makes each class a button. */
-  onPressSlot?: (slot: ClassSlot) => void;
-}
-
-export function WeekTimetable({ slots, onPressSlot }: WeekTimetableProps): ReactElement {
+export function WeekTimetable({ slots }: { slots: ClassSlot[] }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
   const [today] = useState(() => getSeoulWeekday(Date.now()));
@@ -93,7 +85,7 @@ export function WeekTimetable({ slots, onPressSlot }: WeekTimetableProps): React
 
   return (
     <Column gap="sm">
-      <View role="tablist" style={styles.tabs}>
+      <WeekdayRow role="tablist">
         {WEEKDAYS.map((weekday) => (
           <WeekdayTab
             key={weekday}
@@ -104,12 +96,12 @@ export function WeekTimetable({ slots, onPressSlot }: WeekTimetableProps): React
             onPress={() => setSelectedWeekday(weekday)}
           />
         ))}
-      </View>
+      </WeekdayRow>
       <Card isPadded={false}>
         {selectedSlots.map((slot, index) => (
           <Fragment key={slot.id}>
             {index > 0 && <Divider />}
-            <SlotRow slot={slot} onPress={onPressSlot && (() => onPressSlot(slot))} />
+            <SlotRow slot={slot} />
           </Fragment>
         ))}
         {selectedSlots.length === 0 && (
@@ -123,13 +115,6 @@ export function WeekTimetable({ slots, onPressSlot }: WeekTimetableProps): React
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  // On the narrowest phones the row extends into the gutter, so that each day stays a full target.
-  tabs: {
-    flexDirection: 'row',
-    alignSelf: 'center',
-    width: '100%',
-    minWidth: WEEKDAYS.length * MIN_TOUCH_SIZE,
-  },
   tab: {
     flex: 1,
     alignItems: 'center',

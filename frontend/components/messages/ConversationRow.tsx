@@ -8,12 +8,13 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useSettingsStore } from '../../store/settingsStore';
 import { Avatar } from '../account/Avatar';
 import { MemberName } from '../account/MemberName';
+import { Card } from '../common/Card';
 import { CountBadge } from '../common/CountBadge';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';
-import { Touchable } from '../common/Touchable';
 import { createStyles } from '../theme/createStyles';
-import { GUTTER, spacing } from '../theme/tokens';
+import { spacing } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 
 interface ConversationRowProps {
   conversation: Conversation;
@@ -23,6 +24,7 @@ interface ConversationRowProps {
 export function ConversationRow({ conversation, uid }: ConversationRowProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isCompact } = useTheme();
   const { formatRelativeTime } = useFormat();
   const locale = useSettingsStore((settings) => settings.locale);
   const { id, lastMessage, lastMessageAt, unreadCounts } = conversation;
@@ -31,12 +33,15 @@ export function ConversationRow({ conversation, uid }: ConversationRowProps): Re
   const preview = getMessagePreview(lastMessage.text, locale);
 
   return (
-    <Touchable onPress={() => router.push(`/messages/${peerId}`)} style={styles.row}>
-      <Avatar userId={peerId} size={52} />
+    <Card
+      onPress={() => router.push(`/messages/${peerId}`)}
+      style={[styles.row, unreadCount > 0 && styles.unreadRow]}
+    >
+      <Avatar userId={peerId} size={isCompact ? 40 : 48} />
       <View style={styles.content}>
-        <Row gap="sm">
-          <Row gap="xs" style={styles.fill}>
-            <MemberName userId={peerId} variant="subheading" />
+        <Row isWrapping style={styles.heading}>
+          <Row gap="xs" style={styles.name}>
+            <MemberName userId={peerId} variant="subheading" showsGym={!isCompact} />
           </Row>
           <Text variant="caption" color="textSecondary">
             {formatRelativeTime(lastMessageAt)}
@@ -54,18 +59,16 @@ export function ConversationRow({ conversation, uid }: ConversationRowProps): Re
           {unreadCount > 0 && <CountBadge count={unreadCount} />}
         </Row>
       </View>
-    </Touchable>
+    </Card>
   );
 }
 
-const useStyles = createStyles(() => ({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.md,
-    paddingHorizontal: GUTTER,
-    paddingVertical: spacing.md,
-  },
+const useStyles = createStyles(({ colors }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, padding: spacing.md },
+  unreadRow: { borderColor: colors.primary },
   content: { flex: 1, gap: spacing.xxs },
+  // The time moves under a long nickname, which is never cut short for it.
+  heading: { justifyContent: 'space-between', columnGap: spacing.sm },
+  name: { flexShrink: 1 },
   fill: { flex: 1 },
 }));

@@ -106,7 +106,7 @@ const useStyles = createStyles(({ colors }) => ({
     maxHeight: 120,
     paddingHorizontal: spacing.lg,
     paddingVertical: 10,
-    borderRadius: radius.md,
+    borderRadius: radius.xl,
     backgroundColor: colors.surfaceMuted,
   },
 }));

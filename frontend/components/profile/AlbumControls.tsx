@@ -9,6 +9,7 @@ import { Chip } from '../common/Chip';
 import { Notice } from '../common/Notice';
 import { Column, Row } from '../common/Stack';
 import { spacing } from '../theme/tokens';
+import { useTheme } from '../theme/useTheme';
 import { AlbumVideoSheet } from './AlbumVideoSheet';
 
 const PHOTOS_PER_UPLOAD = 10;
@@ -27,6 +28,7 @@ export function AlbumControls({
   onEditingChange,
 }: AlbumControlsProps): ReactElement {
   const { t } = useTranslation();
+  const { isCompact } = useTheme();
   const { pickPhotos, isPreparing } = usePhotoPicker();
   const [isVideoSheetOpen, setIsVideoSheetOpen] = useState(false);
   const uploads = useAlbumUploads(uid);
@@ -61,7 +63,7 @@ export function AlbumControls({
     <Row gap="xs" isWrapping style={styles.controls}>
       <Chip
         label={t('profile.album.addPhotos')}
-        icon="add-photo-alternate"
+        icon={isCompact ? undefined : 'add-photo-alternate'}
         size="small"
         disabled={isPreparing}
         onPress={() =>
@@ -70,7 +72,7 @@ export function AlbumControls({
       />
       <Chip
         label={t('profile.album.addVideo')}
-        icon="video-call"
+        icon={isCompact ? undefined : 'video-call'}
         size="small"
         onPress={() => requireMember(() => setIsVideoSheetOpen(true))}
       />

@@ -23,6 +23,8 @@ export function FollowButton({
   const isOwnId = useUid() === userId;
   const { isFollowing, setFollowing } = useFollow(userId);
   if (isOwnId) return null;
+  // A list has one small button a row, and a screen has only one primary action.
+  const followVariant = size === 'small' ? 'tonal' : 'primary';
 
   function toggleFollow(uid: string): void {
     // A guest can sign in as the member whom they tapped.
@@ -35,7 +37,7 @@ export function FollowButton({
     <Button
       label={t(isFollowing ? 'profile.following' : 'profile.follow')}
       icon={isFollowing && size === 'medium' ? 'check' : undefined}
-      variant={isFollowing ? 'secondary' : 'primary'}
+      variant={isFollowing ? 'secondary' : followVariant}
       size={size}
       style={style}
       onPress={() => requireMember(toggleFollow)}

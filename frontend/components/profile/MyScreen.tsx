@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../../hooks/account/useSession';
 import { useSignOut } from '../../hooks/account/useSignOut';
-import { GuestState } from '../common/GuestState';
+import { GuestBanner } from '../account/GuestBanner';
 import { IconButton } from '../common/IconButton';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
@@ -12,6 +12,13 @@ import { TabHeader } from '../common/TabHeader';
 import { MessagesButton } from '../messages/MessagesButton';
 import { NotificationsButton } from '../notifications/NotificationsButton';
 import { ProfileView } from './ProfileView';
+
+const MEMBER_BENEFITS = [
+  { key: 'record', icon: 'emoji-events' },
+  { key: 'album', icon: 'photo-library' },
+  { key: 'gym', icon: 'verified' },
+  { key: 'sparring', icon: 'sports-mma' },
+] as const;
 
 export function MyScreen(): ReactElement {
   const { t } = useTranslation();
@@ -22,14 +29,21 @@ export function MyScreen(): ReactElement {
   if (profile === null) {
     return (
       <Screen isTab isScrollable header={<TabHeader title={t('profile.myTitle')} />}>
-        <GuestState
-          icon="sports-mma"
-          title={t('profile.guest.title')}
-          message={t('profile.guest.message')}
-        />
+        <GuestBanner title={t('profile.guest.title')} message={t('profile.guest.bannerMessage')} />
+        <ListGroup>
+          {MEMBER_BENEFITS.map(({ key, icon }) => (
+            <ListRow
+              key={key}
+              icon={icon}
+              title={t(`profile.guest.benefits.${key}.title`)}
+              subtitle={t(`profile.guest.benefits.${key}.hint`)}
+            />
+          ))}
+        </ListGroup>
         <ListGroup>
           <ListRow
             icon="settings"
+            tone="neutral"
             title={t('profile.settings')}
             subtitle={t('profile.guest.settingsHint')}
             onPress={openSettings}

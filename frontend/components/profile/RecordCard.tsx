@@ -36,7 +36,7 @@ export function RecordCard({ results, onPress }: RecordCardProps): ReactElement 
           <Text variant="numeralLarge" fontSize={NUMERAL_SIZE} color="onBand">
             {results ? record[field] : '–'}
           </Text>
-          <Text variant="caption" color="onBand" isBold>
+          <Text variant="caption" fontSize={13} color="onBand" isBold>
             {t(`profile.record.${field}`)}
           </Text>
         </View>

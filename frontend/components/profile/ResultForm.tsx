@@ -126,7 +126,7 @@ export function ResultForm({ uid, result }: ResultFormProps): ReactElement {
         control={control}
         name="weightClass"
         label={t('profile.result.weightClass')}
-        placeholder="-65kg"
+        placeholder={t('profile.result.weightClassPlaceholder')}
         autoCapitalize="none"
         characterLimit={WEIGHT_CLASS_MAX_LENGTH}
       />

@@ -1,5 +1,5 @@
 import { getInitialProvinceCode } from '@onetwo/domain/region/regions';
-import { listProvinceRegions, searchRegions } from '@onetwo/domain/region/searchRegions';
+import { searchRegions } from '@onetwo/domain/region/searchRegions';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUpdateSettings } from '../../hooks/account/useUpdateSettings';
@@ -12,6 +12,7 @@ import { ListSheet } from '../common/ListSheet';
 import { SearchField } from '../common/SearchField';
 import { ProvinceChips } from './ProvinceChips';
 import { RegionDetector } from './RegionDetector';
+import { RegionGrid } from './RegionGrid';
 
 interface RegionSheetProps {
   isOpen: boolean;
@@ -63,24 +64,27 @@ function OpenRegionSheet({ onClose, onSelect }: Omit<RegionSheetProps, 'isOpen'>
             <RegionDetector onConfirm={selectRegion} />
             <SavedRegionRow onClear={() => updateSettings({ regionCode: null })} />
             <ProvinceChips selectedCode={provinceCode} onSelect={setProvinceCode} />
+            <RegionGrid
+              provinceCode={provinceCode}
+              selectedCode={savedCode}
+              onSelect={selectRegion}
+            />
           </>
         ) : null
       }
-      data={isSearching ? searchRegions(query) : listProvinceRegions(provinceCode, locale)}
+      data={isSearching ? searchRegions(query) : []}
       keyExtractor={({ code }) => code}
       renderItem={({ item: { code, name, province } }) => (
-        <ListRow
-          title={name[locale]}
-          value={isSearching ? province[locale] : undefined}
-          onPress={() => selectRegion(code)}
-        />
+        <ListRow title={name[locale]} value={province[locale]} onPress={() => selectRegion(code)} />
       )}
       ListEmptyComponent={
-        <EmptyState
-          icon="search-off"
-          title={t('region.empty.title')}
-          message={t('region.empty.message')}
-        />
+        isSearching ? (
+          <EmptyState
+            icon="search-off"
+            title={t('region.empty.title')}
+            message={t('region.empty.message')}
+          />
+        ) : null
       }
     />
   );

@@ -24,11 +24,14 @@ export const photoOverlayGradient = ['#00000059', '#000000CC'] as const;
 
 /** Prescribed by each provider's sign-in button guidelines. */
 export const providerColors = {
-  kakao: { background: '#FEE500', foreground: '#191600', border: '#FEE500' },
+  kakao: { background: '#FEE500', foreground: '#262200', border: '#FEE500' },
   naver: { background: '#03A94D', foreground: '#FFFFFF', border: '#03A94D' },
   google: { background: '#FFFFFF', foreground: '#1F1F1F', border: '#747775' },
   apple: { background: '#000000', foreground: '#FFFFFF', border: '#747775' },
 } as const;
+
+/** Kakao prescribes a black symbol, and a label of 85% black. */
+export const KAKAO_SYMBOL_COLOR = '#000000';
 
 export const googleLogoColors = {
   blue: '#4285F4',

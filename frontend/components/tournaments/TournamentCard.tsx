@@ -27,21 +27,23 @@ export function TournamentCard({
   onPress,
   action,
 }: TournamentCardProps): ReactElement {
-  const { colors } = useTheme();
+  const { colors, isCompact } = useTheme();
   const formatter = useFormat();
   const phase = getTournamentPhase(tournament, getSeoulDate(now));
   const { foreground, background } = PHASE_COLORS[phase];
   return (
     <Card isPadded={false}>
       <Touchable onPress={onPress} style={styles.content}>
-        <View aria-hidden style={[styles.dateTile, { backgroundColor: colors[background] }]}>
-          <Text variant="micro" color={foreground}>
-            {formatter.formatShortMonth(tournament.startDate)}
-          </Text>
-          <Text variant="numeral" color={foreground}>
-            {Number(tournament.startDate.slice(-2))}
-          </Text>
-        </View>
+        {!isCompact && (
+          <View aria-hidden style={[styles.dateTile, { backgroundColor: colors[background] }]}>
+            <Text variant="micro" color={foreground}>
+              {formatter.formatShortMonth(tournament.startDate)}
+            </Text>
+            <Text variant="numeral" color={foreground}>
+              {Number(tournament.startDate.slice(-2))}
+            </Text>
+          </View>
+        )}
         <Column gap="xxs" style={styles.text}>
           <Row style={styles.status}>
             <StatusPill tournament={tournament} now={now} />

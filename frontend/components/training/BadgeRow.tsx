@@ -74,7 +74,7 @@ export function BadgeRow({ earnedBadges, streaks }: BadgeRowProps): ReactElement
 }
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
+  row: { alignItems: 'stretch' },
   badge: { flex: 1, alignItems: 'center', gap: spacing.xs },
-  progress: { width: '70%' },
+  progress: { width: '70%', marginTop: 'auto' },
 });

@@ -15,7 +15,7 @@ import { Column } from '../common/Stack';
 import { Text } from '../common/Text';
 import { timerColors } from '../theme/fixedColors';
 import { BadgeMedal } from './BadgeMedal';
-import { Sunburst } from './Sunburst';
+import { Glow } from './Glow';
 
 const MEDAL_WIDTH = 176;
 const STAGE_SIZE = 232;
@@ -46,7 +46,7 @@ export function BadgeSheet({ code, status, onClose }: BadgeSheetProps): ReactEle
         <Animated.View style={[styles.stage, entranceStyle]}>
           {status !== 'locked' && (
             <View style={StyleSheet.absoluteFill}>
-              <Sunburst size={STAGE_SIZE} color={timerColors.warning.background} opacity={0.7} />
+              <Glow size={STAGE_SIZE} color={timerColors.warning.background} opacity={0.7} />
             </View>
           )}
           <BadgeMedal code={code} isEarned={status !== 'locked'} width={MEDAL_WIDTH} />

@@ -27,6 +27,9 @@ export const gyms = {
   },
   roles: { coach: 'Head coach', verified: 'Member', pending: 'Pending' },
   detail: {
+    title: 'Gym',
+    unclaimedTitle: 'Be its first member',
+    unclaimedMessage: 'Notices and the timetable appear here once the head coach is verified.',
     notFound: 'No gym has this link. Search for it in the Gyms tab.',
     members: 'Members',
     message: 'Message gym',

@@ -1,5 +1,6 @@
 export const messages = {
   title: 'Messages',
+  newConversation: 'New message',
   ownPreview: 'You: {{preview}}',
   viewProfile: 'View profile',
   unavailable: "This conversation isn't available.",

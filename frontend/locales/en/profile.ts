@@ -15,6 +15,13 @@ export const profile = {
   guest: {
     title: 'Build your boxing profile',
     message: 'Sign in to keep your record and album, follow other boxers and arrange sparring.',
+    bannerMessage: 'Start with an account that you already have.',
+    benefits: {
+      record: { title: 'Record', hint: 'Keep every win, loss and KO' },
+      album: { title: 'Album', hint: 'Collect photos and bout videos' },
+      gym: { title: 'Gym badge', hint: 'Get verified, and get your coach’s feedback' },
+      sparring: { title: 'Sparring', hint: 'Follow other boxers and message them' },
+    },
     settingsHint: 'Text size, theme and language',
   },
   record: {
@@ -83,9 +90,10 @@ export const profile = {
     outcome: 'Outcome',
     method: 'Method',
     tournamentName: 'Tournament',
-    tournamentNamePlaceholder: 'Gangnam Amateur Boxing Cup',
+    tournamentNamePlaceholder: 'e.g. Gangnam Cup',
     date: 'Date',
     weightClass: 'Weight class',
+    weightClassPlaceholder: 'e.g. -65kg',
     opponentName: 'Opponent (optional)',
     opponentHint: 'Anyone can see this on your profile.',
     versus: 'vs {{opponentName}}',

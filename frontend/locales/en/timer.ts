@@ -25,7 +25,7 @@ export const timer = {
     name: 'Routine name',
     namePlaceholder: 'For example, Tuesday mornings',
     rounds: 'Rounds',
-    roundLength: 'Round',
+    roundLength: 'Work',
     restLength: 'Rest',
     moveUp: 'Move {{exercise}} up',
     moveDown: 'Move {{exercise}} down',

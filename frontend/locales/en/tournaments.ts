@@ -44,7 +44,7 @@ export const tournaments = {
     info: 'Details',
   },
   info: {
-    firstBout: 'First bout at {{time}}',
+    firstBout: 'First bout',
     regOpensAt: 'Registration opens',
     regClosesAt: 'Registration closes',
     link: { open: 'Register with the organiser', upcoming: 'See the organiser’s page' },
@@ -97,7 +97,7 @@ export const tournaments = {
     matchedBout: 'Matched bout',
   },
   methods: {
-    decision: 'Points',
+    decision: 'Decision',
     RSC: 'RSC',
     KO: 'KO',
     ABD: 'ABD',
@@ -105,7 +105,7 @@ export const tournaments = {
     walkover: 'Walkover',
   },
   methodNames: {
-    decision: 'Points',
+    decision: 'Decision',
     RSC: 'RSC',
     KO: 'KO',
     ABD: 'ABD',
@@ -154,14 +154,14 @@ export const tournaments = {
       'Marking yourself pins your bouts and notifies you three bouts ahead. Other members don’t see it.',
   },
   mode: {
-    offer: 'Hide my videos until it ends',
+    offer: 'Hide my videos',
     enable: 'Tournament mode',
     enabled: 'Your videos are hidden through {{date}}.',
   },
   record: {
-    win: 'Win against {{opponent}} ({{method}})',
-    loss: 'Loss against {{opponent}} ({{method}})',
-    draw: 'Draw against {{opponent}}',
+    win: 'Win vs {{opponent}} ({{method}})',
+    loss: 'Loss vs {{opponent}} ({{method}})',
+    draw: 'Draw vs {{opponent}}',
     add: 'Add to my record',
     isPublic: 'Your record is public on your profile.',
     added: 'Added to your record.',

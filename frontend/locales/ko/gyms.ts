@@ -25,6 +25,9 @@ export const gyms = {
   },
   roles: { coach: '관장님', verified: '인증 관원', pending: '승인 대기' },
   detail: {
+    title: '체육관 정보',
+    unclaimedTitle: '첫 관원이 되어 보세요',
+    unclaimedMessage: '관장님이 인증을 마치면 공지와 시간표가 여기에 올라와요.',
     notFound: '없는 체육관이에요. 체육관 탭에서 검색해 보세요.',
     members: '인증 관원',
     message: '쪽지로 문의하기',
@@ -42,7 +45,7 @@ export const gyms = {
     realName: '실명',
     realNameHint: '체육관에 등록한 이름을 적어 주세요.',
     note: '관장님께 한마디 (선택)',
-    notePlaceholder: '예: 평일 저녁 8시 반 수업 다녀요',
+    notePlaceholder: '예: 평일 저녁 8시 타임에 운동해요',
     privacy: '여기에 적은 내용은 이 체육관 관장님만 볼 수 있어요.',
     sharingTitle: '운동일지가 관장님께 공유돼요',
     sharing:

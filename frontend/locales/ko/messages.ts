@@ -1,5 +1,6 @@
 export const messages = {
   title: '쪽지',
+  newConversation: '새 쪽지',
   ownPreview: '나: {{preview}}',
   viewProfile: '프로필 보기',
   unavailable: '이 대화를 열 수 없어요.',

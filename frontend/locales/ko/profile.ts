@@ -13,9 +13,16 @@ export const profile = {
   operatorConsoleHint: '신고, 인증, 대회 관리',
   roles: { coach: '관장님', operator: '운영팀' },
   guest: {
-    title: '나만의 복싱 프로필을 만들어 보세요',
+    title: '나만의 복싱 프로필',
     message:
       '로그인하면 전적과 앨범을 모으고, 다른 복서를 팔로우하고, 스파링 약속을 잡을 수 있어요.',
+    bannerMessage: '쓰던 계정으로 바로 시작할 수 있어요.',
+    benefits: {
+      record: { title: '전적', hint: '대회 결과를 승패 기록으로 남겨요' },
+      album: { title: '앨범', hint: '운동 사진과 시합 영상을 모아요' },
+      gym: { title: '체육관 배지', hint: '관원 인증을 받고 관장님 피드백도 받아요' },
+      sparring: { title: '스파링 약속', hint: '다른 복서를 팔로우하고 쪽지를 보내요' },
+    },
     settingsHint: '글자 크기, 화면 테마, 언어',
   },
   record: {
@@ -76,9 +83,10 @@ export const profile = {
     outcome: '결과',
     method: '승부 방식',
     tournamentName: '대회 이름',
-    tournamentNamePlaceholder: '강남구청장배 생활체육 복싱대회',
+    tournamentNamePlaceholder: '예: 강남구청장배',
     date: '경기 날짜',
     weightClass: '체급',
+    weightClassPlaceholder: '예: -65kg',
     opponentName: '상대 선수 (선택)',
     opponentHint: '내 프로필에서 누구나 볼 수 있어요.',
     versus: '상대 {{opponentName}}',

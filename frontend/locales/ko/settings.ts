@@ -35,7 +35,7 @@ export const settings = {
     description:
       '꺼 두어도 앱 안의 알림 목록에는 남아요. 신고 처리와 문의 답변은 항상 알려 드려요.',
     comments: '댓글과 언급',
-    commentsHint: '내 글의 댓글, 답글, @언급',
+    commentsHint: '내 글의 댓글, 답글, 나를 언급한 글',
     follows: '새 팔로워',
     followsHint: '누군가 나를 팔로우할 때',
     messages: '쪽지',
@@ -65,7 +65,7 @@ export const settings = {
   },
   export: {
     title: '내 데이터 내보내기',
-    description: '내 기록은 내 것이에요. 파일로 받아 보관하거나 다른 앱으로 옮길 수 있어요.',
+    description: '내 기록을 파일로 받아 보관하거나 다른 앱으로 옮길 수 있어요.',
     jsonTitle: '전체 데이터',
     jsonHint: '프로필, 글, 댓글, 쪽지, 운동일지, 전적, 설정과 사진 주소',
     jsonAction: 'JSON으로 내보내기',

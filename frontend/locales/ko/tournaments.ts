@@ -42,7 +42,7 @@ export const tournaments = {
     info: '대회 정보',
   },
   info: {
-    firstBout: '첫 경기 {{time}}',
+    firstBout: '첫 경기',
     regOpensAt: '접수 시작',
     regClosesAt: '접수 마감',
     link: { open: '참가 신청하러 가기', upcoming: '대회 요강 보기' },
@@ -147,14 +147,14 @@ export const tournaments = {
       '본인으로 표시하면 내 경기가 고정되고 3경기 전에 알림이 와요. 다른 회원에게는 보이지 않아요.',
   },
   mode: {
-    offer: '대회가 끝날 때까지 내 영상 숨기기',
+    offer: '내 영상 잠시 숨기기',
     enable: '대회 모드 켜기',
     enabled: '{{date}}까지 내 영상을 숨겼어요.',
   },
   record: {
-    win: '{{opponent}} 선수에게 {{method}}승',
-    loss: '{{opponent}} 선수에게 {{method}}패',
-    draw: '{{opponent}} 선수와 무승부',
+    win: '{{opponent}} 상대 {{method}}승',
+    loss: '{{opponent}} 상대 {{method}}패',
+    draw: '{{opponent}} 상대 무승부',
     add: '내 전적에 추가',
     isPublic: '전적은 프로필에 공개돼요.',
     added: '내 전적에 추가했어요.',

@@ -63,7 +63,8 @@ it('acceptance 3: a post uploads the re-encoded photo, never the original with G
 it('posts a poll and a video once, on a double tap', async () => {
   const { getPathname } = await launchApp({ login: 'owner', url: '/compose' });
   await fillRequiredFields();
-  await typeText('YouTube link (optional)', `https://youtu.be/${VIDEO_ID}?si=share`);
+  await pressButton('Add a video');
+  await typeText('YouTube link', `https://youtu.be/${VIDEO_ID}?si=share`);
   await pressButton('Add a poll');
   await typeText('Option 1', '12 oz');
   await typeText('Option 2', '14 oz');
@@ -75,6 +76,18 @@ it('posts a poll and a video once, on a double tap', async () => {
   const post = await readPublishedPost(getPathname);
   expect(post).toMatchObject({ revision: 0, poll: { options: ['12 oz', '14 oz'] } });
   expect(await readDocument(`posts/${post.id}/attachments/video`)).toEqual({ youtubeId: VIDEO_ID });
+});
+
+it('posts no video once its link is removed', async () => {
+  const { getPathname } = await launchApp({ login: 'owner', url: '/compose' });
+  await fillRequiredFields();
+  await pressButton('Add a video');
+  await typeText('YouTube link', `https://youtu.be/${VIDEO_ID}`);
+
+  await pressButton('Remove video');
+  await pressButton('Post');
+
+  expect(await readPublishedPost(getPathname)).toMatchObject({ hasVideo: false });
 });
 
 it('keeps the draft through a failed upload and a killed app', async () => {

@@ -4,10 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { useClassSlots } from '../../../hooks/gyms/useGymContent';
 import { useMemberships } from '../../../hooks/gyms/useMemberships';
 import { Chip } from '../../common/Chip';
+import { ChipRow } from '../../common/ChipRow';
 import { Segments } from '../../common/Segments';
 import { Row } from '../../common/Stack';
 import { StaffScreen } from '../../common/StaffScreen';
 import { StatTile } from '../../common/StatTile';
+import { GUTTER } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { MemberList } from './MemberList';
 import { NoticeManager } from './NoticeManager';
@@ -42,7 +44,7 @@ export function CoachScreen({ gym }: { gym: Gym }): ReactElement {
 
   // Large text on a narrow screen would cut four segments short and leave no room under the tiles.
   const compactControls = (
-    <Row gap="sm" isWrapping>
+    <ChipRow style={{ marginHorizontal: -GUTTER }}>
       {options.map(({ value, label }) => (
         <Chip
           key={value}
@@ -51,7 +53,7 @@ export function CoachScreen({ gym }: { gym: Gym }): ReactElement {
           onPress={() => setSegment(value)}
         />
       ))}
-    </Row>
+    </ChipRow>
   );
 
   return (

@@ -8,10 +8,9 @@ import { useMembershipApplication } from '../../../hooks/gyms/useMemberships';
 import { Avatar } from '../../account/Avatar';
 import { Button } from '../../common/Button';
 import { Card } from '../../common/Card';
-import { Icon } from '../../common/Icon';
+import { Checkbox } from '../../common/Checkbox';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
-import { Touchable } from '../../common/Touchable';
 import { createStyles } from '../../theme/createStyles';
 import { radius, spacing } from '../../theme/tokens';
 import { ButtonPair } from '../ButtonPair';
@@ -45,19 +44,13 @@ export function RequestCard({ membership, selection }: RequestCardProps): ReactE
             </Text>
           </Column>
           {selection && (
-            <Touchable
-              role="checkbox"
-              aria-checked={selection.isSelected}
+            <Checkbox
+              isLabelHidden
               label={t('gyms.coach.select', { name })}
-              onPress={selection.onToggle}
+              isChecked={selection.isSelected}
+              onChange={selection.onToggle}
               style={styles.checkbox}
-            >
-              <Icon
-                name={selection.isSelected ? 'check-box' : 'check-box-outline-blank'}
-                color={selection.isSelected ? 'primaryText' : 'borderStrong'}
-                size={24}
-              />
-            </Touchable>
+            />
           )}
         </Row>
         {application?.note ? (
@@ -92,7 +85,7 @@ export function RequestCard({ membership, selection }: RequestCardProps): ReactE
 const useStyles = createStyles(({ colors }) => ({
   selected: { borderColor: colors.primary },
   names: { flex: 1 },
-  checkbox: { alignItems: 'flex-end', justifyContent: 'center' },
+  checkbox: { justifyContent: 'flex-end' },
   note: {
     padding: spacing.md,
     borderRadius: radius.md,

@@ -10,7 +10,7 @@ import { ListSkeleton } from '../../common/ListSkeleton';
 import { QueryView } from '../../common/QueryView';
 import { createStyles } from '../../theme/createStyles';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, spacing } from '../../theme/tokens';
-import { WeekTimetable } from '../WeekTimetable';
+import { WeekAgenda } from './WeekAgenda';
 
 export function TimetableManager({ gym }: { gym: Gym }): ReactElement {
   const { t } = useTranslation();
@@ -29,7 +29,7 @@ export function TimetableManager({ gym }: { gym: Gym }): ReactElement {
                 message={t('gyms.timetable.emptyMessage')}
               />
             ) : (
-              <WeekTimetable
+              <WeekAgenda
                 slots={slots}
                 onPressSlot={({ id }) => router.push(`/gyms/${gym.id}/coach/class?slotId=${id}`)}
               />

@@ -1,10 +1,15 @@
 import { WEEKDAYS, type Weekday } from '@onetwo/domain/gyms/timetable';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
-import { Chip } from '../../common/Chip';
+import { playHaptic } from '../../../lib/haptics';
 import { Field } from '../../common/Field';
-import { Row } from '../../common/Stack';
+import { Text } from '../../common/Text';
+import { Touchable } from '../../common/Touchable';
+import { createStyles } from '../../theme/createStyles';
+import { radius, spacing } from '../../theme/tokens';
+import { WeekdayRow } from '../WeekdayRow';
 
 interface WeekdayFieldProps {
   value: Weekday[];
@@ -15,8 +20,10 @@ interface WeekdayFieldProps {
 export function WeekdayField({ value, onChange, error }: WeekdayFieldProps): ReactElement {
   const { t } = useTranslation();
   const { formatWeekday } = useFormat();
+  const styles = useStyles();
 
   function toggleWeekday(weekday: Weekday): void {
+    playHaptic('selection');
     onChange(
       value.includes(weekday) ? value.filter((day) => day !== weekday) : [...value, weekday],
     );
@@ -28,16 +35,39 @@ export function WeekdayField({ value, onChange, error }: WeekdayFieldProps): Rea
       hint={t('gyms.timetable.weekdaysHint')}
       error={error}
     >
-      <Row gap="xs" isWrapping>
-        {WEEKDAYS.map((weekday) => (
-          <Chip
-            key={weekday}
-            label={formatWeekday(weekday % 7)}
-            isSelected={value.includes(weekday)}
-            onPress={() => toggleWeekday(weekday)}
-          />
-        ))}
-      </Row>
+      <WeekdayRow>
+        {WEEKDAYS.map((weekday) => {
+          const isSelected = value.includes(weekday);
+          return (
+            <Touchable
+              key={weekday}
+              aria-selected={isSelected}
+              onPress={() => toggleWeekday(weekday)}
+              style={styles.target}
+            >
+              <View style={[styles.day, isSelected && styles.selectedDay]}>
+                <Text variant="label" fontSize={14} color={isSelected ? 'onPrimary' : 'text'}>
+                  {formatWeekday(weekday)}
+                </Text>
+              </View>
+            </Touchable>
+          );
+        })}
+      </WeekdayRow>
     </Field>
   );
 }
+
+const useStyles = createStyles(({ colors }) => ({
+  target: { flex: 1, paddingHorizontal: spacing.xxs },
+  day: {
+    height: 50,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radius.md,
+    backgroundColor: colors.surface,
+  },
+  selectedDay: { borderColor: colors.primary, backgroundColor: colors.primary },
+}));

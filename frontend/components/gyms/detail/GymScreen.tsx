@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useUid } from '../../../hooks/account/useSession';
 import { BackHeader } from '../../common/BackHeader';
+import { EmptyState } from '../../common/EmptyState';
 import { Screen } from '../../common/Screen';
 import { CoachClaim } from './CoachClaim';
 import { GymActions } from './GymActions';
@@ -21,14 +22,22 @@ export function GymScreen({ gym }: { gym: Gym }): ReactElement {
   return (
     <Screen
       isScrollable
-      header={<BackHeader title={t('gyms.title')} />}
+      header={<BackHeader title={t('gyms.detail.title')} />}
       footer={<GymActions gym={gym} isCoach={isCoach} />}
     >
       <GymSummary gym={gym} />
       {!isCoach && <MembershipStatus gym={gym} />}
-      <NoticeSection gymId={gym.id} />
-      <TimetableSection gymId={gym.id} />
-      <PeopleSection gym={gym} />
+      <NoticeSection gym={gym} />
+      <TimetableSection gym={gym} />
+      {gym.coachIds.length + gym.memberCount > 0 ? (
+        <PeopleSection gym={gym} />
+      ) : (
+        <EmptyState
+          icon="sports-mma"
+          title={t('gyms.detail.unclaimedTitle')}
+          message={t('gyms.detail.unclaimedMessage')}
+        />
+      )}
       {!isCoach && <CoachClaim gymId={gym.id} />}
       {!isCoach && <LeaveGymButton gym={gym} />}
     </Screen>

@@ -2,60 +2,80 @@ import { calculateDistanceMeters, formatDistance } from '@onetwo/domain/gyms/dir
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useClassSlots } from '../../../hooks/gyms/useGymContent';
 import { usePositionStore } from '../../../store/positionStore';
-import { Card } from '../../common/Card';
-import { Divider } from '../../common/Divider';
+import { BannerFigure } from '../../common/BannerFigure';
 import { Icon } from '../../common/Icon';
-import { Pill } from '../../common/Pill';
+import { RingBanner } from '../../common/RingBanner';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { createStyles } from '../../theme/createStyles';
+import { getMonogramColor } from '../../theme/fixedColors';
+import { radius, spacing } from '../../theme/tokens';
+import { useTheme } from '../../theme/useTheme';
 import { GymMonogram } from '../GymMonogram';
 
 export function GymSummary({ gym }: { gym: Gym }): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
+  const { isCompact } = useTheme();
   const position = usePositionStore((state) => state.position);
+  const classCount = useClassSlots(gym.id).data?.length ?? 0;
+
+  const address = (
+    <Row gap="sm" style={styles.address}>
+      <Icon name="place" color="primaryText" />
+      <Text variant="bodySmall" selectable style={styles.fill}>
+        {gym.address}
+      </Text>
+      {position && (
+        <Text variant="numeralSmall" color="primaryText">
+          {formatDistance(calculateDistanceMeters(position, gym))}
+        </Text>
+      )}
+    </Row>
+  );
 
   return (
-    <Card>
-      <Column gap="md">
-        <Row gap="lg">
-          <GymMonogram gym={gym} size={64} />
-          <Column gap="xxs" style={styles.fill}>
-            <Text variant="title" role="heading">
-              {gym.name}
-            </Text>
-            <Text variant="bodySmall" color="textSecondary">
-              {gym.neighbourhood}
-            </Text>
-          </Column>
-        </Row>
-        <Row gap="sm" isWrapping>
-          {gym.coachIds.length > 0 && (
-            <Pill tone="primary" icon="verified" label={t('gyms.hasCoach')} />
-          )}
-          <Pill
-            tone="neutral"
-            icon="groups"
-            label={t('gyms.memberCount', { count: gym.memberCount })}
-          />
-        </Row>
-        <Divider />
-        <Row gap="sm">
-          <Icon name="place" color="primaryText" />
-          <Text variant="bodySmall" selectable style={styles.fill}>
-            {gym.address}
+    <RingBanner backgroundColor={getMonogramColor(gym.id)} footer={address}>
+      <Row gap="md">
+        {!isCompact && (
+          <View style={styles.monogram}>
+            <GymMonogram gym={gym} size={52} />
+          </View>
+        )}
+        <Column style={styles.fill}>
+          <Text variant="title" role="heading" color="onBand">
+            {gym.name}
           </Text>
-          {position && (
-            <Text variant="numeralSmall" color="primaryText">
-              {formatDistance(calculateDistanceMeters(position, gym))}
+          <Text variant="bodySmall" color="onBand">
+            {gym.neighbourhood}
+          </Text>
+        </Column>
+      </Row>
+      <Row isWrapping style={styles.figures}>
+        <BannerFigure label={t('gyms.detail.members')} value={gym.memberCount} />
+        {classCount > 0 && (
+          <BannerFigure label={t('gyms.coach.weeklyClasses')} value={classCount} />
+        )}
+        {gym.coachIds.length > 0 && (
+          <Row gap="xs" style={styles.verification}>
+            <Icon name="verified" size={16} color="onBand" />
+            <Text variant="caption" isBold color="onBand">
+              {t('gyms.hasCoach')}
             </Text>
-          )}
-        </Row>
-      </Column>
-    </Card>
+          </Row>
+        )}
+      </Row>
+    </RingBanner>
   );
 }
 
-const useStyles = createStyles(() => ({ fill: { flex: 1 } }));
+const useStyles = createStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  monogram: { borderWidth: 2, borderColor: colors.onBand, borderRadius: radius.lg },
+  figures: { alignItems: 'flex-end', columnGap: spacing.xxl, rowGap: spacing.sm },
+  verification: { flexGrow: 1, justifyContent: 'flex-end' },
+  address: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+}));

@@ -25,7 +25,7 @@ export function LeaveGymButton({ gym }: { gym: Gym }): ReactElement | null {
 
   return (
     <Button
-      variant="ghost"
+      variant="danger"
       icon="logout"
       label={t('gyms.membership.leave')}
       isLoading={leaveGym.isPending}

@@ -1,18 +1,52 @@
+import type { Gym } from '@onetwo/domain/gyms/gym';
+import type { Notice } from '@onetwo/domain/gyms/notice';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useFormat } from '../../../hooks/common/useFormat';
 import { useNotices } from '../../../hooks/gyms/useGymContent';
+import { ListGroup } from '../../common/ListGroup';
 import { ListSkeleton } from '../../common/ListSkeleton';
+import { Pill } from '../../common/Pill';
 import { QueryView } from '../../common/QueryView';
-import { NoticeCard } from '../NoticeCard';
+import { Row } from '../../common/Stack';
+import { Text } from '../../common/Text';
+import { Touchable } from '../../common/Touchable';
+import { spacing } from '../../theme/tokens';
 import { Section, SectionMessage } from './Section';
 
 const PREVIEW_COUNT = 2;
 
-export function NoticeSection({ gymId }: { gymId: string }): ReactElement {
+function NoticeRow({ notice, onPress }: { notice: Notice; onPress: () => void }): ReactElement {
   const { t } = useTranslation();
-  const notices = useNotices(gymId, PREVIEW_COUNT);
-  const openNotices = (): void => router.push(`/gyms/${gymId}/notices`);
+  const { formatRelativeTime } = useFormat();
+  return (
+    <Touchable onPress={onPress} style={styles.row}>
+      <Row gap="sm">
+        <Text variant="subheading" numberOfLines={2} style={styles.title}>
+          {notice.title}
+        </Text>
+        {notice.isPinned ? (
+          <Pill label={t('gyms.notices.pinned')} tone="primary" icon="push-pin" />
+        ) : (
+          <Text variant="caption" color="textSecondary">
+            {formatRelativeTime(notice.createdAt)}
+          </Text>
+        )}
+      </Row>
+      <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+        {notice.body}
+      </Text>
+    </Touchable>
+  );
+}
+
+export function NoticeSection({ gym }: { gym: Gym }): ReactElement | null {
+  const { t } = useTranslation();
+  const notices = useNotices(gym.id, PREVIEW_COUNT);
+  const openNotices = (): void => router.push(`/gyms/${gym.id}/notices`);
+  if (gym.coachIds.length === 0 && !notices.data?.length) return null;
 
   return (
     <Section
@@ -27,12 +61,19 @@ export function NoticeSection({ gymId }: { gymId: string }): ReactElement {
           items.length === 0 ? (
             <SectionMessage icon="campaign" message={t('gyms.notices.emptyTitle')} />
           ) : (
-            items.map((notice) => (
-              <NoticeCard key={notice.id} notice={notice} onPress={openNotices} />
-            ))
+            <ListGroup>
+              {items.map((notice) => (
+                <NoticeRow key={notice.id} notice={notice} onPress={openNotices} />
+              ))}
+            </ListGroup>
           )
         }
       </QueryView>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { gap: spacing.xxs, paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  title: { flex: 1 },
+});

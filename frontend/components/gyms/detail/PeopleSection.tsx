@@ -3,16 +3,20 @@ import { filterBlocked } from '@onetwo/domain/moderation/block';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useUid } from '../../../hooks/account/useSession';
 import { useRoster } from '../../../hooks/gyms/useRoster';
 import { useBlockedUserIds } from '../../../hooks/moderation/useBlockedUserIds';
 import { openSignInPrompt } from '../../../store/signInPromptStore';
+import { ChipRow } from '../../common/ChipRow';
 import { ListGroup } from '../../common/ListGroup';
 import { ListSkeleton } from '../../common/ListSkeleton';
 import { Notice } from '../../common/Notice';
 import { Pill } from '../../common/Pill';
 import { QueryView } from '../../common/QueryView';
+import { GUTTER, spacing } from '../../theme/tokens';
 import { RosterRow } from './RosterRow';
+import { RosterTile } from './RosterTile';
 import { Section, SectionMessage } from './Section';
 
 const PREVIEW_COUNT = 5;
@@ -24,17 +28,17 @@ function RosterPreview({ gym }: { gym: Gym }): ReactElement {
   return (
     <QueryView
       query={query}
-      skeleton={<ListSkeleton rowCount={3} variant="row" hasGutter={false} />}
+      skeleton={<ListSkeleton rowCount={1} variant="row" hasGutter={false} />}
     >
       {() =>
         userIds.length === 0 ? (
           <SectionMessage icon="groups" message={t('gyms.detail.noMembers')} />
         ) : (
-          <ListGroup>
+          <ChipRow style={styles.tiles}>
             {userIds.map((userId) => (
-              <RosterRow key={userId} userId={userId} />
+              <RosterTile key={userId} userId={userId} />
             ))}
-          </ListGroup>
+          </ChipRow>
         )
       }
     </QueryView>
@@ -81,3 +85,5 @@ export function PeopleSection({ gym }: { gym: Gym }): ReactElement {
     </Section>
   );
 }
+
+const styles = StyleSheet.create({ tiles: { marginTop: spacing.xs, marginHorizontal: -GUTTER } });

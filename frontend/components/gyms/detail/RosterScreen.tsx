@@ -9,6 +9,7 @@ import { ListSkeleton } from '../../common/ListSkeleton';
 import { MemberGate } from '../../common/MemberGate';
 import { QueryView } from '../../common/QueryView';
 import { Screen } from '../../common/Screen';
+import { FollowButton } from '../../profile/FollowButton';
 import { RosterRow } from './RosterRow';
 
 export function RosterScreen({ gym }: { gym: Gym }): ReactElement {
@@ -26,7 +27,9 @@ export function RosterScreen({ gym }: { gym: Gym }): ReactElement {
                 hasGutter
                 data={userIds}
                 keyExtractor={(userId) => userId}
-                renderItem={({ item }) => <RosterRow userId={item} />}
+                renderItem={({ item }) => (
+                  <RosterRow userId={item} trailing={<FollowButton userId={item} />} />
+                )}
                 ListEmptyComponent={
                   <EmptyState icon="groups" title={title} message={t('gyms.detail.noMembers')} />
                 }

@@ -1,3 +1,4 @@
+import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useClassSlots } from '../../../hooks/gyms/useGymContent';
@@ -6,9 +7,10 @@ import { QueryView } from '../../common/QueryView';
 import { WeekTimetable } from '../WeekTimetable';
 import { Section, SectionMessage } from './Section';
 
-export function TimetableSection({ gymId }: { gymId: string }): ReactElement {
+export function TimetableSection({ gym }: { gym: Gym }): ReactElement | null {
   const { t } = useTranslation();
-  const classSlots = useClassSlots(gymId);
+  const classSlots = useClassSlots(gym.id);
+  if (gym.coachIds.length === 0 && !classSlots.data?.length) return null;
 
   return (
     <Section title={t('gyms.timetable.title')}>

@@ -82,6 +82,6 @@ export function EvidenceView({
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  quotation: { borderLeftWidth: 3, borderLeftColor: colors.borderStrong, paddingLeft: spacing.md },
+  quotation: { padding: spacing.md, borderRadius: radius.md, backgroundColor: colors.background },
   photo: { width: 72, height: 72, borderRadius: radius.sm },
 }));

@@ -17,6 +17,7 @@ import { Pill } from '../../common/Pill';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { createStyles } from '../../theme/createStyles';
+import { spacing } from '../../theme/tokens';
 import { EvidenceView } from './EvidenceView';
 import { ReportDecisionBar } from './ReportDecisionBar';
 import { ReportReasonList } from './ReportReasonList';
@@ -47,7 +48,7 @@ export function ReportGroupCard({ group, isOverdue }: ReportGroupCardProps): Rea
   return (
     <Card style={isOverdue && styles.overdueCard}>
       <Column gap="md">
-        <Row gap="md">
+        <Row gap="md" isWrapping>
           <IconTile
             icon={TARGET_ICONS[target.targetType]}
             tone={isOverdue ? 'danger' : 'warning'}
@@ -59,19 +60,15 @@ export function ReportGroupCard({ group, isOverdue }: ReportGroupCardProps): Rea
               {formatRelativeTime(group.createdAt)}
             </Text>
           </View>
+          {isOverdue && <Pill tone="danger" icon="alarm" label={t('moderation.queue.overdue')} />}
+          {isHidden && (
+            <Pill tone="warning" icon="visibility-off" label={t('moderation.queue.autoHidden')} />
+          )}
+          {owner?.suspended && (
+            <Pill tone="neutral" icon="person-off" label={t('moderation.queue.suspended')} />
+          )}
         </Row>
-        {(isOverdue || isHidden || owner?.suspended) && (
-          <Row gap="xs" isWrapping>
-            {isOverdue && <Pill tone="danger" icon="alarm" label={t('moderation.queue.overdue')} />}
-            {isHidden && (
-              <Pill tone="warning" icon="visibility-off" label={t('moderation.queue.autoHidden')} />
-            )}
-            {owner?.suspended && (
-              <Pill tone="neutral" icon="person-off" label={t('moderation.queue.suspended')} />
-            )}
-          </Row>
-        )}
-        <MemberLabel userId={target.ownerId} showsAvatar isLink />
+        <MemberLabel userId={target.ownerId} showsAvatar isLink style={styles.owner} />
         {firstReportOfEachRevision.map(({ id }, index) => (
           <EvidenceView
             key={id}
@@ -88,5 +85,7 @@ export function ReportGroupCard({ group, isOverdue }: ReportGroupCardProps): Rea
 
 const useStyles = createStyles(({ colors }) => ({
   overdueCard: { borderColor: colors.danger, borderWidth: 1.5 },
-  heading: { flex: 1 },
+  heading: { flexGrow: 1 },
+  // The link's touch target is taller than its content.
+  owner: { marginVertical: -spacing.sm },
 }));

@@ -4,12 +4,9 @@ import { useOperatorAction } from '../../../hooks/moderation/useOperatorAction';
 import { useSuspendedMembers } from '../../../hooks/moderation/useReportQueue';
 import { MemberRow } from '../../account/MemberRow';
 import { Button } from '../../common/Button';
-import { EmptyState } from '../../common/EmptyState';
-import { List } from '../../common/List';
-import { ListSkeleton } from '../../common/ListSkeleton';
-import { QueryView } from '../../common/QueryView';
-import { Screen } from '../../common/Screen';
-import { StaffHeader } from '../../common/StaffHeader';
+import { ListGroup } from '../../common/ListGroup';
+import { QueryList } from '../../common/QueryList';
+import { StaffScreen } from '../../common/StaffScreen';
 
 function SuspendedMemberRow({ userId }: { userId: string }): ReactElement {
   const { t } = useTranslation();
@@ -20,18 +17,20 @@ function SuspendedMemberRow({ userId }: { userId: string }): ReactElement {
     ownerId: userId,
   });
   return (
-    <MemberRow
-      userId={userId}
-      trailing={
-        <Button
-          variant="tonal"
-          size="small"
-          label={t('moderation.actions.reinstate.label')}
-          isLoading={pendingType !== null}
-          onPress={() => requestAction('reinstate')}
-        />
-      }
-    />
+    <ListGroup>
+      <MemberRow
+        userId={userId}
+        trailing={
+          <Button
+            variant="tonal"
+            size="small"
+            label={t('moderation.actions.reinstate.label')}
+            isLoading={pendingType !== null}
+            onPress={() => requestAction('reinstate')}
+          />
+        }
+      />
+    </ListGroup>
   );
 }
 
@@ -39,32 +38,22 @@ export function SuspensionsScreen(): ReactElement {
   const { t } = useTranslation();
   const membersQuery = useSuspendedMembers();
   return (
-    <Screen
-      header={
-        <StaffHeader
-          title={t('moderation.suspensions.title')}
-          subtitle={t('moderation.suspensions.subtitle')}
-        />
-      }
+    <StaffScreen
+      title={t('moderation.suspensions.title')}
+      subtitle={t('moderation.suspensions.subtitle')}
     >
-      <QueryView query={membersQuery} skeleton={<ListSkeleton rowCount={4} variant="row" />}>
-        {(members) => (
-          <List
-            hasGutter
-            data={members}
-            keyExtractor={({ id }) => id}
-            renderItem={({ item }) => <SuspendedMemberRow userId={item.id} />}
-            onRefresh={membersQuery.refetch}
-            ListEmptyComponent={
-              <EmptyState
-                icon="how-to-reg"
-                title={t('moderation.suspensions.emptyTitle')}
-                message={t('moderation.suspensions.emptyMessage')}
-              />
-            }
-          />
-        )}
-      </QueryView>
-    </Screen>
+      <QueryList
+        query={membersQuery}
+        gap="sm"
+        getKey={({ id }) => id}
+        renderCard={({ id }) => <SuspendedMemberRow userId={id} />}
+        onRefresh={membersQuery.refetch}
+        emptyState={{
+          icon: 'how-to-reg',
+          title: t('moderation.suspensions.emptyTitle'),
+          message: t('moderation.suspensions.emptyMessage'),
+        }}
+      />
+    </StaffScreen>
   );
 }

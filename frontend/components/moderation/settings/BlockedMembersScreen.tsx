@@ -10,6 +10,7 @@ import { BackHeader } from '../../common/BackHeader';
 import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
 import { List } from '../../common/List';
+import { ListGroup } from '../../common/ListGroup';
 import { ListSkeleton } from '../../common/ListSkeleton';
 import { MemberGate } from '../../common/MemberGate';
 import { QueryView } from '../../common/QueryView';
@@ -30,19 +31,21 @@ function BlockedMemberRow({ block }: { block: Block }): ReactElement {
   }
 
   return (
-    <MemberRow
-      userId={block.blockedId}
-      subtitle={t('moderation.block.blockedOn', { date: formatShortDate(block.createdAt) })}
-      onPress={confirmUnblock}
-      trailing={
-        <Button
-          variant="secondary"
-          size="small"
-          label={t('moderation.block.unblock')}
-          onPress={confirmUnblock}
-        />
-      }
-    />
+    <ListGroup>
+      <MemberRow
+        userId={block.blockedId}
+        subtitle={t('moderation.block.blockedOn', { date: formatShortDate(block.createdAt) })}
+        onPress={confirmUnblock}
+        trailing={
+          <Button
+            variant="secondary"
+            size="small"
+            label={t('moderation.block.unblock')}
+            onPress={confirmUnblock}
+          />
+        }
+      />
+    </ListGroup>
   );
 }
 
@@ -54,10 +57,11 @@ export function BlockedMembersScreen(): ReactElement {
     <MemberGate title={title}>
       {(uid) => (
         <Screen header={<BackHeader title={title} />}>
-          <QueryView query={blocksQuery} skeleton={<ListSkeleton rowCount={4} variant="row" />}>
+          <QueryView query={blocksQuery} skeleton={<ListSkeleton rowCount={4} variant="card" />}>
             {(blocks) => (
               <List
                 hasGutter
+                gap="sm"
                 data={blocks
                   .filter(({ blockerId }) => blockerId === uid)
                   .sort((first, second) => second.createdAt - first.createdAt)}

@@ -15,6 +15,11 @@ const LANE_HEIGHT = 18;
 /** A bar has room for a few characters, which "제12회" or "2027" would use up. */
 const EDITION_PREFIX = /^(\d{4}년?\s+)?(제\s?\d+회\s+)?/;
 
+/** One word of `name` for each day that the bar spans. */
+function formatBarLabel(name: string, columnCount: number): string {
+  return name.replace(EDITION_PREFIX, '').split(' ').slice(0, columnCount).join(' ');
+}
+
 interface CalendarWeekProps {
   week: string[];
   month: string;
@@ -99,11 +104,12 @@ export function CalendarWeek({
               <Text
                 fontSize={10}
                 isBold
+                align="center"
                 color={foreground}
                 numberOfLines={1}
                 style={phase === 'cancelled' && styles.cancelled}
               >
-                {tournament.name.replace(EDITION_PREFIX, '')}
+                {formatBarLabel(tournament.name, columnCount)}
               </Text>
             </View>
           </View>
@@ -125,6 +131,6 @@ const useStyles = createStyles(({ colors }) => ({
   },
   today: { backgroundColor: colors.text },
   lane: { position: 'absolute', height: LANE_HEIGHT, padding: 1, pointerEvents: 'none' },
-  bar: { flex: 1, justifyContent: 'center', paddingHorizontal: 4, borderRadius: 5 },
+  bar: { flex: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: 5 },
   cancelled: { textDecorationLine: 'line-through' },
 }));

@@ -18,6 +18,7 @@ import { CornerTag } from '../bouts/CornerTag';
 
 /** The track shows this many bouts up to the viewer's, who is the last. */
 const TRACK_LENGTH = 10;
+const COMPACT_FIGURE_SIZE = 32;
 
 interface OwnBoutCardProps {
   tournament: Tournament;
@@ -39,7 +40,7 @@ export function OwnBoutCard({
 }: OwnBoutCardProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { fontScale } = useTheme();
+  const { fontScale, isCompact } = useTheme();
   const { formatDate } = useFormat();
   const { remainingCount, time, basis, isInProgress } = useBoutCountdown({
     tournament,
@@ -49,6 +50,9 @@ export function OwnBoutCard({
   });
   const opponentCorner = getOppositeCorner(corner);
   const isToday = bout.date === getSeoulDate(now);
+  // Smaller figures keep both on one line, and the bouts below on the screen.
+  const figureSize = isCompact ? COMPACT_FIGURE_SIZE : undefined;
+  const unitVariant = isCompact ? 'micro' : 'subheading';
   return (
     <Touchable testID="my-bout-card" onPress={onPress} style={styles.card}>
       <Column gap="xxs" style={styles.body}>
@@ -68,18 +72,18 @@ export function OwnBoutCard({
         ) : (
           <Row justify="space-between" isWrapping style={styles.figures}>
             <Row gap="xs" aria-live="polite" style={styles.figure}>
-              <Text variant="numeralLarge" color="onBand">
+              <Text variant="numeralLarge" fontSize={figureSize} color="onBand">
                 {remainingCount}
               </Text>
-              <Text variant="subheading" color="onBand">
+              <Text variant={unitVariant} color="onBand">
                 {t('tournaments.own.remaining', { count: remainingCount })}
               </Text>
             </Row>
             <Row gap="xs" style={styles.figure}>
-              <Text variant="subheading" color="onBand">
+              <Text variant={unitVariant} color="onBand">
                 {t('tournaments.own.about')}
               </Text>
-              <Text variant="numeralLarge" color="onBand">
+              <Text variant="numeralLarge" fontSize={figureSize} color="onBand">
                 {time}
               </Text>
             </Row>
@@ -93,7 +97,7 @@ export function OwnBoutCard({
             />
           ))}
         </Row>
-        {!isInProgress && (
+        {!isInProgress && !isCompact && (
           <Text variant="caption" color="onBand">
             {t(`tournaments.own.basis.${basis}`)}
           </Text>

@@ -3,7 +3,8 @@ import { getBoutRecord } from '@onetwo/domain/tournaments/boutRecord';
 import type { Tournament } from '@onetwo/domain/tournaments/tournament';
 import { findOwnCorner, type Viewer } from '@onetwo/domain/tournaments/viewer';
 import type { ReactElement } from 'react';
-import { Column } from '../../common/Stack';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { GUTTER, spacing } from '../../theme/tokens';
 import type { BoutIndex } from '../boutIndex';
 import { OwnBoutCard } from './OwnBoutCard';
 import { RecordOffer } from './RecordOffer';
@@ -36,23 +37,34 @@ export function OwnBoutSection({
     return (corner && getBoutRecord(tournament, bout, corner)) ?? [];
   });
   return (
-    <Column gap="sm">
+    <View>
       {nextCorner && (
-        <>
-          <OwnBoutCard
-            tournament={tournament}
-            index={index}
-            bout={nextBout}
-            corner={nextCorner}
-            now={now}
-            onPress={() => onSelectBout(nextBout.id)}
-          />
-          <TournamentModeOffer tournament={tournament} />
-        </>
+        <OwnBoutCard
+          tournament={tournament}
+          index={index}
+          bout={nextBout}
+          corner={nextCorner}
+          now={now}
+          onPress={() => onSelectBout(nextBout.id)}
+        />
       )}
-      {results.map((result) => (
-        <RecordOffer key={result.id} uid={uid} result={result} />
-      ))}
-    </Column>
+      {/* One scrolling line, so that any number of offers leaves the bouts on the screen. */}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.offers}
+        contentContainerStyle={styles.offersContent}
+      >
+        {results.map((result) => (
+          <RecordOffer key={result.id} uid={uid} result={result} />
+        ))}
+        {nextCorner && <TournamentModeOffer tournament={tournament} />}
+      </ScrollView>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  offers: { marginHorizontal: -GUTTER },
+  offersContent: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: GUTTER },
+});

@@ -8,7 +8,7 @@ import { playHaptic } from '../../../lib/haptics';
 import { confirmAction } from '../../../store/dialogStore';
 import { requireMember } from '../../../store/signInPromptStore';
 import { showToast } from '../../../store/toastStore';
-import { OfferRow } from './OfferRow';
+import { OfferTile } from './OfferTile';
 
 /** Offers a finished bout for the member's record, until the record holds it. */
 export function RecordOffer({
@@ -44,7 +44,7 @@ export function RecordOffer({
   }
 
   return (
-    <OfferRow
+    <OfferTile
       icon="military-tech"
       message={summary}
       action={{ label: t('tournaments.record.add'), onPress: () => requireMember(addResult) }}

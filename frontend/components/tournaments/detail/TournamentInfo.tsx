@@ -1,12 +1,11 @@
-import { getSeoulDate } from '@onetwo/domain/common/calendar';
 import type { Tournament } from '@onetwo/domain/tournaments/tournament';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
 import { Card } from '../../common/Card';
-import { ListGroup } from '../../common/ListGroup';
-import { ListRow } from '../../common/ListRow';
+import { Icon } from '../../common/Icon';
+import { RingBanner } from '../../common/RingBanner';
 import { SectionHeader } from '../../common/SectionHeader';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
@@ -14,6 +13,7 @@ import { GUTTER, radius, spacing } from '../../theme/tokens';
 import { formatDateRange } from '../formatDateRange';
 import { StatusPill } from '../StatusPill';
 import { RegistrationLink } from './RegistrationLink';
+import { TournamentSchedule } from './TournamentSchedule';
 
 export function TournamentInfo({
   tournament,
@@ -24,40 +24,31 @@ export function TournamentInfo({
 }): ReactElement {
   const { t } = useTranslation();
   const formatter = useFormat();
-  const formatInstant = (instant: number): string =>
-    `${formatter.formatDate(getSeoulDate(instant))} ${formatter.formatSeoulTime(instant)}`;
+  const ringNames = tournament.rings.map((ring) => t('tournaments.bout.ring', { ring }));
+  const venue = (
+    <Row gap="sm" style={styles.venue}>
+      <Icon name="place" color="primaryText" />
+      <Text variant="bodySmall" selectable style={styles.venueName}>
+        {[tournament.venue, ...ringNames].join(' · ')}
+      </Text>
+    </Row>
+  );
   return (
     <Column gap="lg" style={styles.info}>
-      <Column gap="sm">
+      <RingBanner footer={venue}>
         <Row>
           <StatusPill tournament={tournament} now={now} />
         </Row>
-        <Text variant="title">{tournament.name}</Text>
-      </Column>
-      <ListGroup>
-        <ListRow
-          icon="event"
-          title={formatDateRange(formatter, tournament)}
-          subtitle={t('tournaments.info.firstBout', { time: tournament.startTime })}
-        />
-        <ListRow
-          icon="place"
-          title={tournament.venue}
-          subtitle={tournament.rings
-            .map((ring) => t('tournaments.bout.ring', { ring }))
-            .join(' · ')}
-        />
-        <ListRow
-          icon="how-to-reg"
-          title={formatInstant(tournament.regOpensAt)}
-          subtitle={t('tournaments.info.regOpensAt')}
-        />
-        <ListRow
-          icon="hourglass-bottom"
-          title={formatInstant(tournament.regClosesAt)}
-          subtitle={t('tournaments.info.regClosesAt')}
-        />
-      </ListGroup>
+        <Column gap="xs">
+          <Text role="heading" variant="title" color="onBand">
+            {tournament.name}
+          </Text>
+          <Text variant="label" color="onBand">
+            {formatDateRange(formatter, tournament)}
+          </Text>
+        </Column>
+      </RingBanner>
+      <TournamentSchedule tournament={tournament} now={now} />
       <RegistrationLink tournament={tournament} now={now} />
       <Text variant="caption" color="textSecondary">
         {t('tournaments.info.alertHint')}
@@ -80,6 +71,8 @@ export function TournamentInfo({
 
 const styles = StyleSheet.create({
   info: { paddingHorizontal: GUTTER, paddingTop: spacing.sm, paddingBottom: spacing.xxl },
+  venue: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  venueName: { flex: 1 },
   weightClass: {
     maxWidth: '100%',
     paddingHorizontal: spacing.md,

@@ -5,7 +5,7 @@ import { useFormat } from '../../../hooks/common/useFormat';
 import { useSaveTournamentMode, useTournamentMode } from '../../../hooks/profile/useTournamentMode';
 import { requireMember } from '../../../store/signInPromptStore';
 import { showToast } from '../../../store/toastStore';
-import { OfferRow } from './OfferRow';
+import { OfferTile } from './OfferTile';
 
 /** Turns tournament mode on until the tournament's last day, unless it already covers that. */
 export function TournamentModeOffer({
@@ -25,7 +25,7 @@ export function TournamentModeOffer({
   }
 
   return (
-    <OfferRow
+    <OfferTile
       icon="visibility-off"
       message={t('tournaments.mode.offer')}
       action={{ label: t('tournaments.mode.enable'), onPress: () => requireMember(enableMode) }}

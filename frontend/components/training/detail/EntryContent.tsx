@@ -4,19 +4,20 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
 import { useExerciseName } from '../../../hooks/training/useExerciseName';
+import { BannerFigure } from '../../common/BannerFigure';
 import { Card } from '../../common/Card';
 import { ListGroup } from '../../common/ListGroup';
+import { RingBanner } from '../../common/RingBanner';
 import { Column, Row } from '../../common/Stack';
-import { StatTile } from '../../common/StatTile';
 import { Text } from '../../common/Text';
-import { spacing } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE, spacing } from '../../theme/tokens';
 import { Quantity } from '../Quantity';
 import { RoundDifference } from '../RoundDifference';
 import { EntryPhotos } from './EntryPhotos';
 
 interface EntryContentProps {
   entry: LocalEntry;
-  /** Shown under the date. */
+  /** Shown under the totals. */
   byline: ReactNode;
   /** Only the owner has the earlier entries to compare with. */
   showsDifferences?: boolean;
@@ -33,17 +34,16 @@ export function EntryContent({
 
   return (
     <>
-      <Column gap="sm">
-        <Text role="heading" variant="display">
+      <RingBanner footer={<View style={styles.byline}>{byline}</View>}>
+        <Text role="heading" variant="title" color="onBand">
           {formatDate(entry.date)}
         </Text>
-        {byline}
-      </Column>
-      <Row gap="sm">
-        <StatTile label={t('training.entry.durationInMinutes')} value={entry.durationMin} />
-        <StatTile label={t('training.entry.totalRounds')} value={countTotalRounds(entry)} />
-        <StatTile label={t('training.entry.sparring')} value={entry.sparringRounds} />
-      </Row>
+        <Row gap="xxl" isWrapping>
+          <BannerFigure label={t('training.entry.durationInMinutes')} value={entry.durationMin} />
+          <BannerFigure label={t('training.entry.totalRounds')} value={countTotalRounds(entry)} />
+          <BannerFigure label={t('training.entry.sparring')} value={entry.sparringRounds} />
+        </Row>
+      </RingBanner>
       <EntryPhotos photos={entry.photos} />
       {entry.rows.length > 0 && (
         <ListGroup title={t('training.entry.rows')}>
@@ -74,5 +74,11 @@ export function EntryContent({
 
 const styles = StyleSheet.create({
   row: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  byline: {
+    minHeight: MIN_TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xxs,
+  },
   name: { flex: 1 },
 });

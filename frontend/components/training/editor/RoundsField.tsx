@@ -7,9 +7,9 @@ import {
 import { useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { Button } from '../../common/Button';
 import { Field } from '../../common/Field';
 import { ListGroup } from '../../common/ListGroup';
-import { ListRow } from '../../common/ListRow';
 import { Column } from '../../common/Stack';
 import { Stepper } from '../../common/Stepper';
 import { ExercisePickerSheet } from '../ExercisePickerSheet';
@@ -47,11 +47,11 @@ export function RoundsField({ form }: { form: UseFormReturn<LocalEntry> }): Reac
               onChangeRounds={(rounds) => setRounds(row, rounds)}
             />
           ))}
-          <ListRow
-            title={t('training.editor.addExercise')}
+          <Button
+            label={t('training.editor.addExercise')}
             icon="add"
-            tone="primary"
-            trailing={null}
+            variant="ghost"
+            size="large"
             disabled={rows.length >= ENTRY_LIMITS.rowCount}
             onPress={() => setIsPickerOpen(true)}
           />

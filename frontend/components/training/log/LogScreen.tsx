@@ -10,7 +10,6 @@ import type { OwnEntry } from '../../../services/training/entries';
 import { requireSignIn } from '../../../store/signInPromptStore';
 import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
-import { GuestState } from '../../common/GuestState';
 import { List } from '../../common/List';
 import { ListSkeleton } from '../../common/ListSkeleton';
 import { QueryView } from '../../common/QueryView';
@@ -19,7 +18,7 @@ import { Row } from '../../common/Stack';
 import { TabHeader } from '../../common/TabHeader';
 import { spacing } from '../../theme/tokens';
 import { EntryCard } from '../EntryCard';
-import { DraftNotices } from './DraftNotices';
+import { GuestLog } from './GuestLog';
 import { LogOverview } from './LogOverview';
 import { LogSkeleton } from './LogSkeleton';
 
@@ -88,18 +87,7 @@ export function LogScreen(): ReactElement {
       header={<TabHeader title={t('training.title')} />}
       footer={actions}
     >
-      {uid === null ? (
-        <>
-          <DraftNotices />
-          <GuestState
-            icon="sports-mma"
-            title={t('training.guest.title')}
-            message={t('training.guest.message')}
-          />
-        </>
-      ) : (
-        <MemberLog key={uid} />
-      )}
+      {uid === null ? <GuestLog /> : <MemberLog key={uid} />}
     </Screen>
   );
 }

@@ -28,7 +28,7 @@ interface RoutineCardProps {
   name: string;
   items: RoutineItem[];
   syncStatus?: SyncStatus;
-  actions: SheetAction[];
+  actions?: SheetAction[];
 }
 
 export function RoutineCard({
@@ -61,12 +61,15 @@ export function RoutineCard({
             <SyncPill status={syncStatus} />
           </Row>
         </View>
-        <IconButton
-          icon="more-horiz"
-          color="textSecondary"
-          label={t('timer.routines.options', { name })}
-          onPress={() => showActionSheet({ title: name, actions })}
-        />
+        {actions && (
+          <IconButton
+            icon="more-horiz"
+            color="textSecondary"
+            label={t('timer.routines.options', { name })}
+            onPress={() => showActionSheet({ title: name, actions })}
+            style={styles.menu}
+          />
+        )}
       </Row>
       <ExerciseChips rows={items} />
       <Row gap="md">
@@ -95,6 +98,7 @@ export function RoutineCard({
 const useStyles = createStyles(({ colors }) => ({
   card: { gap: spacing.md },
   header: { alignItems: 'flex-start' },
+  menu: { marginTop: -spacing.sm, marginRight: -spacing.sm },
   fill: { flex: 1 },
   lengths: { columnGap: spacing.xxl },
   start: {

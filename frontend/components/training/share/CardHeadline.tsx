@@ -9,7 +9,7 @@ import { timerColors } from '../../theme/fixedColors';
 import { KoreanLettering } from './KoreanLettering';
 
 const GOLD = timerColors.warning;
-const STAR_SIZES = [9, 12, 16, 12, 9];
+const STAR_SIZES = [12, 16, 12];
 
 interface CardHeadlineProps {
   nickname: string;
