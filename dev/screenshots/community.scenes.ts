@@ -71,6 +71,7 @@ defineScenes('community', [
     login: 'member',
     path: '/compose',
     async prepare(page) {
+      await pressFirstButton(page, '영상 추가');
       await page.getByRole('textbox', { name: '유튜브' }).fill('youtube.com');
       await pressFirstButton(page, '투표 추가');
       await pressFirstButton(page, '항목 추가');
