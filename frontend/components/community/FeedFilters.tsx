@@ -4,7 +4,6 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRegionName } from '../../hooks/region/useRegionName';
-import { showActionSheet } from '../../store/dialogStore';
 import { showFollowingFeed, useFeedStore } from '../../store/feedStore';
 import { useSettingsStore } from '../../store/settingsStore';
 import { requireSignIn } from '../../store/signInPromptStore';
@@ -12,8 +11,6 @@ import { Chip } from '../common/Chip';
 import { ChipRow } from '../common/ChipRow';
 import { RegionSheet } from '../region/RegionSheet';
 import { useTheme } from '../theme/useTheme';
-
-const SORTS: FeedSort[] = ['recommended', 'newest'];
 
 interface FeedFiltersProps {
   board: Board | null;
@@ -33,15 +30,8 @@ export function FeedFilters({
   const [isChoosingRegion, setIsChoosingRegion] = useState(false);
   const regionName = useRegionName(regionCode);
 
-  function chooseSort(): void {
-    showActionSheet({
-      title: t('community.feed.sort'),
-      actions: SORTS.map((option) => ({
-        label: t(`community.feed.${option}`),
-        isSelected: option === sort,
-        onPress: () => useFeedStore.setState({ sort: option }),
-      })),
-    });
+  function toggleSort(): void {
+    useFeedStore.setState({ sort: sort === 'newest' ? 'recommended' : 'newest' });
   }
 
   function toggleRegion(): void {
@@ -70,8 +60,8 @@ export function FeedFilters({
         <Chip
           size="small"
           label={t(`community.feed.${sort}`)}
-          trailingIcon="expand-more"
-          onPress={chooseSort}
+          trailingIcon="swap-vert"
+          onPress={toggleSort}
         />
         <Chip
           size="small"
