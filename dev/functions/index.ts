@@ -1,6 +1,7 @@
 import { createFunctions } from '@onetwo/backend/createFunctions';
 import { FUNCTIONS_REGION } from '@onetwo/domain/common/functions';
 import { onRequest } from 'firebase-functions/https';
+import './closeConnections';
 import { createEmulatorContext } from './context';
 
 module.exports = {
