@@ -5,7 +5,7 @@ import path from 'node:path';
 import { createInterface } from 'node:readline';
 import { startMediaServer } from '../fakes/mediaServer';
 import { registerCleanup } from './command';
-import { watchFunctionsBundle } from './functionsBundle';
+import { buildFunctionsBundle } from './functionsBundle';
 import { getRuntimeDirectory } from './paths';
 import { getPortOffset, getPorts, PROJECT_ID, type Ports } from './ports';
 import { requireEmulatorTools, requireFreePorts, SetupError } from './prerequisites';
@@ -87,9 +87,7 @@ export async function startEmulators(
   requireEmulatorTools();
   await requireFreePorts(host, ports);
   const directory = getRuntimeDirectory(portOffset);
-  registerCleanup(
-    await watchFunctionsBundle(functionsEntryPath, path.join(directory, 'functions'), portOffset),
-  );
+  await buildFunctionsBundle(functionsEntryPath, path.join(directory, 'functions'), portOffset);
   writeFirebaseConfig(directory, host, ports);
   await startMediaServer(host, ports.media);
   await startFirebaseCli(directory, ports);

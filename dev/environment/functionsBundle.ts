@@ -1,14 +1,14 @@
 import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { context } from 'esbuild';
+import { build } from 'esbuild';
 import { DEV_DIRECTORY } from './paths';
 
-/** Bundles `entryPath`, relative to `dev/`, and again on each change until it is disposed. */
-export async function watchFunctionsBundle(
+/** Bundles `entryPath`, relative to `dev/`, for the emulators at `portOffset`. */
+export async function buildFunctionsBundle(
   entryPath: string,
   outputDirectory: string,
   portOffset: number,
-): Promise<() => Promise<void>> {
+): Promise<void> {
   await mkdir(outputDirectory, { recursive: true });
   const manifest = {
     main: 'index.js',
@@ -17,7 +17,7 @@ export async function watchFunctionsBundle(
   };
   await writeFile(path.join(outputDirectory, 'package.json'), JSON.stringify(manifest));
 
-  const bundler = await context({
+  await build({
     entryPoints: [path.join(DEV_DIRECTORY, entryPath)],
     outfile: path.join(outputDirectory, 'index.js'),
     bundle: true,
@@ -28,7 +28,4 @@ export async function watchFunctionsBundle(
     define: { 'process.env.ONETWO_PORT_OFFSET': JSON.stringify(String(portOffset)) },
     banner: { js: "process.env.METADATA_SERVER_DETECTION = 'none';" },
   });
-  await bundler.rebuild();
-  await bundler.watch();
-  return () => bundler.dispose();
 }
