@@ -5,6 +5,7 @@ import { clearAuth, clearFirestore } from '../../environment/emulatorApi';
 import { RECORDED_PUSHES_COLLECTION } from '../../fakes/pushSender';
 import { createEmulatorContext } from '../../functions/context';
 import { createMemberDocuments, type MemberOptions } from '../../seed/memberDocuments';
+import './closeFetchConnections';
 
 // The emulator runs no trigger in this project, so a test decides what is delivered, and when.
 const projectId = `demo-functions-${process.env.JEST_WORKER_ID}`;

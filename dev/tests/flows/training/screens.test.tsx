@@ -7,7 +7,7 @@ import { createFakeGrant } from '../../../fakes/providerGrant';
 import { createMember, readCollection } from '../../support/admin';
 import { launchApp, setOnline } from '../../support/app';
 import { createDevice } from '../../support/device';
-import { pressButton } from '../../support/screenActions';
+import { pressButton, typeText } from '../../support/screenActions';
 import { createEntry, withFailingWrites } from '../../support/training';
 
 jest.mock('@onetwo/frontend/services/training/exactAlarms', () => ({
@@ -107,10 +107,10 @@ it('saves a guest’s entry as soon as they sign in', async () => {
   const device = createDevice();
   device.providerAuthorizer.authorize.mockResolvedValue(createFakeGrant('kakao', 'subject'));
   await launchApp({ device, login: 'guest', url: '/entries/edit' });
-  fireEvent.changeText(await screen.findByLabelText('Notes'), 'First class');
+  await typeText('Notes', 'First class');
   await pressButton('Sign in to save');
   await pressButton('Login with Kakao');
-  fireEvent.changeText(await screen.findByLabelText('Year of birth'), '1995');
+  await typeText('Year of birth', '1995');
   fireEvent.changeText(screen.getByLabelText('Nickname'), 'southpaw');
   await screen.findByText('This nickname is available.');
   fireEvent.press(screen.getByRole('checkbox'));
@@ -124,7 +124,7 @@ it('saves a guest’s entry as soon as they sign in', async () => {
 it('shows an entry saved offline as pending, and syncs it on reconnecting', async () => {
   const { services } = await launchApp({ login: UID, url: '/log', isOnline: false });
   await pressButton('New entry');
-  fireEvent.changeText(await screen.findByLabelText('Notes'), 'Basement gym');
+  await typeText('Notes', 'Basement gym');
   await pressButton('Save');
   await screen.findByText('Workout card');
   await pressButton('Close');
@@ -139,7 +139,7 @@ it('keeps a draft through editing another entry and a restart', async () => {
   const { device, services, killApp } = await launchApp({ login: UID, url: '/log' });
   await saveEntry(services, UID, createEntry('older'));
   await pressButton('New entry');
-  fireEvent.changeText(await screen.findByLabelText('Notes'), 'Half a thought');
+  await typeText('Notes', 'Half a thought');
   await pressButton('Close');
   act(() => router.push('/entries/edit?entryId=older'));
   await screen.findByText('Edit entry');
@@ -159,7 +159,7 @@ it('keeps the form and says why when SQLite cannot write', async () => {
     url: '/entries/edit',
     overrideServices: (services) => withFailingWrites(services, (sql) => sql.includes('INTO entr')),
   });
-  fireEvent.changeText(await screen.findByLabelText('Notes'), 'Disk full');
+  await typeText('Notes', 'Disk full');
   await pressButton('Save');
 
   expect(await screen.findByText(/Could not save on this device/)).toBeOnTheScreen();
