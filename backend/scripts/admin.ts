@@ -1,7 +1,7 @@
 import { parseArgs } from 'node:util';
 import { initializeApp } from 'firebase-admin/app';
 import { getFirestore } from 'firebase-admin/firestore';
-import { findUserId, setOperatorRole } from '../src/moderation/administration';
+import { requireUserIdByNickname, setOperatorRole } from '../src/moderation/administration';
 import { startDeletion } from '../src/moderation/deletion/startDeletion';
 
 const USAGE = `Usage: npx tsx backend/scripts/admin.ts <command> <nickname> --project <project id>
@@ -24,7 +24,7 @@ async function main(): Promise<void> {
   if (!COMMANDS.includes(command) || !nickname || !values.project) throw new Error(USAGE);
 
   const firestore = getFirestore(initializeApp({ projectId: values.project }));
-  const uid = await findUserId(firestore, nickname);
+  const uid = await requireUserIdByNickname(firestore, nickname);
   if (command === 'delete-account') {
     await startDeletion({ firestore }, { deletesContent: values['delete-content'] }, uid);
   } else {

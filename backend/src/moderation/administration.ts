@@ -2,7 +2,10 @@ import { normalizeNickname, nicknameSchema } from '@onetwo/domain/account/nickna
 import { FieldValue, type Firestore } from 'firebase-admin/firestore';
 
 /** Returns the uid of the member who holds `nickname`. */
-export async function findUserId(firestore: Firestore, nickname: string): Promise<string> {
+export async function requireUserIdByNickname(
+  firestore: Firestore,
+  nickname: string,
+): Promise<string> {
   const reservation = nicknameSchema.safeParse(nickname).success
     ? await firestore.doc(`nicknames/${normalizeNickname(nickname)}`).get()
     : null;

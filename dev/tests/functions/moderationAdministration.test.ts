@@ -1,4 +1,7 @@
-import { findUserId, setOperatorRole } from '@onetwo/backend/moderation/administration';
+import {
+  requireUserIdByNickname,
+  setOperatorRole,
+} from '@onetwo/backend/moderation/administration';
 import { createAccountDocuments, OWNER_NICKNAME } from '../support/accountDocuments';
 import { createMember, firestore, readDocument, writeDocuments } from '../support/functions';
 
@@ -11,7 +14,7 @@ describe('administration', () => {
   it('grants the operator role by nickname, in any letter case', async () => {
     await setOperatorRole(
       firestore,
-      await findUserId(firestore, OWNER_NICKNAME.toUpperCase()),
+      await requireUserIdByNickname(firestore, OWNER_NICKNAME.toUpperCase()),
       true,
     );
     expect(await readDocument('users/owner')).toMatchObject({ roles: ['member', 'operator'] });
@@ -23,6 +26,6 @@ describe('administration', () => {
   });
 
   it.each(['nobody', 'a/b'])('names the unknown nickname %s', async (nickname) => {
-    await expect(findUserId(firestore, nickname)).rejects.toThrow(`"${nickname}"`);
+    await expect(requireUserIdByNickname(firestore, nickname)).rejects.toThrow(`"${nickname}"`);
   });
 });

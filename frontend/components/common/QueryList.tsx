@@ -1,5 +1,5 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { createStyles } from '../theme/createStyles';
+import { StyleSheet } from 'react-native';
 import { spacing } from '../theme/tokens';
 import { EmptyState } from './EmptyState';
 import { List } from './List';
@@ -24,7 +24,6 @@ export function QueryList<Item>({
   emptyState,
   ...listProps
 }: QueryListProps<Item>): ReactElement {
-  const styles = useStyles();
   return (
     <QueryView query={query} skeleton={<ListSkeleton rowCount={3} variant="card" />}>
       {(items) => (
@@ -43,4 +42,4 @@ export function QueryList<Item>({
   );
 }
 
-const useStyles = createStyles(() => ({ content: { paddingTop: spacing.sm } }));
+const styles = StyleSheet.create({ content: { paddingTop: spacing.sm } });

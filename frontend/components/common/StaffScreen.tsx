@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { createStyles } from '../theme/createStyles';
+import { StyleSheet } from 'react-native';
 import { GUTTER, spacing } from '../theme/tokens';
 import { Screen } from './Screen';
 import { Column } from './Stack';
@@ -21,7 +21,6 @@ export function StaffScreen({
   controls,
   children,
 }: StaffScreenProps): ReactElement {
-  const styles = useStyles();
   return (
     <Screen
       header={
@@ -38,7 +37,7 @@ export function StaffScreen({
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   controls: { paddingHorizontal: GUTTER, paddingTop: spacing.lg, paddingBottom: spacing.xs },
   spacer: { height: spacing.sm },
-}));
+});

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { Card } from '../common/Card';
-import { createStyles } from '../theme/createStyles';
 import { spacing } from '../theme/tokens';
 import { GymRow, type GymRowProps } from './GymRow';
 
@@ -11,7 +11,6 @@ interface GymCardProps extends GymRowProps {
 }
 
 export function GymCard({ onPress, ...rowProps }: GymCardProps): ReactElement {
-  const styles = useStyles();
   return (
     <Card style={styles.card} onPress={onPress ?? (() => router.push(`/gyms/${rowProps.gym.id}`))}>
       <GymRow {...rowProps} />
@@ -19,4 +18,4 @@ export function GymCard({ onPress, ...rowProps }: GymCardProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(() => ({ card: { padding: spacing.md } }));
+const styles = StyleSheet.create({ card: { padding: spacing.md } });

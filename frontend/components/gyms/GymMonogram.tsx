@@ -1,8 +1,7 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from '../common/Text';
-import { createStyles } from '../theme/createStyles';
 import { getMonogramColor } from '../theme/fixedColors';
 
 const MONOGRAM_LENGTH = 2;
@@ -13,7 +12,6 @@ interface GymMonogramProps {
 }
 
 export function GymMonogram({ gym, size = 48 }: GymMonogramProps): ReactElement {
-  const styles = useStyles();
   const monogram = Array.from(gym.name.replace(/\s/g, '')).slice(0, MONOGRAM_LENGTH).join('');
   const shape = { width: size, height: size, borderRadius: size * 0.28 };
 
@@ -26,6 +24,6 @@ export function GymMonogram({ gym, size = 48 }: GymMonogramProps): ReactElement 
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   tile: { alignItems: 'center', justifyContent: 'center' },
-}));
+});

@@ -1,12 +1,12 @@
 import type { Notice } from '@onetwo/domain/gyms/notice';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
 import { Card } from '../common/Card';
 import { Pill } from '../common/Pill';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';
-import { createStyles } from '../theme/createStyles';
 
 interface NoticeCardProps {
   notice: Notice;
@@ -16,7 +16,6 @@ interface NoticeCardProps {
 export function NoticeCard({ notice, trailing }: NoticeCardProps): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormat();
-  const styles = useStyles();
 
   return (
     <Card>
@@ -43,4 +42,4 @@ export function NoticeCard({ notice, trailing }: NoticeCardProps): ReactElement 
   );
 }
 
-const useStyles = createStyles(() => ({ heading: { flex: 1 } }));
+const styles = StyleSheet.create({ heading: { flex: 1 } });

@@ -80,7 +80,10 @@ export function FollowList({ userId, direction }: FollowListProps): ReactElement
               message={t('profile.follows.empty.message')}
               action={
                 isOwner
-                  ? { label: t('profile.findMembers'), onPress: () => router.push('/search') }
+                  ? {
+                      label: t('profile.findMembers'),
+                      onPress: () => router.push('/search?scope=members'),
+                    }
                   : undefined
               }
             />

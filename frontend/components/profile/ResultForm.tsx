@@ -14,12 +14,10 @@ import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
-import { useServices } from '../../hooks/common/useServices';
-import { useDeleteFightResult } from '../../hooks/profile/useDeleteFightResult';
-import { useSaveFightResult } from '../../hooks/profile/useSaveFightResult';
+import { useNewDocumentId } from '../../hooks/common/useNewDocumentId';
+import { useDeleteFightResult, useSaveFightResult } from '../../hooks/profile/useFightResults';
 import { playHaptic } from '../../lib/haptics';
-import { createDocumentId } from '../../services/common/documents';
-import { confirmAction } from '../../store/dialogStore';
+import { confirmDeletion } from '../../store/dialogStore';
 import { ChoiceField } from '../common/ChoiceField';
 import { DateField } from '../common/DateField';
 import { FormScreen } from '../common/FormScreen';
@@ -34,10 +32,11 @@ interface ResultFormProps {
 
 export function ResultForm({ uid, result }: ResultFormProps): ReactElement {
   const { t } = useTranslation();
-  const { firestore } = useServices();
+
   const saveResult = useSaveFightResult();
   const deleteResult = useDeleteFightResult();
-  const [resultId] = useState(() => result?.id ?? createDocumentId(firestore));
+  const newId = useNewDocumentId();
+  const resultId = result?.id ?? newId;
   const [today] = useState(() => getLocalDate(Date.now()));
   const { control, handleSubmit, formState } = useForm<FightResultInput>({
     resolver: zodResolver(fightResultInputSchema),
@@ -69,13 +68,11 @@ export function ResultForm({ uid, result }: ResultFormProps): ReactElement {
     saveResult.mutate({ uid, result: { ...input, id: resultId } }, { onSuccess: finishChange }),
   );
 
-  async function confirmDeletion(): Promise<void> {
-    const isConfirmed = await confirmAction({
-      title: t('profile.result.deleteTitle'),
-      message: t('profile.result.deleteMessage'),
-      confirmLabel: t('common.actions.delete'),
-      isDestructive: true,
-    });
+  async function handleDelete(): Promise<void> {
+    const isConfirmed = await confirmDeletion(
+      t('profile.result.deleteTitle'),
+      t('profile.result.deleteMessage'),
+    );
     if (isConfirmed) deleteResult.mutate({ uid, resultId }, { onSuccess: finishChange });
   }
 
@@ -90,7 +87,7 @@ export function ResultForm({ uid, result }: ResultFormProps): ReactElement {
           <IconButton
             icon="delete-outline"
             label={t('profile.result.delete')}
-            onPress={confirmDeletion}
+            onPress={handleDelete}
           />
         )
       }

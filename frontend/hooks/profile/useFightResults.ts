@@ -1,10 +1,22 @@
 import type { FightResult } from '@onetwo/domain/profile/fightResult';
-import { skipToken, useQuery, type QueryKey, type UseQueryResult } from '@tanstack/react-query';
-import { fetchFightResults } from '../../services/profile/fightResults';
+import {
+  skipToken,
+  useMutation,
+  useQuery,
+  useQueryClient,
+  type QueryKey,
+  type UseMutationResult,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import {
+  deleteFightResult,
+  fetchFightResults,
+  saveFightResult,
+} from '../../services/profile/fightResults';
 import { useQueryPersister } from '../common/useQueryPersister';
 import { useServices } from '../common/useServices';
 
-export function getFightResultsQueryKey(userId: string | null): QueryKey {
+function getFightResultsQueryKey(userId: string | null): QueryKey {
   return ['fightResults', userId];
 }
 
@@ -15,5 +27,34 @@ export function useFightResults(userId: string | null): UseQueryResult<FightResu
     queryKey: getFightResultsQueryKey(userId),
     queryFn: userId ? () => fetchFightResults(services, userId) : skipToken,
     persister: useQueryPersister().persisterFn,
+  });
+}
+
+/** Creates or replaces a result. The caller chooses `result.id` and reuses it on a retry. */
+export function useSaveFightResult(): UseMutationResult<
+  void,
+  Error,
+  { uid: string; result: FightResult }
+> {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: ({ uid, result }) => saveFightResult(services, uid, result),
+    onSuccess: (_data, { uid }) =>
+      queryClient.invalidateQueries({ queryKey: getFightResultsQueryKey(uid) }),
+  });
+}
+
+export function useDeleteFightResult(): UseMutationResult<
+  void,
+  Error,
+  { uid: string; resultId: string }
+> {
+  const services = useServices();
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn: ({ uid, resultId }) => deleteFightResult(services, uid, resultId),
+    onSuccess: (_data, { uid }) =>
+      queryClient.invalidateQueries({ queryKey: getFightResultsQueryKey(uid) }),
   });
 }

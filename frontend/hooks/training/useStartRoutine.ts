@@ -48,7 +48,8 @@ export function useStartRoutine(): (routineName: string, items: RoutineItem[]) =
       );
       useTimerStore.setState({ timer, isInterrupted: false });
     }
-    // Replaces the routine list, so that the workout ends on the log.
-    router.replace('/timer');
+    // Replaces the routine list, if it is open over the tabs, so that the workout ends on the log.
+    if (router.canDismiss()) router.replace('/timer');
+    else router.navigate('/timer');
   };
 }

@@ -9,7 +9,6 @@ export const community = {
     tournament: 'Tournaments',
   },
   feed: {
-    sort: 'Sort by',
     recommended: 'Recommended',
     newest: 'Newest',
     myRegion: 'My region',

@@ -9,7 +9,6 @@ export const community = {
     tournament: '생활체육 대회',
   },
   feed: {
-    sort: '정렬',
     recommended: '추천순',
     newest: '최신순',
     myRegion: '내 지역',

@@ -2,19 +2,17 @@ import type { Gym } from '@onetwo/domain/gyms/gym';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useClassSlots } from '../../../hooks/gyms/useGymContent';
 import { EmptyState } from '../../common/EmptyState';
 import { FloatingButton } from '../../common/FloatingButton';
 import { ListSkeleton } from '../../common/ListSkeleton';
 import { QueryView } from '../../common/QueryView';
-import { createStyles } from '../../theme/createStyles';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, spacing } from '../../theme/tokens';
 import { WeekAgenda } from './WeekAgenda';
 
 export function TimetableManager({ gym }: { gym: Gym }): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const classSlots = useClassSlots(gym.id);
 
   return (
@@ -47,10 +45,10 @@ export function TimetableManager({ gym }: { gym: Gym }): ReactElement {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   content: {
     paddingHorizontal: GUTTER,
     paddingTop: spacing.sm,
     paddingBottom: FLOATING_BUTTON_CLEARANCE,
   },
-}));
+});

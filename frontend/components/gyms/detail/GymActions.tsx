@@ -2,6 +2,7 @@ import type { Gym } from '@onetwo/domain/gyms/gym';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useUid } from '../../../hooks/account/useSession';
 import { useOwnMembership } from '../../../hooks/gyms/useMemberships';
 import { useBlockedUserIds } from '../../../hooks/moderation/useBlockedUserIds';
@@ -10,7 +11,6 @@ import { showToast } from '../../../store/toastStore';
 import { Button } from '../../common/Button';
 import { IconButton } from '../../common/IconButton';
 import { Row } from '../../common/Stack';
-import { createStyles } from '../../theme/createStyles';
 
 interface GymActionsProps {
   gym: Gym;
@@ -19,7 +19,6 @@ interface GymActionsProps {
 
 export function GymActions({ gym, isCoach }: GymActionsProps): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const uid = useUid();
   const { data: membership } = useOwnMembership(gym.id);
   const blockedUserIds = useBlockedUserIds();
@@ -63,4 +62,4 @@ export function GymActions({ gym, isCoach }: GymActionsProps): ReactElement {
   );
 }
 
-const useStyles = createStyles(() => ({ primary: { flex: 1 } }));
+const styles = StyleSheet.create({ primary: { flex: 1 } });

@@ -7,6 +7,7 @@ import {
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useUid } from '../../../hooks/account/useSession';
 import { useDistanceSort } from '../../../hooks/gyms/useDistanceSort';
 import { GYM_DIRECTORY_QUERY_KEY, useGymDirectory } from '../../../hooks/gyms/useGymDirectory';
@@ -23,7 +24,6 @@ import { SearchField } from '../../common/SearchField';
 import { Column } from '../../common/Stack';
 import { TabHeader } from '../../common/TabHeader';
 import { Text } from '../../common/Text';
-import { createStyles } from '../../theme/createStyles';
 import { GUTTER, spacing } from '../../theme/tokens';
 import { GymCard } from '../GymCard';
 import { OwnGyms } from './OwnGyms';
@@ -31,7 +31,6 @@ import { SortControls } from './SortControls';
 
 export function GymsScreen(): ReactElement {
   const { t } = useTranslation();
-  const styles = useStyles();
   const isMember = useUid() !== null;
   const [searchText, setSearchText] = useState('');
   const directory = useGymDirectory();
@@ -119,7 +118,7 @@ export function GymsScreen(): ReactElement {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   controls: { paddingHorizontal: GUTTER, paddingBottom: spacing.xs },
   footer: { alignItems: 'center', paddingTop: spacing.xxl },
-}));
+});

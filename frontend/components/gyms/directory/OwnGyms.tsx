@@ -1,11 +1,11 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useOwnProfile } from '../../../hooks/account/useSession';
 import { useOwnPendingMemberships } from '../../../hooks/gyms/useMemberships';
 import { Column } from '../../common/Stack';
 import { Text } from '../../common/Text';
-import { createStyles } from '../../theme/createStyles';
 import { spacing } from '../../theme/tokens';
 import { GymCard } from '../GymCard';
 
@@ -18,7 +18,6 @@ interface OwnGymsProps {
 /** The gyms that the member coaches, belongs to or has asked to join. */
 export function OwnGyms({ gyms, isHidden }: OwnGymsProps): ReactElement | null {
   const { t } = useTranslation();
-  const styles = useStyles();
   const profile = useOwnProfile();
   const { data: pendingMemberships = [] } = useOwnPendingMemberships();
 
@@ -49,7 +48,7 @@ export function OwnGyms({ gyms, isHidden }: OwnGymsProps): ReactElement | null {
   );
 }
 
-const useStyles = createStyles(() => ({
+const styles = StyleSheet.create({
   section: { paddingVertical: spacing.sm },
   nextHeading: { marginTop: spacing.md },
-}));
+});
