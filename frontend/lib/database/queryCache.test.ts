@@ -1,3 +1,4 @@
+import { DAY_MS } from '@onetwo/domain/common/durations';
 import { QueryClient } from '@tanstack/react-query';
 import { createMemorySqlDriver } from '../../../dev/tests/support/sqlDriver';
 import type { Databases } from '../ports';
@@ -35,6 +36,15 @@ it('serves a persisted query after a restart', async () => {
 it('keeps only the first page of a paged query', async () => {
   const databases = await createDatabasesWithCache({ pages: ['a', 'b'], pageParams: [null, 1] });
   expect(await fetchAfterRestart(databases)).toEqual({ pages: ['a'], pageParams: [null] });
+});
+
+it('treats data as stale when it was stored under a clock that was a day ahead', async () => {
+  const clock = jest.spyOn(Date, 'now').mockReturnValue(Date.now() + DAY_MS);
+  const databases = await createDatabasesWithCache('cached');
+  clock.mockRestore();
+  const queryClient = createClient();
+  await createQueryPersister(databases, null).restoreQueries(queryClient);
+  expect(queryClient.getQueryCache().find({ queryKey })?.isStaleByTime(60_000)).toBe(true);
 });
 
 it('asks the server when the cached value is corrupt', async () => {

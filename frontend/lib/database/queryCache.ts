@@ -37,6 +37,13 @@ function serializeQuery(query: PersistedQuery): string {
   return JSON.stringify({ ...query, state: { ...query.state, data: firstPage } });
 }
 
+/** A clock that has since been set back would keep the data fresh until it catches up. */
+function deserializeQuery(json: string): PersistedQuery {
+  const query: PersistedQuery = JSON.parse(json);
+  if (query.state.dataUpdatedAt <= Date.now()) return query;
+  return { ...query, state: { ...query.state, dataUpdatedAt: Date.now() - DAY_MS } };
+}
+
 /** Persists queries in one account's database. A cache that cannot be used is only a miss. */
 export function createQueryPersister(databases: Databases, uid: string | null): QueryPersister {
   async function executeSql(sql: string, parameters: SqlValue[]): Promise<CacheRow[]> {
@@ -53,6 +60,7 @@ export function createQueryPersister(databases: Databases, uid: string | null): 
     maxAge: MAX_AGE_MS,
     buster: Constants.expoConfig?.version,
     serialize: serializeQuery,
+    deserialize: deserializeQuery,
     storage: {
       getItem: async (key) =>
         (await executeSql('SELECT key, value FROM query_cache WHERE key = ?', [key]))[0]?.value,
