@@ -3,7 +3,7 @@ import initSqlJs, { type Database } from 'sql.js';
 
 const sqlJs = initSqlJs();
 
-export interface MemorySqlDriver extends SqlDriver {
+interface MemorySqlDriver extends SqlDriver {
   /** Replaces the bytes of a database, for the connections that are opened afterwards. */
   editFile(name: string, editBytes: (bytes: Buffer) => Buffer): Promise<void>;
 }

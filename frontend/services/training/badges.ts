@@ -30,12 +30,29 @@ export async function readAwardedBadges(
 }
 
 /** Includes the badges that unsynced entries earn. */
-export async function readEarnedBadges(services: Services, uid: string): Promise<BadgeCode[]> {
+async function readEarnedBadges(services: Services, uid: string): Promise<BadgeCode[]> {
   const [dates, awardedCodes] = await Promise.all([
     listTrainedDates(services, uid),
     readAwardedBadges(services, uid),
   ]);
   return listEarnedBadges(dates, awardedCodes);
+}
+
+/** Returns the badges that only `date` earns, so that entries from a concurrent pull add none. */
+export async function readBadgesEarnedOn(
+  services: Services,
+  uid: string,
+  date: string,
+): Promise<BadgeCode[]> {
+  const [dates, awardedCodes] = await Promise.all([
+    listTrainedDates(services, uid),
+    readAwardedBadges(services, uid),
+  ]);
+  const otherCodes = listEarnedBadges(
+    dates.filter((otherDate) => otherDate !== date),
+    awardedCodes,
+  );
+  return listEarnedBadges(dates, awardedCodes).filter((code) => !otherCodes.includes(code));
 }
 
 /** Uses the network only on a device's first sync and after a badge is earned. */

@@ -11,9 +11,9 @@ import { defineStoredValue } from '../../lib/database/storedValues';
 import { logError } from '../../lib/logError';
 import type { Services } from '../../lib/ports';
 import { createDocumentId } from '../common/documents';
-import { readEarnedBadges } from './badges';
+import { readBadgesEarnedOn } from './badges';
 import { deleteEntryDraft, listEntryDrafts } from './drafts';
-import { readEntry } from './entries';
+import { listDayEntries, readEntry } from './entries';
 import { registerPhotoFiles } from './photoFiles';
 import { deleteRecord, saveRecord } from './records';
 
@@ -95,13 +95,13 @@ export async function saveEntry(
   entry: LocalEntry,
 ): Promise<BadgeCode[]> {
   const database = await services.databases.open(uid);
-  const previousBadges = await readEarnedBadges(services, uid);
+  const isNewDate = (await listDayEntries(services, uid, entry.date)).length === 0;
   await registerPhotoFiles(database, entry.photos);
   await saveRecord(database, 'entries', localEntrySchema.parse(entry));
   await deleteEntryDraft(services, uid, entry.id).catch((error) =>
     logError(`Deleting draft ${entry.id} failed`, error),
   );
-  return (await readEarnedBadges(services, uid)).filter((code) => !previousBadges.includes(code));
+  return isNewDate ? readBadgesEarnedOn(services, uid, entry.date) : [];
 }
 
 /** Makes the visibility that the member just chose the default of later entries. */

@@ -6,6 +6,7 @@ import * as documents from '@onetwo/frontend/services/common/documents';
 import { deleteEntry, saveEntry } from '@onetwo/frontend/services/training/editEntries';
 import { findPreviousRounds, listLocalEntries } from '@onetwo/frontend/services/training/entries';
 import { deleteUnusedPhotoFiles } from '@onetwo/frontend/services/training/photoFiles';
+import { applyServerRecords } from '@onetwo/frontend/services/training/records';
 import { listRoutines, saveRoutine } from '@onetwo/frontend/services/training/routines';
 import {
   requeueFailedChanges,
@@ -243,4 +244,20 @@ it('awards a badge once, with the entry that completes the streak', async () => 
 
   expect(newBadges).toEqual(['', '', '', '', '', '', 'streak7', '']);
   expect(await readCollection(`users/${UID}/badges`)).toMatchObject([{ id: 'streak7' }]);
+});
+
+it('credits a new entry with no badge of the history that arrives during its save', async () => {
+  const services = await startDevice();
+  const database = await services.databases.open(UID);
+  const history = Array.from({ length: 7 }, (_, index) => {
+    const content = createEntry(`entry-${index}`, { date: addCalendarDays('2026-01-05', index) });
+    return { id: content.id, content };
+  });
+  const runAsync = database.runAsync.bind(database);
+  jest.spyOn(database, 'runAsync').mockImplementationOnce(async (sql, parameters) => {
+    await applyServerRecords(database, 'entries', history);
+    return runAsync(sql, parameters);
+  });
+
+  expect(await saveEntry(services, UID, createEntry('new', { date: '2026-06-01' }))).toEqual([]);
 });
