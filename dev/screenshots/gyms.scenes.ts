@@ -72,7 +72,7 @@ defineScenes('gyms', [
     login: 'newcomer',
     path: '/gyms/gym-jeju',
     async prepare(page) {
-      await page.getByText('첫 관원이 되어 보세요').waitFor();
+      await page.getByText('관원 인증 신청').waitFor();
       await setOffline(page, true);
     },
   },

@@ -32,6 +32,8 @@ export function MemberRow({
 }: MemberRowProps): ReactElement {
   const { isCompact } = useTheme();
   const inset = use(RowInsetContext);
+  // Inside a card, large text leaves room for the name and the trailing control only.
+  const showsAvatar = !(isCompact && inset > 0 && trailing);
   const openProfile = (): void => router.push(`/members/${userId}`);
   return (
     <Row gap="sm" style={[{ paddingHorizontal: inset }, style]}>
@@ -40,7 +42,7 @@ export function MemberRow({
         onPress={() => (onPress ?? openProfile)()}
         style={styles.member}
       >
-        {!(isCompact && trailing) && <Avatar userId={userId} />}
+        {showsAvatar && <Avatar userId={userId} />}
         <Column gap="xxs" style={styles.text}>
           <Row style={styles.name}>
             <MemberName userId={userId} variant="subheading" showsGym={showsGym} />
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
+    minHeight: 60,
     paddingVertical: 10,
     opacity: 1,
   },

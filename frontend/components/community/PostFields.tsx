@@ -68,7 +68,13 @@ interface PostInputProps extends TextInputProps {
 }
 
 /** An input without a box, set in the type that the published post has. */
-function PostInput({ control, name, characterLimit, ...props }: PostInputProps): ReactElement {
+function PostInput({
+  control,
+  name,
+  characterLimit,
+  style,
+  ...props
+}: PostInputProps): ReactElement {
   const { t } = useTranslation();
   const {
     field: { ref, value, onChange, onBlur },
@@ -85,6 +91,8 @@ function PostInput({ control, name, characterLimit, ...props }: PostInputProps):
         value={value}
         onChangeText={onChange}
         onBlur={onBlur}
+        // An invalid input shrinks to its text, which brings its error next to it.
+        style={[style, fieldState.invalid && { minHeight: MIN_TOUCH_SIZE }]}
       />
       {textLength >= characterLimit * COUNTER_THRESHOLD && (
         <Text

@@ -34,7 +34,7 @@ function LoadedPost(props: LoadedPostProps): ReactElement {
   const header = (
     <BackHeader title={t(`community.boards.${post.board}`)}>
       <IconButton
-        icon="more-vert"
+        icon="more-horiz"
         label={t('common.actions.more')}
         onPress={() => onShowPostActions(post)}
       />

@@ -8,6 +8,7 @@ import { useModerationActions } from '../../hooks/moderation/useModerationAction
 import { goBack } from '../../lib/navigation';
 import { showActionSheet } from '../../store/dialogStore';
 import { BackHeader } from '../common/BackHeader';
+import { Divider } from '../common/Divider';
 import { EmptyState } from '../common/EmptyState';
 import { IconButton } from '../common/IconButton';
 import { QueryView } from '../common/QueryView';
@@ -48,9 +49,12 @@ export function ThreadView({ uid, peer }: ThreadViewProps): ReactElement {
     <Screen
       avoidsKeyboard
       header={
-        <BackHeader title={peer.nickname} subtitle={gym?.name}>
-          <IconButton icon="more-horiz" label={t('common.actions.more')} onPress={showMenu} />
-        </BackHeader>
+        <>
+          <BackHeader title={peer.nickname} subtitle={gym?.name}>
+            <IconButton icon="more-horiz" label={t('common.actions.more')} onPress={showMenu} />
+          </BackHeader>
+          <Divider />
+        </>
       }
       footer={<MessageComposer onSend={thread.outbox.send} />}
     >

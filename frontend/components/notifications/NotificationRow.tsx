@@ -59,7 +59,7 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
           {predicate}
         </Text>
         {subject !== '' && (
-          <Text variant="bodySmall" color="textSecondary" numberOfLines={1}>
+          <Text variant="bodySmall" color="textSecondary" numberOfLines={2}>
             {subject}
           </Text>
         )}

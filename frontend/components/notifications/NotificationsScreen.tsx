@@ -97,5 +97,5 @@ export function NotificationsScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  notice: { paddingHorizontal: GUTTER, paddingBottom: spacing.sm },
+  notice: { paddingHorizontal: GUTTER, paddingVertical: spacing.sm },
 });

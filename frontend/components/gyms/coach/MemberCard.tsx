@@ -10,6 +10,7 @@ import { Avatar } from '../../account/Avatar';
 import { Card } from '../../common/Card';
 import { Icon } from '../../common/Icon';
 import { Pill } from '../../common/Pill';
+import { Skeleton } from '../../common/Skeleton';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { spacing } from '../../theme/tokens';
@@ -19,13 +20,14 @@ export function MemberCard({ membership }: { membership: Membership }): ReactEle
   const { t } = useTranslation();
   const { formatShortDate } = useFormat();
   const { name, nickname } = useMemberNames(membership);
-  const { data: activity, isError } = useMemberActivity(userId);
+  const { data: activity, isError, isPending } = useMemberActivity(userId);
 
   function describeActivity(): string {
     if (activity)
       return t('gyms.coach.lastShared', { date: formatShortDate(activity.lastSharedDate) });
     if (activity === null) return t('gyms.coach.nothingShared');
-    return isError ? t('gyms.coach.activityUnknown') : '…';
+    // While it loads, a blank line holds the row's height beside the skeleton.
+    return isError ? t('gyms.coach.activityUnknown') : '\u00A0';
   }
 
   return (
@@ -41,7 +43,8 @@ export function MemberCard({ membership }: { membership: Membership }): ReactEle
               {nickname}
             </Text>
           </Row>
-          <Row gap="xs" justify="space-between" isWrapping>
+          <Row gap="xs" justify="space-between" isWrapping aria-busy={isPending}>
+            {isPending && <Skeleton width={112} height={12} />}
             <Text variant="bodySmall" color="textSecondary">
               {describeActivity()}
             </Text>

@@ -65,7 +65,7 @@ function MemberLog({ membership }: { membership: Membership }): ReactElement {
       subtitle={nickname ?? t('gyms.coach.memberLog')}
       headerActions={
         <IconButton
-          icon="more-vert"
+          icon="more-horiz"
           color="onBand"
           label={t('common.actions.more')}
           onPress={showMemberActions}

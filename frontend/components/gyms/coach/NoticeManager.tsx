@@ -63,7 +63,7 @@ export function NoticeManager({ gym }: { gym: Gym }): ReactElement {
             notice={notice}
             trailing={
               <IconButton
-                icon="more-vert"
+                icon="more-horiz"
                 label={t('gyms.notices.manage', { title: notice.title })}
                 onPress={() => showNoticeActions(notice)}
               />

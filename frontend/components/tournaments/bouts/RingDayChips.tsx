@@ -2,9 +2,12 @@ import type { RingDay } from '@onetwo/domain/tournaments/bout';
 import { listTournamentDates, type Tournament } from '@onetwo/domain/tournaments/tournament';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
 import { Chip } from '../../common/Chip';
 import { ChipRow } from '../../common/ChipRow';
+import { Divider } from '../../common/Divider';
+import { spacing } from '../../theme/tokens';
 
 interface RingDayChipsProps {
   tournament: Tournament;
@@ -31,6 +34,7 @@ export function RingDayChips({
           onPress={() => onChange({ date, ring: option })}
         />
       ))}
+      {dates.length > 1 && <Divider style={styles.divider} />}
       {dates.length > 1 &&
         dates.map((option) => (
           <Chip
@@ -43,3 +47,7 @@ export function RingDayChips({
     </ChipRow>
   );
 }
+
+const styles = StyleSheet.create({
+  divider: { width: 1, height: 24, marginHorizontal: spacing.xs },
+});

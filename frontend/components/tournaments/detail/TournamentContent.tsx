@@ -122,7 +122,7 @@ export function TournamentContent({ tournament, bouts }: TournamentData): ReactE
               onChangeText={setQuery}
               onFocus={() => setIsSearchFocused(true)}
               onBlur={() => setIsSearchFocused(false)}
-              placeholder={t('tournaments.filters.search')}
+              placeholder={t(isCompact ? 'common.actions.search' : 'tournaments.filters.search')}
               style={styles.fill}
             />
             {viewer.gymIds.length > 0 && (

@@ -88,7 +88,7 @@ function Ringside({ tournament, bouts }: TournamentData): ReactElement {
       header={
         <StaffHeader title={tournament.name} subtitle={t('tournaments.ringside.subtitle')}>
           <IconButton
-            icon="more-vert"
+            icon="more-horiz"
             color="onBand"
             label={t('common.actions.more')}
             onPress={showTournamentMenu}

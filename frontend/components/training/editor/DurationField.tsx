@@ -5,11 +5,14 @@ import { useTranslation } from 'react-i18next';
 import { IconButton } from '../../common/IconButton';
 import { Row } from '../../common/Stack';
 import { TextField } from '../../common/TextField';
+import { createStyles } from '../../theme/createStyles';
+import { textVariants } from '../../theme/typography';
 
 const STEP_MIN = 5;
 
 export function DurationField({ control }: { control: Control<LocalEntry> }): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles();
   const {
     field: { ref, value, onChange },
     fieldState,
@@ -22,6 +25,7 @@ export function DurationField({ control }: { control: Control<LocalEntry> }): Re
       label={t('training.entry.durationInMinutes')}
       inputMode="numeric"
       selectTextOnFocus
+      style={styles.minutes}
       value={value === 0 ? '' : String(value)}
       onChangeText={(text) => onChange(Number.parseInt(text, 10) || 0)}
       error={fieldState.error?.message}
@@ -44,3 +48,11 @@ export function DurationField({ control }: { control: Control<LocalEntry> }): Re
     />
   );
 }
+
+const useStyles = createStyles(({ fontScale }) => ({
+  minutes: {
+    paddingVertical: 0,
+    fontFamily: textVariants.numeral.fontFamily,
+    fontSize: Math.round(textVariants.numeral.fontSize * fontScale),
+  },
+}));
