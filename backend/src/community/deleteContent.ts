@@ -1,6 +1,7 @@
 import type { Profile } from '@onetwo/domain/account/profile';
 import { AppError } from '@onetwo/domain/common/errors';
 import type { BackendContext } from '../common/context';
+import { replaceNotificationSubjects } from './replaceNotificationSubjects';
 import { tombstoneComment, tombstonePost } from './tombstones';
 
 async function requireAuthor(context: BackendContext, path: string, uid: string): Promise<void> {
@@ -16,6 +17,7 @@ export async function deletePost(
 ): Promise<void> {
   await requireAuthor(context, `posts/${postId}`, caller.id);
   await tombstonePost(context, postId);
+  await replaceNotificationSubjects(context.firestore, postId, '');
 }
 
 export async function deleteComment(

@@ -190,6 +190,12 @@ describe('deletion', () => {
     expect(await readDocument('posts/post/attachments/video')).toBeUndefined();
   });
 
+  it("removes the post's title from other members' notifications", async () => {
+    await writeComment({ body: '@철수' });
+    await callAs('owner', 'community-deletePost', { postId: 'post' });
+    expect(await readCollection('users/cheolsu/notifications')).toMatchObject([{ subject: '' }]);
+  });
+
   it('leaves a blank comment', async () => {
     await writeComment();
     await callAs('other', 'community-deleteComment', { postId: 'post', commentId: 'comment' });

@@ -1,28 +1,12 @@
-import { getPostPath } from '@onetwo/domain/community/comment';
 import { createSearchTokens } from '@onetwo/domain/community/search';
 import { maskNickname } from '@onetwo/domain/moderation/accountDeletion';
-import type { Firestore, QueryDocumentSnapshot } from 'firebase-admin/firestore';
+import type { QueryDocumentSnapshot } from 'firebase-admin/firestore';
 import type { BackendContext } from '../../common/context';
+import { replaceNotificationSubjects } from '../../community/replaceNotificationSubjects';
 import { tombstoneComment, tombstonePost } from '../../community/tombstones';
 import { createAccountQueries } from '../accountQueries';
 import type { DeletionJob } from './deletionJob';
 import { drainQuery } from './drainQuery';
-
-/** Other members' notifications about a post hold a copy of its title. */
-async function replaceNotificationSubjects(
-  firestore: Firestore,
-  postId: string,
-  subject: string,
-): Promise<void> {
-  const path = getPostPath(postId);
-  const notifications = firestore.collectionGroup('notifications');
-  const results = await Promise.all([
-    notifications.where('path', '==', path).get(),
-    // "@" is the character after "?", so the range holds the paths with a query string.
-    notifications.where('path', '>=', `${path}?`).where('path', '<', `${path}@`).get(),
-  ]);
-  await Promise.all(results.flatMap(({ docs }) => docs).map(({ ref }) => ref.update({ subject })));
-}
 
 /** Hidden and removed content is deleted either way, because nobody could read it any more. */
 function keepsText(job: DeletionJob, content: QueryDocumentSnapshot): boolean {
