@@ -11,7 +11,7 @@ interface BannerFigureProps {
 export function BannerFigure({ label, value }: BannerFigureProps): ReactElement {
   return (
     <View accessible>
-      <Text variant="numeralLarge" fontSize={30} color="onBand">
+      <Text variant="numeral" fontSize={30} color="onBand">
         {value}
       </Text>
       <Text variant="caption" color="onBand">
