@@ -1,5 +1,5 @@
 import { addCalendarDays, getWeekStart } from '@onetwo/domain/common/days';
-import { createWeeklyReport } from '@onetwo/domain/training/report';
+import { createWeeklyReport, type DayTotals } from '@onetwo/domain/training/report';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -22,6 +22,45 @@ const STATISTICS = [
   { field: 'sparringRounds', label: 'sparring', unit: 'rounds' },
 ] as const;
 
+interface WeekFiguresProps {
+  /** Covers the week and the one before it. */
+  dayTotals: DayTotals[] | undefined;
+  weekStart: string;
+  today: string;
+  weekStreak: number;
+}
+
+function WeekFigures({
+  dayTotals = [],
+  weekStart,
+  today,
+  weekStreak,
+}: WeekFiguresProps): ReactElement {
+  const { t } = useTranslation();
+  const report = createWeeklyReport(dayTotals, weekStart);
+  const previousReport = createWeeklyReport(dayTotals, addCalendarDays(weekStart, -7));
+  return (
+    <>
+      <Row gap="xs" style={styles.statistics}>
+        {STATISTICS.map(({ field, label, unit }) => (
+          <Column key={field} accessible style={styles.statistic}>
+            <Text variant="caption" isBold color="textSecondary">
+              {t(`training.report.${label}`)}
+            </Text>
+            <Quantity value={report[field]} unit={t(`training.units.${unit}`)} />
+            <WeekChange change={report[field] - previousReport[field]} />
+          </Column>
+        ))}
+      </Row>
+      <WeekBars days={report.days} today={today} />
+      <View>
+        <Divider />
+        <WeeklyGoalRow trainedDayCount={report.trainedDayCount} weekStreak={weekStreak} />
+      </View>
+    </>
+  );
+}
+
 interface WeeklyReportCardProps {
   today: string;
   /** The date of the oldest entry, whose week is the earliest that can be shown. */
@@ -39,10 +78,7 @@ export function WeeklyReportCard({
   const [weeksAgo, setWeeksAgo] = useState(0);
   const weekStart = addCalendarDays(getWeekStart(today), -7 * weeksAgo);
   const weekEnd = addCalendarDays(weekStart, 6);
-  const previousWeekStart = addCalendarDays(weekStart, -7);
-  const { data: dayTotals = [] } = useDayTotals(previousWeekStart, weekEnd);
-  const report = createWeeklyReport(dayTotals, weekStart);
-  const previousReport = createWeeklyReport(dayTotals, previousWeekStart);
+  const { data: dayTotals } = useDayTotals(addCalendarDays(weekStart, -7), weekEnd);
   const recentWeekNames = [t('training.report.thisWeek'), t('training.report.lastWeek')];
 
   return (
@@ -69,25 +105,12 @@ export function WeeklyReportCard({
           onPress={() => setWeeksAgo(weeksAgo - 1)}
         />
       </Row>
-      <Row gap="xs" style={styles.statistics}>
-        {STATISTICS.map(({ field, label, unit }) => (
-          <Column key={field} accessible style={styles.statistic}>
-            <Text variant="caption" isBold color="textSecondary">
-              {t(`training.report.${label}`)}
-            </Text>
-            <Quantity value={report[field]} unit={t(`training.units.${unit}`)} />
-            <WeekChange change={report[field] - previousReport[field]} />
-          </Column>
-        ))}
-      </Row>
-      <WeekBars days={report.days} today={today} />
-      <View>
-        <Divider />
-        <WeeklyGoalRow
-          trainedDayCount={report.trainedDayCount}
-          weekStreak={weeksAgo === 0 ? weekStreak : 0}
-        />
-      </View>
+      <WeekFigures
+        dayTotals={dayTotals}
+        weekStart={weekStart}
+        today={today}
+        weekStreak={weeksAgo === 0 ? weekStreak : 0}
+      />
     </Card>
   );
 }
