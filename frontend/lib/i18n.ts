@@ -2,7 +2,6 @@ import 'intl-pluralrules';
 import type { Locale } from '@onetwo/domain/account/settings';
 import { getLocales } from 'expo-localization';
 import { createInstance } from 'i18next';
-import { initReactI18next } from 'react-i18next';
 import { en } from '../locales/en';
 import { ko } from '../locales/ko';
 
@@ -18,7 +17,7 @@ export function getDeviceLocale(): Locale {
 
 export const i18n = createInstance();
 
-void i18n.use(initReactI18next).init({
+void i18n.init({
   lng: getDeviceLocale(),
   fallbackLng: 'ko',
   resources: { ko: { translation: ko }, en: { translation: en } },

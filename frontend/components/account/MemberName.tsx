@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../hooks/account/useProfile';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { Skeleton } from '../common/Skeleton';
 import { Row } from '../common/Stack';
 import { Text } from '../common/Text';

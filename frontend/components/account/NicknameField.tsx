@@ -1,7 +1,7 @@
 import { NICKNAME_MAX_LENGTH } from '@onetwo/domain/account/nickname';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNicknameStatus } from '../../hooks/account/useNicknameStatus';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { Icon } from '../common/Icon';
 import { TextField, type TextFieldProps } from '../common/TextField';
 import { spacing } from '../theme/tokens';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { goBack } from '../../lib/navigation';
 import { Button } from '../common/Button';
 import { IconTile } from '../common/IconTile';

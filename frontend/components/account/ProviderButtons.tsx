@@ -1,8 +1,8 @@
 import { providerSchema } from '@onetwo/domain/account/provider';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { useSignIn } from '../../hooks/account/useSignIn';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { getErrorMessage } from '../../lib/errors';
 import { Notice } from '../common/Notice';
 import { Column } from '../common/Stack';

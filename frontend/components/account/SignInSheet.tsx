@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { closeSignInPrompt, useSignInPromptStore } from '../../store/signInPromptStore';
 import { Sheet } from '../common/Sheet';
 import { Text } from '../common/Text';

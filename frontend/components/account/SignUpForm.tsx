@@ -4,10 +4,10 @@ import { createSignUpFormSchema, type SignUpFormValues } from '@onetwo/domain/ac
 import { REAL_NAME_MAX_LENGTH } from '@onetwo/domain/gyms/membership';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useUid } from '../../hooks/account/useSession';
 import { useSignUp } from '../../hooks/account/useSignUp';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { getErrorReason } from '../../lib/errors';
 import { showErrorToast, showToast } from '../../store/toastStore';
 import { Checkbox } from '../common/Checkbox';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useGym } from '../../hooks/gyms/useGym';
 import { PickerField } from '../common/PickerField';
 import { GymPickerSheet } from '../gyms/GymPickerSheet';

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { goBack } from '../../lib/navigation';
 import { useSessionStore } from '../../store/sessionStore';
 import { BackHeader } from '../common/BackHeader';

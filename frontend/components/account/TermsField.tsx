@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { Card } from '../common/Card';
 import { Checkbox } from '../common/Checkbox';
 import { Divider } from '../common/Divider';

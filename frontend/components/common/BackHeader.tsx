@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { goBack } from '../../lib/navigation';
 import { spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';

@@ -1,8 +1,8 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import Animated, { FadeIn } from 'react-native-reanimated';
 import { useBackButton } from '../../hooks/common/useBackButton';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { answerConfirmation, useDialogStore, type Confirmation } from '../../store/dialogStore';
 import { createStyles } from '../theme/createStyles';
 import { GUTTER, radius, shadows, spacing, TRANSITION_DURATION_MS } from '../theme/tokens';

@@ -1,9 +1,9 @@
 import { getLocalDate } from '@onetwo/domain/common/calendar';
 import { getMonthWeeks } from '@onetwo/domain/common/monthGrid';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { MIN_TOUCH_SIZE } from '../theme/tokens';
 import type { FieldProps } from './Field';
 import { MonthSwitcher } from './MonthSwitcher';

@@ -1,6 +1,6 @@
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { translateReason } from '../../lib/errors';
 import { Text } from './Text';
 

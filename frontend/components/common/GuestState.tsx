@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { openSignInPrompt } from '../../store/signInPromptStore';
 import { EmptyState, type EmptyStateProps } from './EmptyState';
 

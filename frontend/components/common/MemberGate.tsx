@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUid } from '../../hooks/account/useSession';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { BackHeader } from './BackHeader';
 import { GuestState } from './GuestState';
 import { Screen } from './Screen';

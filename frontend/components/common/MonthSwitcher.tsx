@@ -1,7 +1,7 @@
 import { shiftMonth } from '@onetwo/domain/common/monthGrid';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { IconButton } from './IconButton';
 import { Row } from './Stack';
 import { Text } from './Text';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { goBack } from '../../lib/navigation';
 import { EmptyState } from './EmptyState';
 

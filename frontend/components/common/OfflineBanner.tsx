@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { createStyles } from '../theme/createStyles';
 import { GUTTER } from '../theme/tokens';
 import { Icon } from './Icon';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { spacing } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 import { Button } from './Button';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { spacing } from '../theme/tokens';
 import { Field, type FieldProps } from './Field';
 import { Icon, type IconName } from './Icon';

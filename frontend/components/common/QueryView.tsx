@@ -1,7 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useEffect, useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { spacing } from '../theme/tokens';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { MIN_TOUCH_SIZE, spacing } from '../theme/tokens';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';

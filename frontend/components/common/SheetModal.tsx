@@ -5,10 +5,10 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useBackButton } from '../../hooks/common/useBackButton';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { createStyles } from '../theme/createStyles';
 import { GUTTER, radius, spacing } from '../theme/tokens';
 import { IconButton } from './IconButton';

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View, type DimensionValue, type StyleProp, type ViewStyle } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { radius } from '../theme/tokens';
 import { useTheme } from '../theme/useTheme';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { playHaptic } from '../../lib/haptics';
 import { IconButton } from './IconButton';
 import { ListRow } from './ListRow';

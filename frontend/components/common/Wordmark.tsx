@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Svg, { G, Path, Rect } from 'react-native-svg';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import type { ColorName } from '../theme/colors';
 import { useTheme } from '../theme/useTheme';
 

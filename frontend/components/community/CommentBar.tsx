@@ -6,11 +6,11 @@ import {
 } from '@onetwo/domain/community/comment';
 import { ensureMention } from '@onetwo/domain/community/mentions';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, View, type TextInput as NativeTextInput } from 'react-native';
 import { useProfile } from '../../hooks/account/useProfile';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useCreateComment } from '../../hooks/community/useComments';
 import { useMentionInput } from '../../hooks/community/useMentionInput';
 import { translateReason } from '../../lib/errors';

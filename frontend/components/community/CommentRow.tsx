@@ -1,8 +1,8 @@
 import type { Comment } from '@onetwo/domain/community/comment';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { MemberLabel } from '../account/MemberLabel';
 import { IconButton } from '../common/IconButton';
 import { Pill } from '../common/Pill';

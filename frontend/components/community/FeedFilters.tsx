@@ -1,8 +1,8 @@
 import type { FeedSort } from '@onetwo/domain/community/feed';
 import { boardSchema, type Board } from '@onetwo/domain/community/post';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useRegionName } from '../../hooks/region/useRegionName';
 import { showFollowingFeed, useFeedStore } from '../../store/feedStore';
 import { useSettingsStore } from '../../store/settingsStore';

@@ -2,7 +2,7 @@ import { isPost, type FeedFilter, type FeedItem } from '@onetwo/domain/community
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { refreshPostLists } from '../../hooks/community/postCache';
 import { useFeed } from '../../hooks/community/useFeed';
 import { useRegionName } from '../../hooks/region/useRegionName';

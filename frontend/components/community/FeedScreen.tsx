@@ -1,8 +1,8 @@
 import type { FeedFilter } from '@onetwo/domain/community/feed';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUid } from '../../hooks/account/useSession';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useFollowingIds } from '../../hooks/profile/useFollowingIds';
 import { useFeedStore } from '../../store/feedStore';
 import { useSettingsStore } from '../../store/settingsStore';

@@ -1,8 +1,8 @@
 import type { LikeTarget } from '@onetwo/domain/community/like';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useLike } from '../../hooks/community/useLike';
 import { playHaptic } from '../../lib/haptics';
 import { Icon } from '../common/Icon';

@@ -1,10 +1,10 @@
 import { createSearchMatcher } from '@onetwo/domain/common/hangulSearch';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView } from 'react-native';
 import { useProfiles } from '../../hooks/account/useProfiles';
 import { useUid } from '../../hooks/account/useSession';
 import { useDebouncedText } from '../../hooks/common/useDebouncedText';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useMemberSearch } from '../../hooks/profile/useMemberSearch';
 import { Avatar } from '../account/Avatar';
 import { Text } from '../common/Text';

@@ -1,7 +1,7 @@
 import { toDraftPhoto } from '@onetwo/domain/media/photo';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';
 import { Photo } from '../media/Photo';

@@ -1,10 +1,10 @@
 import { calculatePercentages } from '@onetwo/domain/community/poll';
 import type { Poll, Post } from '@onetwo/domain/community/post';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import Animated, { type CSSAnimationProperties } from 'react-native-reanimated';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { usePollVote } from '../../hooks/community/usePollVote';
 import { playHaptic } from '../../lib/haptics';
 import { Card } from '../common/Card';

@@ -8,8 +8,8 @@ import {
 import { millisecondsInDay } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
 import { useController, useFieldArray } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import type { PostFormControl } from '../../hooks/community/usePostForm';
 import { Button } from '../common/Button';
 import { Card } from '../common/Card';

@@ -1,7 +1,7 @@
 import type { Post } from '@onetwo/domain/community/post';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useRegionName } from '../../hooks/region/useRegionName';
 import { MemberRow } from '../account/MemberRow';
 import { Notice } from '../common/Notice';

@@ -1,8 +1,8 @@
 import { parseYouTubeId } from '@onetwo/domain/media/youtube';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import type { PostAttachments } from '../../hooks/community/usePostAttachments';
 import type { PostFormControl } from '../../hooks/community/usePostForm';
 import { useRegionName } from '../../hooks/region/useRegionName';

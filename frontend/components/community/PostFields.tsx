@@ -7,8 +7,8 @@ import {
 } from '@onetwo/domain/community/post';
 import { useState, type ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { View, type TextInputProps } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import type { PostFormControl } from '../../hooks/community/usePostForm';
 import { Chip } from '../common/Chip';
 import { ChoiceField } from '../common/ChoiceField';

@@ -2,9 +2,9 @@ import type { PostDraft, ValidPostDraft } from '@onetwo/domain/community/postDra
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
 import { useIsOnline } from '../../hooks/common/useIsOnline';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useMentionInput } from '../../hooks/community/useMentionInput';
 import { usePostAttachments } from '../../hooks/community/usePostAttachments';
 import { usePostForm } from '../../hooks/community/usePostForm';

@@ -3,7 +3,7 @@ import { getFeedItemAuthorId } from '@onetwo/domain/community/feed';
 import type { Post } from '@onetwo/domain/community/post';
 import { filterBlocked } from '@onetwo/domain/moderation/block';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useComments } from '../../hooks/community/useComments';
 import { useContentActions } from '../../hooks/community/useContentActions';
 import { usePost } from '../../hooks/community/usePost';

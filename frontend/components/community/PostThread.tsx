@@ -2,8 +2,8 @@ import type { Comment, CommentListItem } from '@onetwo/domain/community/comment'
 import type { Post } from '@onetwo/domain/community/post';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import type { CommentList } from '../../hooks/community/useComments';
 import { Button } from '../common/Button';
 import { Divider } from '../common/Divider';

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import type { PostAttachments } from '../../hooks/community/usePostAttachments';
 import { IconButton } from '../common/IconButton';
 import { Row } from '../common/Stack';

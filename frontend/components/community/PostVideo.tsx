@@ -1,7 +1,7 @@
 import type { Post } from '@onetwo/domain/community/post';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUid } from '../../hooks/account/useSession';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { usePostVideoId } from '../../hooks/community/usePost';
 import { useTournamentMode } from '../../hooks/profile/useTournamentMode';
 import { getErrorMessage } from '../../lib/errors';

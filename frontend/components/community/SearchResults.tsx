@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { usePostSearch } from '../../hooks/community/usePostSearch';
 import { useMemberSearch } from '../../hooks/profile/useMemberSearch';
 import { MemberRow } from '../account/MemberRow';

@@ -1,10 +1,10 @@
 import { normalizeText } from '@onetwo/domain/common/text';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUid } from '../../hooks/account/useSession';
 import { useDebouncedText } from '../../hooks/common/useDebouncedText';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { BackHeader } from '../common/BackHeader';
 import { EmptyState } from '../common/EmptyState';
 import { GuestState } from '../common/GuestState';

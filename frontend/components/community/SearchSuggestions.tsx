@@ -1,8 +1,8 @@
 import { boardSchema, type Board } from '@onetwo/domain/community/post';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useFeedStore } from '../../store/feedStore';
 import { Card } from '../common/Card';
 import { Chip } from '../common/Chip';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useGym } from '../../hooks/gyms/useGym';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';

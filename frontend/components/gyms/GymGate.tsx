@@ -1,6 +1,6 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useLiveGym } from '../../hooks/gyms/useLiveGym';
 import { QueryGate } from '../common/QueryGate';
 import { RouteIdGate } from '../common/RouteIdGate';

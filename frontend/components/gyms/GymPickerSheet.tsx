@@ -1,8 +1,8 @@
 import { searchGyms } from '@onetwo/domain/gyms/directory';
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useGymDirectory } from '../../hooks/gyms/useGymDirectory';
 import { EmptyState } from '../common/EmptyState';
 import { ListSheet } from '../common/ListSheet';

@@ -1,8 +1,8 @@
 import type { GymRequest } from '@onetwo/domain/gyms/requests';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { IconTile } from '../common/IconTile';
 import { Pill } from '../common/Pill';
 import { Column, Row } from '../common/Stack';

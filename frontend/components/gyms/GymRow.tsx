@@ -1,7 +1,7 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';
 import { spacing } from '../theme/tokens';

@@ -1,8 +1,8 @@
 import type { Notice } from '@onetwo/domain/gyms/notice';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { Card } from '../common/Card';
 import { Pill } from '../common/Pill';
 import { Column, Row } from '../common/Stack';

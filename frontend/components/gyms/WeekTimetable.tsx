@@ -6,9 +6,9 @@ import {
   type Weekday,
 } from '@onetwo/domain/gyms/timetable';
 import { Fragment, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { Column } from '../common/Stack';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useSubmitLock } from '../../hooks/common/useSubmitLock';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useDraftPhotos, type DraftPhotoOptions } from '../../hooks/media/useDraftPhotos';
 import { Field, type FieldProps } from '../common/Field';
 import { Icon } from '../common/Icon';

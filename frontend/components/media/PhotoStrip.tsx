@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, View } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import type { DraftPhotos } from '../../hooks/media/useDraftPhotos';
 import { Icon } from '../common/Icon';
 import { Touchable } from '../common/Touchable';

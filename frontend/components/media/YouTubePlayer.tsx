@@ -1,8 +1,8 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet, View } from 'react-native';
 import { useServices } from '../../hooks/common/useServices';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { showErrorToast } from '../../store/toastStore';
 import { Button } from '../common/Button';
 import { Text } from '../common/Text';

@@ -2,9 +2,9 @@ import { getPeerId, type Conversation } from '@onetwo/domain/messages/conversati
 import { getMessagePreview } from '@onetwo/domain/notifications/notificationText';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useSettingsStore } from '../../store/settingsStore';
 import { Avatar } from '../account/Avatar';
 import { MemberName } from '../account/MemberName';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUid } from '../../hooks/account/useSession';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useConversations } from '../../hooks/messages/useConversations';
 import { BackHeader } from '../common/BackHeader';
 import { EmptyState } from '../common/EmptyState';

@@ -1,7 +1,7 @@
 import { toDraftPhoto, type DraftPhoto } from '@onetwo/domain/media/photo';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import type { ThreadMessage } from '../../hooks/messages/useThread';
 import { Text } from '../common/Text';
 import { Touchable } from '../common/Touchable';

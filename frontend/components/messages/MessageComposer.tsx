@@ -1,9 +1,9 @@
 import { getTextLength } from '@onetwo/domain/common/text';
 import { MESSAGE_MAX_LENGTH, messageTextSchema } from '@onetwo/domain/messages/message';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { usePhotoPicker } from '../../hooks/media/usePhotoPicker';
 import type { Outbox } from '../../hooks/messages/useOutbox';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';

@@ -1,8 +1,8 @@
 import type { DraftPhoto } from '@onetwo/domain/media/photo';
 import { isSameGroup, startsNewDay } from '@onetwo/domain/messages/thread';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import type { Thread } from '../../hooks/messages/useThread';
 import { Button } from '../common/Button';
 import { PhotoViewer } from '../media/PhotoViewer';

@@ -1,9 +1,9 @@
 import type { DraftPhoto } from '@onetwo/domain/media/photo';
 import type { OutboxMessage } from '@onetwo/domain/messages/outbox';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import type { ThreadMessage } from '../../hooks/messages/useThread';
 import { useModerationActions } from '../../hooks/moderation/useModerationActions';
 import { showActionSheet } from '../../store/dialogStore';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useUnreadMessageCount } from '../../hooks/messages/useConversations';
 import { requireSignIn } from '../../store/signInPromptStore';
 import { IconButton } from '../common/IconButton';

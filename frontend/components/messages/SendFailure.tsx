@@ -1,6 +1,6 @@
 import type { OutboxMessage } from '@onetwo/domain/messages/outbox';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { confirmDeletion } from '../../store/dialogStore';
 import { requireMember } from '../../store/signInPromptStore';
 import { Button } from '../common/Button';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUid } from '../../hooks/account/useSession';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useVisibleProfile } from '../../hooks/profile/useVisibleProfile';
 import { BackHeader } from '../common/BackHeader';
 import { ListSkeleton } from '../common/ListSkeleton';

@@ -1,7 +1,7 @@
 import type { Profile } from '@onetwo/domain/account/profile';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useGym } from '../../hooks/gyms/useGym';
 import { useThread } from '../../hooks/messages/useThread';
 import { useModerationActions } from '../../hooks/moderation/useModerationActions';

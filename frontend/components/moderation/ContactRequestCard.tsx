@@ -1,7 +1,7 @@
 import type { ContactRequest } from '@onetwo/domain/moderation/contactRequest';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { Card } from '../common/Card';
 import { Divider } from '../common/Divider';
 import { Icon } from '../common/Icon';

@@ -8,8 +8,8 @@ import {
 } from '@onetwo/domain/moderation/report';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useSubmitReport } from '../../hooks/moderation/useReport';
 import { showToast } from '../../store/toastStore';
 import { Checkbox } from '../common/Checkbox';

@@ -1,7 +1,7 @@
 import { reportTargetSchema, type ReportTarget } from '@onetwo/domain/moderation/report';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useOwnReportStatus } from '../../hooks/moderation/useReport';
 import { goBack } from '../../lib/navigation';
 import { BackHeader } from '../common/BackHeader';

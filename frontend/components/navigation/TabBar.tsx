@@ -1,7 +1,7 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { playHaptic } from '../../lib/haptics';
 import { Icon } from '../common/Icon';
 import { Text } from '../common/Text';

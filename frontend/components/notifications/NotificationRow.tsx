@@ -1,10 +1,10 @@
 import type { Notification } from '@onetwo/domain/notifications/notification';
 import { getNotificationSentence } from '@onetwo/domain/notifications/notificationText';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProfile } from '../../hooks/account/useProfile';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useSettingsStore } from '../../store/settingsStore';
 import { Avatar } from '../account/Avatar';
 import { Icon } from '../common/Icon';

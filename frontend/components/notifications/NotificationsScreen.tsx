@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useUid } from '../../hooks/account/useSession';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import {
   useMarkAllNotificationsRead,
   useNotifications,

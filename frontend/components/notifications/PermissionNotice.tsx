@@ -1,6 +1,6 @@
 import { openSettings } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { Notice } from '../common/Notice';
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { usePhotoPicker } from '../../hooks/media/usePhotoPicker';
 import { useAlbumUploads } from '../../hooks/profile/useAlbumUploads';
 import { requireMember } from '../../store/signInPromptStore';

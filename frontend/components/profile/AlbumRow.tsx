@@ -1,9 +1,9 @@
 import type { AlbumItem } from '@onetwo/domain/profile/albumItem';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useUid } from '../../hooks/account/useSession';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useDeleteAlbumItem } from '../../hooks/profile/useAlbumMutations';
 import { ALBUM_COLUMN_COUNT } from '../../hooks/profile/useProfileContent';
 import { useTournamentMode } from '../../hooks/profile/useTournamentMode';

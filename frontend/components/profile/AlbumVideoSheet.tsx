@@ -1,7 +1,7 @@
 import { parseYouTubeId } from '@onetwo/domain/media/youtube';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useServices } from '../../hooks/common/useServices';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useAddAlbumVideo } from '../../hooks/profile/useAlbumMutations';
 import { createDocumentId } from '../../services/common/documents';
 import { Button } from '../common/Button';

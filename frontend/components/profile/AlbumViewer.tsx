@@ -1,7 +1,7 @@
 import { toDraftPhoto } from '@onetwo/domain/media/photo';
 import type { AlbumItem } from '@onetwo/domain/profile/albumItem';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { Sheet } from '../common/Sheet';
 import { PhotoViewer } from '../media/PhotoViewer';
 import { YouTubePlayer } from '../media/YouTubePlayer';

@@ -1,8 +1,8 @@
 import type { DraftPhoto } from '@onetwo/domain/media/photo';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSubmitLock } from '../../hooks/common/useSubmitLock';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { usePhotoPicker } from '../../hooks/media/usePhotoPicker';
 import { Button } from '../common/Button';
 import { Icon } from '../common/Icon';

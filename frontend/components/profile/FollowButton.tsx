@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { useUid } from '../../hooks/account/useSession';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useFollow } from '../../hooks/profile/useFollow';
 import { playHaptic } from '../../lib/haptics';
 import { requireMember } from '../../store/signInPromptStore';

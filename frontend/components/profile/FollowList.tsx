@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../hooks/account/useProfile';
 import { useUid } from '../../hooks/account/useSession';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useFollowList, useRemoveFollower } from '../../hooks/profile/useFollowList';
 import type { FollowDirection } from '../../services/profile/follows';
 import { confirmAction } from '../../store/dialogStore';

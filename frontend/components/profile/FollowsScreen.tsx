@@ -1,8 +1,8 @@
 import type { Profile } from '@onetwo/domain/account/profile';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useVisibleProfile } from '../../hooks/profile/useVisibleProfile';
 import type { FollowDirection } from '../../services/profile/follows';
 import { BackHeader } from '../common/BackHeader';

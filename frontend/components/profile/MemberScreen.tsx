@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUid } from '../../hooks/account/useSession';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useModerationActions } from '../../hooks/moderation/useModerationActions';
 import { useVisibleProfile } from '../../hooks/profile/useVisibleProfile';
 import { goBack } from '../../lib/navigation';

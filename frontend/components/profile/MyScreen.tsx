@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../../hooks/account/useSession';
 import { useSignOut } from '../../hooks/account/useSignOut';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { GuestBanner } from '../account/GuestBanner';
 import { IconButton } from '../common/IconButton';
 import { ListGroup } from '../common/ListGroup';

@@ -1,8 +1,8 @@
 import type { Profile } from '@onetwo/domain/account/profile';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useGym } from '../../hooks/gyms/useGym';
 import { useTournamentMode } from '../../hooks/profile/useTournamentMode';
 import { ListGroup } from '../common/ListGroup';

@@ -8,11 +8,11 @@ import {
 } from '@onetwo/domain/profile/profileForm';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useChangeNickname } from '../../hooks/account/useChangeNickname';
 import { useOwnProfile } from '../../hooks/account/useSession';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
 import { useServices } from '../../hooks/common/useServices';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useUpdateProfile } from '../../hooks/profile/useUpdateProfile';
 import { getErrorReason } from '../../lib/errors';
 import { deleteLocalPhoto } from '../../services/media/photos';

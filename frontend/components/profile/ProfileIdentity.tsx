@@ -1,9 +1,9 @@
 import type { Profile } from '@onetwo/domain/account/profile';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import type { FollowDirection } from '../../services/profile/follows';
 import { requireMember, requireSignIn } from '../../store/signInPromptStore';
 import { Avatar } from '../account/Avatar';

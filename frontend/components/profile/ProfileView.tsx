@@ -2,8 +2,8 @@ import type { Profile } from '@onetwo/domain/account/profile';
 import type { AlbumItem } from '@onetwo/domain/profile/albumItem';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUid } from '../../hooks/account/useSession';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import {
   useProfileContent,
   type ProfileRow,

@@ -1,7 +1,7 @@
 import { calculateFightRecord, type FightResult } from '@onetwo/domain/profile/fightResult';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { Card } from '../common/Card';
 import { Text } from '../common/Text';
 import { createStyles } from '../theme/createStyles';

@@ -1,7 +1,7 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useEditedItem } from '../../hooks/common/useEditedItem';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useFightResults } from '../../hooks/profile/useFightResults';
 import { MemberGate } from '../common/MemberGate';
 import { QueryGate } from '../common/QueryGate';

@@ -12,9 +12,9 @@ import {
 } from '@onetwo/domain/profile/fightResult';
 import { useState, type ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../hooks/common/useDiscardGuard';
 import { useNewDocumentId } from '../../hooks/common/useNewDocumentId';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useDeleteFightResult, useSaveFightResult } from '../../hooks/profile/useFightResults';
 import { playHaptic } from '../../lib/haptics';
 import { confirmDeletion } from '../../store/dialogStore';

@@ -1,9 +1,9 @@
 import type { FightResult } from '@onetwo/domain/profile/fightResult';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { requireMember } from '../../store/signInPromptStore';
 import { Card } from '../common/Card';
 import { Icon } from '../common/Icon';

@@ -1,7 +1,7 @@
 import { getSeoulDate } from '@onetwo/domain/common/calendar';
 import { millisecondsInWeek } from 'date-fns/constants';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useSaveTournamentMode, useTournamentMode } from '../../hooks/profile/useTournamentMode';
 import { requireSignIn } from '../../store/signInPromptStore';
 import { showToast } from '../../store/toastStore';

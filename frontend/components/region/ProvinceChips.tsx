@@ -1,8 +1,8 @@
 import { PROVINCES } from '@onetwo/domain/region/regions';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { ScrollView } from 'react-native-gesture-handler';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useSettingsStore } from '../../store/settingsStore';
 import { Chip } from '../common/Chip';
 import { GUTTER, spacing } from '../theme/tokens';

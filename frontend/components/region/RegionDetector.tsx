@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking, StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useRegionDetection } from '../../hooks/region/useRegionDetection';
 import { useRegionName } from '../../hooks/region/useRegionName';
 import { Button } from '../common/Button';

@@ -1,8 +1,8 @@
 import { getInitialProvinceCode } from '@onetwo/domain/region/regions';
 import { searchRegions } from '@onetwo/domain/region/searchRegions';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUpdateSettings } from '../../hooks/account/useUpdateSettings';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useRegionName } from '../../hooks/region/useRegionName';
 import { useSettingsStore } from '../../store/settingsStore';
 import { Button } from '../common/Button';

@@ -1,6 +1,6 @@
 import type { Tournament } from '@onetwo/domain/tournaments/tournament';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { useFavoriteIds, useSaveFavorite } from '../../hooks/tournaments/useFavorites';
 import { playHaptic } from '../../lib/haptics';

@@ -2,7 +2,7 @@ import { getSeoulDate } from '@onetwo/domain/common/calendar';
 import { getRegistrationStatus } from '@onetwo/domain/tournaments/registration';
 import { getTournamentPhase, type Tournament } from '@onetwo/domain/tournaments/tournament';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { Pill } from '../common/Pill';
 
 const PHASE_TONES = { live: 'primary', finished: 'neutral', cancelled: 'danger' } as const;

@@ -1,8 +1,8 @@
 import { BADGE_TARGETS, type BadgeCode } from '@onetwo/domain/training/badges';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { Text } from '../common/Text';
 import { shareCardGradients, timerColors } from '../theme/fixedColors';
 import { useTheme } from '../theme/useTheme';

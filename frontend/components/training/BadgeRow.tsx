@@ -1,8 +1,8 @@
 import { BADGE_TARGETS, badgeCodeSchema, type BadgeCode } from '@onetwo/domain/training/badges';
 import type { StreakUnit } from '@onetwo/domain/training/streaks';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { ProgressBar } from '../common/ProgressBar';
 import { Column, Row } from '../common/Stack';
 import { Text } from '../common/Text';

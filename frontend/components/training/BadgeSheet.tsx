@@ -1,6 +1,5 @@
 import { BADGE_TARGETS, type BadgeCode } from '@onetwo/domain/training/badges';
 import { useEffect, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
@@ -8,6 +7,7 @@ import Animated, {
   withDelay,
   withSpring,
 } from 'react-native-reanimated';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { playHaptic } from '../../lib/haptics';
 import { Button } from '../common/Button';
 import { Sheet } from '../common/Sheet';

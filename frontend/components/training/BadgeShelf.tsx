@@ -1,7 +1,7 @@
 import { BADGE_TARGETS, badgeCodeSchema, type BadgeCode } from '@onetwo/domain/training/badges';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useBadgeCodes } from '../../hooks/training/useStatistics';
 import { Row } from '../common/Stack';
 import { Touchable } from '../common/Touchable';

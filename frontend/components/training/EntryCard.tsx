@@ -6,9 +6,9 @@ import {
 } from '@onetwo/domain/training/entry';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../hooks/common/useFormat';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import type { OwnEntry } from '../../services/training/entries';
 import { MemberLabel } from '../account/MemberLabel';
 import { Card } from '../common/Card';

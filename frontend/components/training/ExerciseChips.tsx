@@ -1,7 +1,7 @@
 import type { EntryRow } from '@onetwo/domain/training/entry';
 import { isSparring } from '@onetwo/domain/training/exercises';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useExerciseName } from '../../hooks/training/useExerciseName';
 import { Pill } from '../common/Pill';
 import { Row } from '../common/Stack';

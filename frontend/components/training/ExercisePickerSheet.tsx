@@ -6,7 +6,7 @@ import {
   resolveExercise,
 } from '@onetwo/domain/training/exercises';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { useUsedExercises } from '../../hooks/training/useEntries';
 import { useExerciseName } from '../../hooks/training/useExerciseName';
 import { Icon } from '../common/Icon';

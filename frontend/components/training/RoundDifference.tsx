@@ -1,6 +1,6 @@
 import type { EntryRow } from '@onetwo/domain/training/entry';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../hooks/common/useTranslation';
 import { usePreviousRounds } from '../../hooks/training/useEntries';
 import type { EntryCursor } from '../../services/training/entries';
 import { Text } from '../common/Text';

@@ -1,9 +1,9 @@
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { signOutMember } from '../../services/account/signIn';
 import { confirmAction } from '../../store/dialogStore';
 import { showErrorToast, showToast } from '../../store/toastStore';
 import { useServices } from '../common/useServices';
+import { useTranslation } from '../common/useTranslation';
 import { useUnsyncedEntryCount } from '../training/useUnsyncedEntryCount';
 
 /** Returns a function that asks, with a warning about unsynced entries, and then signs out. */

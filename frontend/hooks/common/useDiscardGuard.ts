@@ -1,8 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import { goBack } from '../../lib/navigation';
 import { confirmAction } from '../../store/dialogStore';
+import { useTranslation } from './useTranslation';
 
 interface DiscardGuard {
   /** Leaves the screen without the question, as after a save. It goes back by default. */

@@ -1,11 +1,11 @@
 import type { Comment } from '@onetwo/domain/community/comment';
 import type { Post } from '@onetwo/domain/community/post';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { goBack } from '../../lib/navigation';
 import { confirmDeletion, showActionSheet, type SheetAction } from '../../store/dialogStore';
 import { showToast } from '../../store/toastStore';
 import { useUid } from '../account/useSession';
+import { useTranslation } from '../common/useTranslation';
 import { useModerationActions } from '../moderation/useModerationActions';
 import { useDeleteComment } from './useComments';
 import { useDeletePost } from './usePost';

@@ -1,6 +1,6 @@
 import type { DecideMembershipsInput } from '@onetwo/domain/gyms/membership';
-import { useTranslation } from 'react-i18next';
 import { confirmAction } from '../../store/dialogStore';
+import { useTranslation } from '../common/useTranslation';
 import { useGymMutation } from './useGymMutation';
 
 interface DecisionAction {

@@ -1,11 +1,11 @@
 import type { DeletionRequest } from '@onetwo/domain/moderation/accountDeletion';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { deleteAccount } from '../../services/moderation/deleteAccount';
 import { exportData, type ExportFormat } from '../../services/moderation/exportData';
 import { showToast } from '../../store/toastStore';
 import { useServices } from '../common/useServices';
+import { useTranslation } from '../common/useTranslation';
 
 export function useExportData(uid: string): UseMutationResult<void, Error, ExportFormat> {
   const services = useServices();

@@ -1,8 +1,8 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { blockMember, unblockMember } from '../../services/moderation/blocks';
 import { showToast } from '../../store/toastStore';
 import { useServices } from '../common/useServices';
+import { useTranslation } from '../common/useTranslation';
 
 interface BlockPair {
   blockerId: string;

@@ -1,9 +1,9 @@
 import type { TargetType } from '@onetwo/domain/moderation/report';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
 import { confirmAction, type SheetAction } from '../../store/dialogStore';
 import { requireMember, requireSignIn } from '../../store/signInPromptStore';
 import { useUid } from '../account/useSession';
+import { useTranslation } from '../common/useTranslation';
 import { useBlockMember } from './useBlockMutations';
 
 interface ModerationTarget {

@@ -4,13 +4,13 @@ import type {
 } from '@onetwo/domain/moderation/moderationAction';
 import type { Target } from '@onetwo/domain/moderation/report';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { createDocumentId } from '../../services/common/documents';
 import { applyAction } from '../../services/moderation/reportQueue';
 import { confirmAction } from '../../store/dialogStore';
 import { showToast } from '../../store/toastStore';
 import { getProfileQueryKey } from '../account/useProfile';
 import { useServices } from '../common/useServices';
+import { useTranslation } from '../common/useTranslation';
 import { MODERATION_RECORDS_KEY } from './useReportQueue';
 
 interface OperatorAction {

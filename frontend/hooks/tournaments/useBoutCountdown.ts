@@ -6,8 +6,8 @@ import {
   type BoutEstimate,
 } from '@onetwo/domain/tournaments/ringSchedule';
 import type { Tournament } from '@onetwo/domain/tournaments/tournament';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../common/useFormat';
+import { useTranslation } from '../common/useTranslation';
 
 export interface CountdownProps {
   tournament: Tournament;

@@ -1,7 +1,7 @@
 import type { RingDay } from '@onetwo/domain/tournaments/bout';
 import { getTournamentPath, type Tournament } from '@onetwo/domain/tournaments/tournament';
 import { router } from 'expo-router';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../common/useTranslation';
 import { useTournamentMutation } from './useTournamentMutation';
 import { confirmAction, showActionSheet } from '../../store/dialogStore';
 

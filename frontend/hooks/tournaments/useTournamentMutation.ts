@@ -1,9 +1,9 @@
 import type { OperatorAction, OperatorInput } from '@onetwo/domain/tournaments/operatorInputs';
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
-import { useTranslation } from 'react-i18next';
 import { callTournamentFunction } from '../../services/tournaments/callTournamentFunction';
 import { showToast } from '../../store/toastStore';
 import { useServices } from '../common/useServices';
+import { useTranslation } from '../common/useTranslation';
 import { TOURNAMENT_LISTS_QUERY_KEY } from './useTournaments';
 
 /** Calls `tournaments-{action}`. Listeners deliver changed bouts; only the lists are refetched. */

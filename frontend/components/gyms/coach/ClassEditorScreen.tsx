@@ -8,10 +8,10 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
 import { useEditedItem } from '../../../hooks/common/useEditedItem';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useClassSlots } from '../../../hooks/gyms/useGymContent';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
 import { confirmDeletion } from '../../../store/dialogStore';

@@ -1,8 +1,8 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUid } from '../../../hooks/account/useSession';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { BackHeader } from '../../common/BackHeader';
 import { EmptyState } from '../../common/EmptyState';
 import { Screen } from '../../common/Screen';

@@ -1,9 +1,9 @@
 import type { Membership } from '@onetwo/domain/gyms/membership';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useMemberNames } from '../../../hooks/gyms/useMemberNames';
 import { useMemberActivity } from '../../../hooks/gyms/useSharedEntries';
 import { Avatar } from '../../account/Avatar';

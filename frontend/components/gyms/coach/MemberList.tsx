@@ -1,8 +1,8 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { Membership } from '@onetwo/domain/gyms/membership';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useMemberFilter } from '../../../hooks/gyms/useMemberFilter';
 import { useMemberships } from '../../../hooks/gyms/useMemberships';
 import { getErrorMessage } from '../../../lib/errors';

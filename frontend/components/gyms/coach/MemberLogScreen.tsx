@@ -2,7 +2,7 @@ import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { Membership } from '@onetwo/domain/gyms/membership';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
 import { useMemberNames } from '../../../hooks/gyms/useMemberNames';
 import { useMemberships } from '../../../hooks/gyms/useMemberships';

@@ -9,10 +9,10 @@ import {
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
 import { useEditedItem } from '../../../hooks/common/useEditedItem';
 import { useNewDocumentId } from '../../../hooks/common/useNewDocumentId';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useNotices } from '../../../hooks/gyms/useGymContent';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
 import { FormScreen } from '../../common/FormScreen';

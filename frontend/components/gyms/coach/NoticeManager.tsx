@@ -2,7 +2,7 @@ import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { Notice } from '@onetwo/domain/gyms/notice';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useNotices } from '../../../hooks/gyms/useGymContent';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
 import { confirmDeletion, showActionSheet } from '../../../store/dialogStore';

@@ -1,7 +1,7 @@
 import type { Membership } from '@onetwo/domain/gyms/membership';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useMemberNames } from '../../../hooks/gyms/useMemberNames';
 import { useMembershipDecision } from '../../../hooks/gyms/useMembershipDecision';
 import { useMembershipApplication } from '../../../hooks/gyms/useMemberships';

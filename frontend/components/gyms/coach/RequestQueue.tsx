@@ -1,7 +1,7 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import { DECISION_MAX_COUNT, type Membership } from '@onetwo/domain/gyms/membership';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useMembershipDecision } from '../../../hooks/gyms/useMembershipDecision';
 import { useMemberships } from '../../../hooks/gyms/useMemberships';
 import { Checkbox } from '../../common/Checkbox';

@@ -1,8 +1,8 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useClassSlots } from '../../../hooks/gyms/useGymContent';
 import { EmptyState } from '../../common/EmptyState';
 import { FloatingButton } from '../../common/FloatingButton';

@@ -5,9 +5,9 @@ import {
   type ClassSlot,
 } from '@onetwo/domain/gyms/timetable';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Card } from '../../common/Card';
 import { Column } from '../../common/Stack';
 import { Text } from '../../common/Text';

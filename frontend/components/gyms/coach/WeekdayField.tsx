@@ -1,8 +1,8 @@
 import { WEEKDAYS, type Weekday } from '@onetwo/domain/gyms/timetable';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { playHaptic } from '../../../lib/haptics';
 import { Field } from '../../common/Field';
 import { Text } from '../../common/Text';

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useLatestCoachApplication } from '../../../hooks/gyms/useCoachApplications';
 import { requireMember } from '../../../store/signInPromptStore';
 import { ListGroup } from '../../common/ListGroup';

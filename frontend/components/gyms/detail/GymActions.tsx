@@ -1,9 +1,9 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUid } from '../../../hooks/account/useSession';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useOwnMembership } from '../../../hooks/gyms/useMemberships';
 import { useBlockedUserIds } from '../../../hooks/moderation/useBlockedUserIds';
 import { requireMember } from '../../../store/signInPromptStore';

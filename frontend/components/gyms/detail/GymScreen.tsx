@@ -1,7 +1,7 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUid } from '../../../hooks/account/useSession';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { BackHeader } from '../../common/BackHeader';
 import { EmptyState } from '../../common/EmptyState';
 import { Screen } from '../../common/Screen';

@@ -1,8 +1,8 @@
 import { calculateDistanceMeters, formatDistance } from '@onetwo/domain/gyms/directory';
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useClassSlots } from '../../../hooks/gyms/useGymContent';
 import { usePositionStore } from '../../../store/positionStore';
 import { BannerFigure } from '../../common/BannerFigure';

@@ -1,6 +1,6 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
 import { useOwnMembership } from '../../../hooks/gyms/useMemberships';
 import { confirmAction } from '../../../store/dialogStore';

@@ -1,7 +1,7 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
 import { useOwnMembership } from '../../../hooks/gyms/useMemberships';
 import { confirmAction } from '../../../store/dialogStore';

@@ -1,6 +1,6 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useNotices } from '../../../hooks/gyms/useGymContent';
 import { BackHeader } from '../../common/BackHeader';
 import { QueryList } from '../../common/QueryList';

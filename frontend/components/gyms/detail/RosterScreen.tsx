@@ -1,6 +1,6 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useRoster } from '../../../hooks/gyms/useRoster';
 import { BackHeader } from '../../common/BackHeader';
 import { EmptyState } from '../../common/EmptyState';

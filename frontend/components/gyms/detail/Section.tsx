@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import type { IconName } from '../../common/Icon';
 import { Notice } from '../../common/Notice';
 import { SectionHeader } from '../../common/SectionHeader';

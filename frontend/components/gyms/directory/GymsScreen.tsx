@@ -6,9 +6,9 @@ import {
 } from '@onetwo/domain/gyms/directory';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUid } from '../../../hooks/account/useSession';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useDistanceSort } from '../../../hooks/gyms/useDistanceSort';
 import { GYM_DIRECTORY_QUERY_KEY, useGymDirectory } from '../../../hooks/gyms/useGymDirectory';
 import { useRefetchOnFocus } from '../../../hooks/gyms/useRefetchOnFocus';

@@ -1,8 +1,8 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useOwnProfile } from '../../../hooks/account/useSession';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useOwnPendingMemberships } from '../../../hooks/gyms/useMemberships';
 import { Column } from '../../common/Stack';
 import { Text } from '../../common/Text';

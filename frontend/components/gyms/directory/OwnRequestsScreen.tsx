@@ -1,7 +1,7 @@
 import type { GymRequest } from '@onetwo/domain/gyms/requests';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useOwnGymRequests } from '../../../hooks/gyms/useGymRequests';
 import { requireMember } from '../../../store/signInPromptStore';
 import { BackHeader } from '../../common/BackHeader';

@@ -3,8 +3,8 @@ import { FEEDBACK_MAX_LENGTH, feedbackContentSchema } from '@onetwo/domain/gyms/
 import type { TrainingEntry } from '@onetwo/domain/training/entry';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useCreateFeedback } from '../../../hooks/gyms/useFeedback';
 import { useServerEntry } from '../../../hooks/training/useEntries';
 import { showToast } from '../../../store/toastStore';

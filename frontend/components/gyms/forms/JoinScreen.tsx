@@ -8,8 +8,8 @@ import {
 import { Redirect } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import {
   useMembershipApplication,
   useOwnMembership,

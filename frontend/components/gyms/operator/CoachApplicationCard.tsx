@@ -1,9 +1,9 @@
 import type { CoachApplication } from '@onetwo/domain/gyms/requests';
 import { toDraftPhoto } from '@onetwo/domain/media/photo';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useGym } from '../../../hooks/gyms/useGym';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
 import { confirmAction } from '../../../store/dialogStore';

@@ -1,7 +1,7 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNewDocumentId } from '../../../hooks/common/useNewDocumentId';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
 import { GymForm } from './GymForm';
 

@@ -9,8 +9,8 @@ import {
 } from '@onetwo/domain/gyms/gym';
 import type { ReactElement } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { FormScreen } from '../../common/FormScreen';
 import { FormTextField } from '../../common/FormTextField';
 import { LikelyDuplicates } from '../LikelyDuplicates';

@@ -1,7 +1,7 @@
 import type { GymRequest } from '@onetwo/domain/gyms/requests';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { MemberLabel } from '../../account/MemberLabel';
 import { Card } from '../../common/Card';
 import { Column } from '../../common/Stack';

@@ -1,6 +1,6 @@
 import { searchGyms } from '@onetwo/domain/gyms/directory';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { usePendingCoachApplications } from '../../../hooks/gyms/useCoachApplications';
 import { useGymDirectory } from '../../../hooks/gyms/useGymDirectory';
 import { QueryList } from '../../common/QueryList';

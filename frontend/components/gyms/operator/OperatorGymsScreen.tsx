@@ -1,7 +1,7 @@
 import { searchGyms } from '@onetwo/domain/gyms/directory';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useGymDirectory } from '../../../hooks/gyms/useGymDirectory';
 import { usePendingGymRequests } from '../../../hooks/gyms/useGymRequests';
 import { Icon } from '../../common/Icon';

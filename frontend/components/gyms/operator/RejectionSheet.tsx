@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { REJECTION_REASON_MAX_LENGTH, rejectionSchema } from '@onetwo/domain/gyms/requests';
 import type { ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
 import { Button } from '../../common/Button';
 import { FormTextField } from '../../common/FormTextField';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
 import { useGymRequest } from '../../../hooks/gyms/useGymRequests';
 import { QueryGate } from '../../common/QueryGate';

@@ -4,10 +4,10 @@ import type {
 } from '@onetwo/domain/moderation/moderationAction';
 import { targetSchema, type Target } from '@onetwo/domain/moderation/report';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useProfile } from '../../../hooks/account/useProfile';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useOperatorAction } from '../../../hooks/moderation/useOperatorAction';
 import { MemberLabel } from '../../account/MemberLabel';
 import { Button } from '../../common/Button';

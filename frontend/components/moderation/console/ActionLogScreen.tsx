@@ -1,6 +1,6 @@
 import { isRestorable } from '@onetwo/domain/moderation/moderationAction';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useActionLog } from '../../../hooks/moderation/useReportQueue';
 import { QueryList } from '../../common/QueryList';
 import { StaffScreen } from '../../common/StaffScreen';

@@ -1,8 +1,8 @@
 import { groupReports, isOverdue } from '@onetwo/domain/moderation/report';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNow } from '../../../hooks/common/useNow';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useGymQueueCounts } from '../../../hooks/gyms/useGymQueueCounts';
 import { useContactQueue } from '../../../hooks/moderation/useContactRequests';
 import { useOpenReports } from '../../../hooks/moderation/useReportQueue';

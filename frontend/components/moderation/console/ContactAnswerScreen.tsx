@@ -7,8 +7,8 @@ import {
 } from '@onetwo/domain/moderation/contactRequest';
 import type { ReactElement } from 'react';
 import { useForm, useFormState } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import {
   useAnswerContactRequest,
   useContactRequest,

@@ -1,7 +1,7 @@
 import type { ContactRequest } from '@onetwo/domain/moderation/contactRequest';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useContactQueue } from '../../../hooks/moderation/useContactRequests';
 import { MemberLabel } from '../../account/MemberLabel';
 import { Button } from '../../common/Button';

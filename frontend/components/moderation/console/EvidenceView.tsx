@@ -1,7 +1,7 @@
 import { toDraftPhoto } from '@onetwo/domain/media/photo';
 import type { Evidence } from '@onetwo/domain/moderation/report';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useEvidence } from '../../../hooks/moderation/useReportQueue';
 import { getErrorMessage } from '../../../lib/errors';
 import { Skeleton, SkeletonGroup } from '../../common/Skeleton';

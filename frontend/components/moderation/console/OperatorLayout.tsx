@@ -1,7 +1,7 @@
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useHasRole } from '../../../hooks/account/useSession';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { goBack } from '../../../lib/navigation';
 import { BackHeader } from '../../common/BackHeader';
 import { EmptyState } from '../../common/EmptyState';

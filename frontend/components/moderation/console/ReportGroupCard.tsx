@@ -4,10 +4,10 @@ import {
   type TargetType,
 } from '@onetwo/domain/moderation/report';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useProfile } from '../../../hooks/account/useProfile';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useReportedPostStatus } from '../../../hooks/moderation/useReportQueue';
 import { MemberLabel } from '../../account/MemberLabel';
 import { Card } from '../../common/Card';

@@ -1,8 +1,8 @@
 import { groupReports, isOverdue } from '@onetwo/domain/moderation/report';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useNow } from '../../../hooks/common/useNow';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useOpenReports } from '../../../hooks/moderation/useReportQueue';
 import { IconButton } from '../../common/IconButton';
 import { QueryList } from '../../common/QueryList';

@@ -1,7 +1,7 @@
 import { FILTER_REPORTER_ID, type Report } from '@onetwo/domain/moderation/report';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useProfile } from '../../../hooks/account/useProfile';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Button } from '../../common/Button';
 import { Divider } from '../../common/Divider';
 import { Column, Row } from '../../common/Stack';

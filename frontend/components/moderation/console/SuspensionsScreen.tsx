@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useOperatorAction } from '../../../hooks/moderation/useOperatorAction';
 import { useSuspendedMembers } from '../../../hooks/moderation/useReportQueue';
 import { MemberRow } from '../../account/MemberRow';

@@ -1,7 +1,7 @@
 import type { Block } from '@onetwo/domain/moderation/block';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useUnblockMember } from '../../../hooks/moderation/useBlockMutations';
 import { useBlocks } from '../../../hooks/moderation/useBlocks';
 import { confirmAction } from '../../../store/dialogStore';

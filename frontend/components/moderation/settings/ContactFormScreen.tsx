@@ -7,9 +7,9 @@ import {
 } from '@onetwo/domain/moderation/contactRequest';
 import type { ReactElement } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../../../hooks/account/useSession';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useSubmitContactRequest } from '../../../hooks/moderation/useContactRequests';
 import { showToast } from '../../../store/toastStore';
 import { ChoiceField } from '../../common/ChoiceField';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useDeleteAccount } from '../../../hooks/moderation/useAccountData';
 import { confirmAction } from '../../../store/dialogStore';
 import { BackHeader } from '../../common/BackHeader';

@@ -1,7 +1,7 @@
 import { localeSchema, settingsSchema } from '@onetwo/domain/account/settings';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUpdateSettings } from '../../../hooks/account/useUpdateSettings';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useRegionName } from '../../../hooks/region/useRegionName';
 import { showActionSheet } from '../../../store/dialogStore';
 import { useSettingsStore } from '../../../store/settingsStore';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useExportData } from '../../../hooks/moderation/useAccountData';
 import type { ExportFormat } from '../../../services/moderation/exportData';
 import { BackHeader } from '../../common/BackHeader';

@@ -1,7 +1,7 @@
 import { openBrowserAsync } from 'expo-web-browser';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import libraries from '../../../assets/licenses.json';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { showErrorToast } from '../../../store/toastStore';
 import { BackHeader } from '../../common/BackHeader';
 import { Button } from '../../common/Button';

@@ -1,8 +1,8 @@
 import { settingsSchema } from '@onetwo/domain/account/settings';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useHasRole } from '../../../hooks/account/useSession';
 import { useUpdateSettings } from '../../../hooks/account/useUpdateSettings';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { BackHeader } from '../../common/BackHeader';
 import { ListGroup } from '../../common/ListGroup';

@@ -1,7 +1,7 @@
 import type { NotificationToggle } from '@onetwo/domain/account/settings';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUpdateSettings } from '../../../hooks/account/useUpdateSettings';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { BackHeader } from '../../common/BackHeader';
 import type { IconName } from '../../common/Icon';

@@ -1,9 +1,9 @@
 import Constants from 'expo-constants';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../../../hooks/account/useSession';
 import { useSignOut } from '../../../hooks/account/useSignOut';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { openSignInPrompt } from '../../../store/signInPromptStore';
 import { BackHeader } from '../../common/BackHeader';

@@ -1,7 +1,7 @@
 import Constants from 'expo-constants';
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { showToast } from '../../../store/toastStore';
 import { Button } from '../../common/Button';
 

@@ -3,9 +3,9 @@ import { findBoutInProgress, listRingBouts } from '@onetwo/domain/tournaments/ri
 import type { Tournament } from '@onetwo/domain/tournaments/tournament';
 import type { Viewer } from '@onetwo/domain/tournaments/viewer';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { ScrollViewProps } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Button } from '../../common/Button';
 import { EmptyState } from '../../common/EmptyState';
 import { List } from '../../common/List';

@@ -1,8 +1,8 @@
 import { CORNERS, getEntrant, type Bout } from '@onetwo/domain/tournaments/bout';
 import { findOwnCorner, type Viewer } from '@onetwo/domain/tournaments/viewer';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Pill } from '../../common/Pill';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';

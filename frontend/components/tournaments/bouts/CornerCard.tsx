@@ -1,7 +1,7 @@
 import { getEntrant, type Bout, type Corner } from '@onetwo/domain/tournaments/bout';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Card } from '../../common/Card';
 import { Row } from '../../common/Stack';
 import { Text } from '../../common/Text';

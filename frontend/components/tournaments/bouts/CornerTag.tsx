@@ -1,7 +1,7 @@
 import type { Corner } from '@onetwo/domain/tournaments/bout';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Text } from '../../common/Text';
 import { useTheme } from '../../theme/useTheme';
 

@@ -1,8 +1,8 @@
 import type { Entrant } from '@onetwo/domain/tournaments/bout';
 import { isGymEntrant, type Viewer } from '@onetwo/domain/tournaments/viewer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Icon } from '../../common/Icon';
 import { Row } from '../../common/Stack';
 import { Text } from '../../common/Text';

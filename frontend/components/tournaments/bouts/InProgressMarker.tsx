@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Icon } from '../../common/Icon';
 import { Row } from '../../common/Stack';
 import { Text } from '../../common/Text';

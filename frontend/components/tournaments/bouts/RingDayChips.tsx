@@ -1,9 +1,9 @@
 import type { RingDay } from '@onetwo/domain/tournaments/bout';
 import { listTournamentDates, type Tournament } from '@onetwo/domain/tournaments/tournament';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Chip } from '../../common/Chip';
 import { ChipRow } from '../../common/ChipRow';
 import { Divider } from '../../common/Divider';

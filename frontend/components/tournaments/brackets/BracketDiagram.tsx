@@ -3,8 +3,8 @@ import { getBracketLayout, type BracketNode } from '@onetwo/domain/tournaments/b
 import type { Bracket } from '@onetwo/domain/tournaments/brackets';
 import type { Viewer } from '@onetwo/domain/tournaments/viewer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View, type ViewStyle } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { GUTTER, spacing } from '../../theme/tokens';

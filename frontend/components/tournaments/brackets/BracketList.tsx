@@ -1,8 +1,8 @@
 import { countEntrants, getPodium, type Bracket } from '@onetwo/domain/tournaments/brackets';
 import { findOwnCorner } from '@onetwo/domain/tournaments/viewer';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { EmptyState } from '../../common/EmptyState';
 import { List } from '../../common/List';
 import { Pill } from '../../common/Pill';

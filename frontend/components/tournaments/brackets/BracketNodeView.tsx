@@ -7,8 +7,8 @@ import {
 } from '@onetwo/domain/tournaments/bout';
 import { findOwnCorner, isOwnEntrant, type Viewer } from '@onetwo/domain/tournaments/viewer';
 import { memo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Icon } from '../../common/Icon';
 import { Row } from '../../common/Stack';
 import { Text } from '../../common/Text';

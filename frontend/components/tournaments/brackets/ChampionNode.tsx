@@ -1,7 +1,7 @@
 import type { Entrant } from '@onetwo/domain/tournaments/bout';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Icon } from '../../common/Icon';
 import { Text } from '../../common/Text';
 import { createStyles } from '../../theme/createStyles';

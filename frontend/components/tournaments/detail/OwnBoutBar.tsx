@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useBoutCountdown, type CountdownProps } from '../../../hooks/tournaments/useBoutCountdown';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';

@@ -1,7 +1,7 @@
 import type { FightResult } from '@onetwo/domain/profile/fightResult';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useFightResults, useSaveFightResult } from '../../../hooks/profile/useFightResults';
 import { playHaptic } from '../../../lib/haptics';
 import { confirmAction } from '../../../store/dialogStore';

@@ -2,7 +2,7 @@ import { getRegistrationStatus } from '@onetwo/domain/tournaments/registration';
 import type { Tournament } from '@onetwo/domain/tournaments/tournament';
 import { openBrowserAsync } from 'expo-web-browser';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { showErrorToast } from '../../../store/toastStore';
 import { Button } from '../../common/Button';
 import { Notice } from '../../common/Notice';

@@ -4,7 +4,6 @@ import { createBoutMatcher } from '@onetwo/domain/tournaments/boutSearch';
 import { getDefaultRingDay, isBoutPending } from '@onetwo/domain/tournaments/ringSchedule';
 import { isGymBout, listOwnBouts } from '@onetwo/domain/tournaments/viewer';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import {
   ScrollView,
   StyleSheet,
@@ -13,6 +12,7 @@ import {
   type NativeSyntheticEvent,
 } from 'react-native';
 import { useNow } from '../../../hooks/common/useNow';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useNotificationPermission } from '../../../hooks/notifications/useNotificationPermission';
 import type { TournamentData } from '../../../hooks/tournaments/useTournament';
 import { useSaveClaim, useViewer } from '../../../hooks/tournaments/useViewer';

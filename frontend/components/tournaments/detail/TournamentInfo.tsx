@@ -1,8 +1,8 @@
 import type { Tournament } from '@onetwo/domain/tournaments/tournament';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Card } from '../../common/Card';
 import { Icon } from '../../common/Icon';
 import { RingBanner } from '../../common/RingBanner';

@@ -1,7 +1,7 @@
 import type { Tournament } from '@onetwo/domain/tournaments/tournament';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useSaveTournamentMode, useTournamentMode } from '../../../hooks/profile/useTournamentMode';
 import { requireMember } from '../../../store/signInPromptStore';
 import { showToast } from '../../../store/toastStore';

@@ -1,9 +1,9 @@
 import { getSeoulDate } from '@onetwo/domain/common/calendar';
 import type { Tournament } from '@onetwo/domain/tournaments/tournament';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Card } from '../../common/Card';
 import { Text } from '../../common/Text';
 import { createStyles } from '../../theme/createStyles';

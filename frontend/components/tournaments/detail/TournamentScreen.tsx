@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useHasRole } from '../../../hooks/account/useSession';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useTournament } from '../../../hooks/tournaments/useTournament';
 import { BackHeader } from '../../common/BackHeader';
 import { IconButton } from '../../common/IconButton';

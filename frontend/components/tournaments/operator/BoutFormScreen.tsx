@@ -3,9 +3,9 @@ import { CORNERS, type Bout, type Corner } from '@onetwo/domain/tournaments/bout
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
 import { useNewDocumentId } from '../../../hooks/common/useNewDocumentId';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useInitialRingDay } from '../../../hooks/tournaments/useInitialRingDay';
 import type { TournamentData } from '../../../hooks/tournaments/useTournament';
 import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';

@@ -1,8 +1,8 @@
 import type { BoutSlot, Entrant } from '@onetwo/domain/tournaments/bout';
 import { generateBracket } from '@onetwo/domain/tournaments/generateBracket';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { ANONYMOUS_VIEWER } from '../../../hooks/tournaments/useViewer';
 import { SectionHeader } from '../../common/SectionHeader';
 import { Text } from '../../common/Text';

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Notice } from '../../common/Notice';
 
 /** Shown while a form is based on a revision that someone else has replaced. */

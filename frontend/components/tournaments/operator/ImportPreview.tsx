@@ -2,7 +2,7 @@ import { CORNERS, type Bout } from '@onetwo/domain/tournaments/bout';
 import type { ImportRow } from '@onetwo/domain/tournaments/operatorInputs';
 import type { ImportPlan } from '@onetwo/domain/tournaments/planImport';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { ListRow } from '../../common/ListRow';
 import { Notice } from '../../common/Notice';
 import { Column, Row } from '../../common/Stack';

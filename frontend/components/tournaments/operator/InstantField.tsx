@@ -1,8 +1,8 @@
 import { getSeoulDate, getSeoulInstant } from '@onetwo/domain/common/calendar';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { DateField } from '../../common/DateField';
 import { TimeField } from '../../common/TimeField';
 import { spacing } from '../../theme/tokens';

@@ -1,7 +1,7 @@
 import type { Profile } from '@onetwo/domain/account/profile';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useDebouncedText } from '../../../hooks/common/useDebouncedText';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useMemberSearch } from '../../../hooks/profile/useMemberSearch';
 import { MemberRow } from '../../account/MemberRow';
 import { EmptyState } from '../../common/EmptyState';

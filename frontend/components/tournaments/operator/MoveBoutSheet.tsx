@@ -2,7 +2,7 @@ import { isSameRingDay, type Bout, type RingDay } from '@onetwo/domain/tournamen
 import { getNextOrder } from '@onetwo/domain/tournaments/boutEdits';
 import { boutOrderSchema } from '@onetwo/domain/tournaments/operatorInputs';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import type { TournamentData } from '../../../hooks/tournaments/useTournament';
 import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { Button } from '../../common/Button';

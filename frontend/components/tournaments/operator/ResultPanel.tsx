@@ -8,8 +8,8 @@ import {
   type Outcome,
 } from '@onetwo/domain/tournaments/bout';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { playHaptic } from '../../../lib/haptics';
 import { Button } from '../../common/Button';
 import { ChoiceField } from '../../common/ChoiceField';

@@ -1,8 +1,8 @@
 import type { RingDay } from '@onetwo/domain/tournaments/bout';
 import { listTournamentDates, type Tournament } from '@onetwo/domain/tournaments/tournament';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { ChoiceField } from '../../common/ChoiceField';
 
 interface RingDayFieldsProps {

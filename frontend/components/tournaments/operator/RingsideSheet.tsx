@@ -8,8 +8,8 @@ import {
 } from '@onetwo/domain/tournaments/bout';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { playHaptic } from '../../../lib/haptics';
 import { confirmAction, confirmDeletion } from '../../../store/dialogStore';

@@ -8,9 +8,9 @@ import { countDaysBetween, type Tournament } from '@onetwo/domain/tournaments/to
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { Controller, useForm } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
 import { useNewDocumentId } from '../../../hooks/common/useNewDocumentId';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useTournamentMutation } from '../../../hooks/tournaments/useTournamentMutation';
 import { DateField } from '../../common/DateField';
 import { FormScreen } from '../../common/FormScreen';

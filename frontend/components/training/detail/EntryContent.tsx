@@ -1,8 +1,8 @@
 import { countTotalRounds, type LocalEntry } from '@onetwo/domain/training/entry';
 import type { ReactElement, ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useExerciseName } from '../../../hooks/training/useExerciseName';
 import { BannerFigure } from '../../common/BannerFigure';
 import { Card } from '../../common/Card';

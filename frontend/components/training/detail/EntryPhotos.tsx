@@ -1,7 +1,7 @@
 import type { DraftPhoto } from '@onetwo/domain/media/photo';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Row } from '../../common/Stack';
 import { Touchable } from '../../common/Touchable';
 import { Photo } from '../../media/Photo';

@@ -1,6 +1,6 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useOwnEntry } from '../../../hooks/training/useEntries';
 import { QueryGate } from '../../common/QueryGate';
 import { OwnEntryScreen } from './OwnEntryScreen';

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUid } from '../../../hooks/account/useSession';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useDeleteEntry } from '../../../hooks/training/useEntryMutations';
 import { goBack } from '../../../lib/navigation';
 import type { OwnEntry } from '../../../services/training/entries';

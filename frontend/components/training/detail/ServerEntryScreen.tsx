@@ -1,7 +1,7 @@
 import { toLocalEntry } from '@onetwo/domain/training/entry';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUid } from '../../../hooks/account/useSession';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useBlockedUserIds } from '../../../hooks/moderation/useBlockedUserIds';
 import { useModerationActions } from '../../../hooks/moderation/useModerationActions';
 import { useServerEntry } from '../../../hooks/training/useEntries';

@@ -1,7 +1,7 @@
 import { ENTRY_LIMITS, type LocalEntry } from '@onetwo/domain/training/entry';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { IconButton } from '../../common/IconButton';
 import { Row } from '../../common/Stack';
 import { TextField } from '../../common/TextField';

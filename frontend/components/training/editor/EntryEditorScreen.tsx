@@ -1,8 +1,8 @@
 import { calendarDateSchema } from '@onetwo/domain/common/calendar';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUid } from '../../../hooks/account/useSession';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useEditorState } from '../../../hooks/training/useDrafts';
 import { requireSignIn } from '../../../store/signInPromptStore';
 import { QueryGate } from '../../common/QueryGate';

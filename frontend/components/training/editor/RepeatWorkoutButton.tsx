@@ -1,7 +1,7 @@
 import type { LocalEntry } from '@onetwo/domain/training/entry';
 import type { ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useEntryList } from '../../../hooks/training/useEntries';
 import { Button } from '../../common/Button';
 

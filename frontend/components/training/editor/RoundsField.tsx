@@ -6,7 +6,7 @@ import {
 } from '@onetwo/domain/training/entry';
 import { useState, type ReactElement } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Button } from '../../common/Button';
 import { Field } from '../../common/Field';
 import { ListGroup } from '../../common/ListGroup';

@@ -1,7 +1,7 @@
 import { ENTRY_LIMITS, type EntryRow } from '@onetwo/domain/training/entry';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useExerciseName } from '../../../hooks/training/useExerciseName';
 import { playHaptic } from '../../../lib/haptics';
 import type { EntryCursor } from '../../../services/training/entries';

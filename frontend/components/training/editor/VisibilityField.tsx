@@ -1,8 +1,8 @@
 import { visibilitySchema, type LocalEntry, type Visibility } from '@onetwo/domain/training/entry';
 import type { ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
-import { useTranslation } from 'react-i18next';
 import { useOwnProfile } from '../../../hooks/account/useSession';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useStoreVisibilityChoice } from '../../../hooks/training/useEntryMutations';
 import { ChoiceField } from '../../common/ChoiceField';
 import { Column } from '../../common/Stack';

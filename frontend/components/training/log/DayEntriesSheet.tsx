@@ -1,9 +1,9 @@
 import { addCalendarDays } from '@onetwo/domain/common/days';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useDayEntries } from '../../../hooks/training/useEntries';
 import { Button } from '../../common/Button';
 import { IconButton } from '../../common/IconButton';

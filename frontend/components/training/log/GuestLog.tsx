@@ -1,6 +1,6 @@
 import { BUILT_IN_ROUTINES } from '@onetwo/domain/training/routine';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { GuestBanner } from '../../account/GuestBanner';
 import { SectionHeader } from '../../common/SectionHeader';
 import { RoutineCard } from '../routines/RoutineCard';

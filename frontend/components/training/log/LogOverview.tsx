@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useConsistency } from '../../../hooks/training/useStatistics';
 import { useToday } from '../../../hooks/training/useToday';
 import { useEntrySyncCounts } from '../../../hooks/training/useUnsyncedEntryCount';

@@ -1,9 +1,9 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUid } from '../../../hooks/account/useSession';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useEntryList } from '../../../hooks/training/useEntries';
 import { requestSync, useIsFirstSyncRunning } from '../../../hooks/training/useTrainingSync';
 import type { OwnEntry } from '../../../services/training/entries';

@@ -6,9 +6,9 @@ import {
   type DayTotals,
 } from '@onetwo/domain/training/report';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Text } from '../../common/Text';
 import { createStyles } from '../../theme/createStyles';
 import { useTheme } from '../../theme/useTheme';

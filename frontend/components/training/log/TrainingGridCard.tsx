@@ -1,7 +1,7 @@
 import { getGridStart } from '@onetwo/domain/training/report';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useDayTotals } from '../../../hooks/training/useStatistics';
 import { Card } from '../../common/Card';
 import { Pill } from '../../common/Pill';

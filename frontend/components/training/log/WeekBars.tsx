@@ -1,8 +1,8 @@
 import type { DayTotals } from '@onetwo/domain/training/report';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { createStyles } from '../../theme/createStyles';

@@ -1,8 +1,8 @@
 import { WEEKLY_GOAL_MAX } from '@onetwo/domain/account/settings';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useUpdateSettings } from '../../../hooks/account/useUpdateSettings';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { showActionSheet } from '../../../store/dialogStore';
 import { useSettingsStore } from '../../../store/settingsStore';
 import { Icon } from '../../common/Icon';

@@ -1,9 +1,9 @@
 import { addCalendarDays, getWeekStart } from '@onetwo/domain/common/days';
 import { createWeeklyReport, type DayTotals } from '@onetwo/domain/training/report';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useDayTotals } from '../../../hooks/training/useStatistics';
 import { Card } from '../../common/Card';
 import { Divider } from '../../common/Divider';

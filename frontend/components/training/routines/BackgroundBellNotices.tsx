@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useNotificationPermission } from '../../../hooks/notifications/useNotificationPermission';
 import {
   needsExactAlarmPermission,

@@ -1,9 +1,9 @@
 import { BUILT_IN_ROUTINES, type Routine } from '@onetwo/domain/training/routine';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useUid } from '../../../hooks/account/useSession';
 import { useServices } from '../../../hooks/common/useServices';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useRoutines } from '../../../hooks/training/useRoutines';
 import { createDocumentId } from '../../../services/common/documents';
 import { BackHeader } from '../../common/BackHeader';

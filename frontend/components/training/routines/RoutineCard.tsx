@@ -1,8 +1,8 @@
 import type { RoutineItem } from '@onetwo/domain/training/routine';
 import { formatClock } from '@onetwo/domain/training/timerPhases';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useStartRoutine } from '../../../hooks/training/useStartRoutine';
 import type { SyncStatus } from '../../../services/training/records';
 import { showActionSheet, type SheetAction } from '../../../store/dialogStore';

@@ -2,7 +2,7 @@ import { MINUTE_MS } from '@onetwo/domain/common/durations';
 import type { RoutineItem } from '@onetwo/domain/training/routine';
 import { calculateDurationMs, countRounds, listPhases } from '@onetwo/domain/training/timerPhases';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Text } from '../../common/Text';
 
 export function RoutineSummary({ items }: { items: RoutineItem[] }): ReactElement {

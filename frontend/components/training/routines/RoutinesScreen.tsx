@@ -1,7 +1,7 @@
 import { BUILT_IN_ROUTINES } from '@onetwo/domain/training/routine';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useDeleteRoutine, useRoutines } from '../../../hooks/training/useRoutines';
 import type { OwnRoutine } from '../../../services/training/routines';
 import { confirmDeletion, type SheetAction } from '../../../store/dialogStore';

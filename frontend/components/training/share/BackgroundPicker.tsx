@@ -1,8 +1,8 @@
 import type { DraftPhoto } from '@onetwo/domain/media/photo';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useCardPhoto } from '../../../hooks/training/useCardPhoto';
 import { Icon } from '../../common/Icon';
 import { Row } from '../../common/Stack';

@@ -1,7 +1,7 @@
 import type { EntryRow } from '@onetwo/domain/training/entry';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useExerciseName } from '../../../hooks/training/useExerciseName';
 import { Column, Row } from '../../common/Stack';
 import { Text } from '../../common/Text';

@@ -5,8 +5,8 @@ import {
   type LocalEntry,
 } from '@onetwo/domain/training/entry';
 import type { ReactElement, Ref } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Row } from '../../common/Stack';
 import { Text } from '../../common/Text';
 import { Wordmark } from '../../common/Wordmark';

@@ -1,8 +1,8 @@
 import type { LocalEntry } from '@onetwo/domain/training/entry';
 import { useRef, useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useOwnProfile } from '../../../hooks/account/useSession';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useShareImage } from '../../../hooks/training/useShareImage';
 import { useConsistency } from '../../../hooks/training/useStatistics';
 import { Button } from '../../common/Button';

@@ -1,7 +1,7 @@
 import { badgeCodeSchema } from '@onetwo/domain/training/badges';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useOwnEntry } from '../../../hooks/training/useEntries';
 import { BackHeader } from '../../common/BackHeader';
 import { ListSkeleton } from '../../common/ListSkeleton';

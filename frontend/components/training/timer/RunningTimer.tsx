@@ -3,7 +3,7 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useKeepAwake } from 'expo-keep-awake';
 import { router } from 'expo-router';
 import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useDiscardWorkout, useLogWorkout } from '../../../hooks/training/useEndWorkout';
 import { useTimerClock } from '../../../hooks/training/useTimerClock';
 import { goBack } from '../../../lib/navigation';

@@ -7,8 +7,8 @@ import {
 } from '@onetwo/domain/training/timer';
 import { getBell } from '@onetwo/domain/training/timerCues';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { playHaptic } from '../../../lib/haptics';
 import { playTimerCue } from '../../../services/training/timerSounds';
 import { updateTimer, useTimerStore } from '../../../store/timerStore';

@@ -1,7 +1,7 @@
 import { formatClock, type TimerPhase } from '@onetwo/domain/training/timerPhases';
 import { useState, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Text } from '../../common/Text';
 import { GUTTER } from '../../theme/tokens';
 import { ProgressRing } from './ProgressRing';

@@ -8,9 +8,9 @@ import {
 import { isInWarning } from '@onetwo/domain/training/timerCues';
 import { calculateDurationMs, countRounds, formatClock } from '@onetwo/domain/training/timerPhases';
 import type { ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useExerciseName } from '../../../hooks/training/useExerciseName';
 import { useTimerStore } from '../../../store/timerStore';
 import { FocusedStatusBar } from '../../common/FocusedStatusBar';
