@@ -1,7 +1,7 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
-import { RefreshControl, View, type ScrollViewProps } from 'react-native';
+import { RefreshControl, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, spacing } from '../theme/tokens';
 import { PagingFooter, type Paging } from './PagingFooter';
@@ -50,7 +50,10 @@ export function List<Item>({
   const refreshProps = useRefreshControl(onRefresh);
   const [hasScrolled, setHasScrolled] = useState(false);
   const gapHeight = typeof gap === 'string' ? spacing[gap] : gap;
-  const renderSeparator = (): ReactElement => <View style={{ height: gapHeight }} />;
+  // Padding, because a separator would add a view to each row.
+  const renderCell = ({ style, ...cellProps }: ViewProps): ReactElement => (
+    <View {...cellProps} style={[style, { paddingBottom: gapHeight }]} />
+  );
 
   function loadNextPage(): void {
     if (paging?.hasNextPage && !paging.isFetchingNextPage && !paging.isFetchNextPageError) {
@@ -74,7 +77,7 @@ export function List<Item>({
       }}
       onEndReached={loadNextPage}
       onEndReachedThreshold={1}
-      ItemSeparatorComponent={gapHeight ? renderSeparator : undefined}
+      CellRendererComponent={gapHeight ? renderCell : undefined}
       ListFooterComponent={paging && <PagingFooter paging={paging} />}
       {...props}
       contentContainerStyle={[

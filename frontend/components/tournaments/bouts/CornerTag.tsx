@@ -1,29 +1,22 @@
 import type { Corner } from '@onetwo/domain/tournaments/bout';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../hooks/common/useTranslation';
-import { Text } from '../../common/Text';
+import { LetterTile } from '../../common/LetterTile';
 import { useTheme } from '../../theme/useTheme';
 
 /** A corner's colour with its initial, so that colour is never the only sign. */
 export function CornerTag({ corner, size = 20 }: { corner: Corner; size?: number }): ReactElement {
   const { t } = useTranslation();
   const { colors, tones } = useTheme();
-  const backgroundColor = colors[tones[corner].foreground];
   return (
-    <View
-      style={[styles.tag, { width: size, height: size, borderRadius: size * 0.3, backgroundColor }]}
+    <LetterTile
+      aria-label={t(`tournaments.corners.${corner}`)}
+      size={size}
+      fontSize={size * 0.58}
+      color="onSolid"
+      backgroundColor={colors[tones[corner].foreground]}
     >
-      <Text
-        aria-label={t(`tournaments.corners.${corner}`)}
-        fontSize={size * 0.58}
-        isBold
-        color="onSolid"
-      >
-        {t(`tournaments.cornerInitials.${corner}`)}
-      </Text>
-    </View>
+      {t(`tournaments.cornerInitials.${corner}`)}
+    </LetterTile>
   );
 }
-
-const styles = StyleSheet.create({ tag: { alignItems: 'center', justifyContent: 'center' } });
