@@ -136,7 +136,11 @@ it('shows an entry saved offline as pending, and syncs it on reconnecting', asyn
 });
 
 it('keeps a draft through editing another entry and a restart', async () => {
-  const { device, services, killApp } = await launchApp({ login: UID, url: '/log' });
+  const { device, services, killApp } = await launchApp({
+    login: UID,
+    url: '/log',
+    isOnline: false,
+  });
   await saveEntry(services, UID, createEntry('older'));
   await pressButton('New entry');
   await typeText('Notes', 'Half a thought');
@@ -148,7 +152,7 @@ it('keeps a draft through editing another entry and a restart', async () => {
   await screen.findByText('Entry updated.');
   await killApp();
 
-  await launchApp({ device, url: '/entries/edit' });
+  await launchApp({ device, url: '/entries/edit', isOnline: false });
   expect(await screen.findByLabelText('Notes')).toHaveDisplayValue('Half a thought');
 });
 
