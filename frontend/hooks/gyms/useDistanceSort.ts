@@ -26,7 +26,11 @@ export function useDistanceSort(): DistanceSort {
     staleTime: 0,
     networkMode: 'always',
   });
-  const locating = useMutation({
+  const {
+    mutate: locate,
+    isPending,
+    isSuccess,
+  } = useMutation({
     mutationFn: requestPosition,
     onSuccess: async (result) => {
       usePositionStore.setState({ position: result.status === 'granted' ? result.position : null });
@@ -37,12 +41,12 @@ export function useDistanceSort(): DistanceSort {
 
   return {
     origin: isSelected && !isDenied ? position : null,
-    isLocating: locating.isPending,
+    isLocating: isPending,
     isDenied,
-    isUnavailable: isSelected && !isDenied && locating.isSuccess && position === null,
+    isUnavailable: isSelected && !isDenied && isSuccess && position === null,
     sortByDistance: () => {
       setIsSelected(true);
-      locating.mutate();
+      locate();
     },
     sortByName: () => setIsSelected(false),
   };

@@ -29,6 +29,10 @@ import { GymCard } from '../GymCard';
 import { OwnGyms } from './OwnGyms';
 import { SortControls } from './SortControls';
 
+function openGymRequest(name: string): void {
+  requireMember(() => router.push({ pathname: '/gyms/request', params: { name } }));
+}
+
 export function GymsScreen(): ReactElement {
   const { t } = useTranslation();
   const isMember = useUid() !== null;
@@ -43,11 +47,8 @@ export function GymsScreen(): ReactElement {
   const matchingGyms = searchGyms(sortedGyms, searchText);
   const isSearching = searchText.trim() !== '';
 
-  const requestAction = {
-    label: t('gyms.request.title'),
-    onPress: () =>
-      requireMember(() => router.push({ pathname: '/gyms/request', params: { name: searchText } })),
-  };
+  const requestLabel = t('gyms.request.title');
+  const requestAction = { label: requestLabel, onPress: () => openGymRequest('') };
 
   return (
     <Screen
@@ -98,7 +99,7 @@ export function GymsScreen(): ReactElement {
                 icon="search-off"
                 title={t('gyms.directory.emptyTitle')}
                 message={t('gyms.directory.emptyMessage')}
-                action={requestAction}
+                action={{ label: requestLabel, onPress: () => openGymRequest(searchText) }}
               />
             }
             ListFooterComponent={
