@@ -8,6 +8,7 @@ test('the pinned bout stays in view while the list scrolls', async ({ page }) =>
   const { startDate } = (await readDocument('tournaments/tournament-live'))!;
   await page.clock.install({ time: getSeoulInstant(startDate, '12:00') });
   await openApp(page, 'boxerkim', '/tournaments/tournament-live');
+  await page.getByTestId('bout-row').first().waitFor();
   await page.getByTestId('my-bout-card').hover();
   await page.mouse.wheel(0, 700);
   await expect(page.getByRole('button', { name: /^B링 14경기 3경기 남음 · 약/ })).toBeInViewport();

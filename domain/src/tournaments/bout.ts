@@ -106,7 +106,7 @@ export function assignEntrant(bout: Bout, corner: Corner, entrant: Entrant | nul
 }
 
 export function listSourceBoutIds(bout: Bout): string[] {
-  return CORNERS.flatMap((corner) => bout[`${corner}SourceBoutId`] ?? []);
+  return [bout.redSourceBoutId, bout.blueSourceBoutId].filter((boutId) => boutId !== null);
 }
 
 export function hasBothEntrants(bout: Bout): boolean {

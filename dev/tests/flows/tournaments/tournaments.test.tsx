@@ -28,11 +28,12 @@ describe('a boxer', () => {
 
   it('acceptance 6: sees bout 14 of Ring B highlighted, and not bout 14 of Ring A', async () => {
     await launchApp({ login: 'kim', url });
+    const searchField = await screen.findByLabelText('Name, gym or number');
     expect(
-      within(await screen.findByTestId('my-bout-card')).getByText('Bout 14, Ring B'),
+      within(screen.getByTestId('my-bout-card')).getByText('Bout 14, Ring B'),
     ).toBeOnTheScreen();
 
-    fireEvent.changeText(screen.getByLabelText('Name, gym or number'), '14');
+    fireEvent.changeText(searchField, '14');
     expect(await screen.findByLabelText(/^Bout 14, Ring A/)).toBeOnTheScreen();
     expect(screen.getByLabelText(/^My bout, Bout 14, Ring B/)).toBeOnTheScreen();
   });
@@ -43,7 +44,8 @@ describe('a boxer', () => {
     await killApp();
 
     await launchApp({ device, url, isOnline: false });
-    expect(await screen.findByTestId('my-bout-card')).toHaveTextContent(/Bout 14, Ring B/);
+    await screen.findByLabelText(/^My bout, Bout 14, Ring B/);
+    expect(screen.getByTestId('my-bout-card')).toHaveTextContent(/Bout 14, Ring B/);
   });
 
   it('whom no operator linked gets the pinned card with "This is me"', async () => {

@@ -3,7 +3,7 @@ import type { Bout, RingDay } from '@onetwo/domain/tournaments/bout';
 import { createBoutMatcher } from '@onetwo/domain/tournaments/boutSearch';
 import { getDefaultRingDay, isBoutPending } from '@onetwo/domain/tournaments/ringSchedule';
 import { isGymBout, listOwnBouts } from '@onetwo/domain/tournaments/viewer';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -53,6 +53,7 @@ export function TournamentContent({ tournament, bouts }: TournamentData): ReactE
   const [chosenRingDay, setChosenRingDay] = useState<RingDay | null>(null);
   const [selectedBoutId, setSelectedBoutId] = useState<string | null>(null);
   const [isScrolled, setIsScrolled] = useState(false);
+  const isFirstFrame = useDeferredValue(false, true);
 
   const today = getSeoulDate(now);
   const index = createBoutIndex(bouts);
@@ -90,23 +91,32 @@ export function TournamentContent({ tournament, bouts }: TournamentData): ReactE
     setIsScrolled(nativeEvent.contentOffset.y > PINNED_BAR_OFFSET);
   }
 
+  const ownBoutSection = (
+    <OwnBoutSection
+      tournament={tournament}
+      index={index}
+      viewer={viewer}
+      ownBouts={ownBouts}
+      nextBout={nextBout}
+      now={now}
+      onSelectBout={setSelectedBoutId}
+    />
+  );
+  // A boxer opens this screen for their own bout, so the list follows it in a background render.
+  if (isFirstFrame && nextBout)
+    return (
+      <View aria-busy style={[styles.header, styles.gutter]}>
+        {ownBoutSection}
+      </View>
+    );
+
   const header = (
     <Column gap="xs" style={styles.header}>
       <Column gap="sm" style={styles.gutter}>
         {tournament.status === 'cancelled' && (
           <Notice tone="danger" message={t('tournaments.info.cancelled')} />
         )}
-        {!isSearching && (
-          <OwnBoutSection
-            tournament={tournament}
-            index={index}
-            viewer={viewer}
-            ownBouts={ownBouts}
-            nextBout={nextBout}
-            now={now}
-            onSelectBout={setSelectedBoutId}
-          />
-        )}
+        {!isSearching && ownBoutSection}
         {showsClaimHint && !isSearching && (
           <Notice tone="primary" icon="sports-mma" message={t('tournaments.claim.hint')} />
         )}
