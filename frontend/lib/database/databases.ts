@@ -71,7 +71,7 @@ function createRecoveringDatabase(
     return result.finally(() => runningStatements.delete(result));
   }
 
-  async function execute<T>(statement: Statement<T>): Promise<T> {
+  async function executeWithRecovery<T>(statement: Statement<T>): Promise<T> {
     const initialRebuildCount = rebuildCount;
     try {
       return await executeOnce(statement);
@@ -88,9 +88,11 @@ function createRecoveringDatabase(
   }
 
   return {
-    execAsync: (sql) => execute((database) => database.execAsync(sql)),
-    runAsync: (sql, parameters) => execute((database) => database.runAsync(sql, parameters)),
-    getAllAsync: (sql, parameters) => execute((database) => database.getAllAsync(sql, parameters)),
+    execAsync: (sql) => executeWithRecovery((database) => database.execAsync(sql)),
+    runAsync: (sql, parameters) =>
+      executeWithRecovery((database) => database.runAsync(sql, parameters)),
+    getAllAsync: (sql, parameters) =>
+      executeWithRecovery((database) => database.getAllAsync(sql, parameters)),
     closeAsync() {
       isClosed = true;
       return closeConnection();
