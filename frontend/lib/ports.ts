@@ -34,6 +34,7 @@ export interface SqlDatabase {
 
 export interface SqlDriver {
   openDatabase(name: string): Promise<SqlDatabase>;
+  /** Rejects on a phone if the file is missing or open. */
   deleteDatabase(name: string): Promise<void>;
 }
 

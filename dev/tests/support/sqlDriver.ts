@@ -3,9 +3,14 @@ import initSqlJs, { type Database } from 'sql.js';
 
 const sqlJs = initSqlJs();
 
-interface MemorySqlDriver extends SqlDriver {
+export interface MemorySqlDriver extends SqlDriver {
   /** Replaces the bytes of a database, for the connections that are opened afterwards. */
   editFile(name: string, editBytes: (bytes: Buffer) => Buffer): Promise<void>;
+  listFileNames(): string[];
+  /** Rolls back every open transaction, as the end of the process does. */
+  rollBackTransactions(): void;
+  /** Frees their memory: the heap of sql.js holds only a few hundred databases. */
+  deleteAllFiles(): void;
 }
 
 /** SQLite in memory. The databases outlive a restart of the app, like files. */
@@ -33,10 +38,28 @@ export function createMemorySqlDriver(): MemorySqlDriver {
         closeAsync: async () => {},
       };
     },
-    deleteDatabase: async (name) => void databases.delete(name),
+    async deleteDatabase(name) {
+      const database = databases.get(name);
+      if (!database) throw new Error(`Database ${name} not found`);
+      database.close();
+      databases.delete(name);
+    },
+    listFileNames: () => [...databases.keys()],
+    rollBackTransactions() {
+      for (const database of databases.values()) {
+        // SQLite refuses a ROLLBACK outside a transaction, and accepts a SAVEPOINT anywhere.
+        database.exec('SAVEPOINT any_state; ROLLBACK');
+      }
+    },
+    deleteAllFiles() {
+      for (const database of databases.values()) database.close();
+      databases.clear();
+    },
     async editFile(name, editBytes) {
       const { Database } = await sqlJs;
-      databases.set(name, new Database(editBytes(Buffer.from(databases.get(name)!.export()))));
+      const database = databases.get(name)!;
+      databases.set(name, new Database(editBytes(Buffer.from(database.export()))));
+      database.close();
     },
   };
 }
@@ -50,4 +73,30 @@ export function corruptPages(bytes: Buffer, text: string): Buffer {
     if (page.includes(text)) page.fill(0xff);
   }
   return bytes;
+}
+
+/**
+ * Returns a driver that passes each call to `interceptCall` first. `description` is the call's SQL,
+ * or its action and file name.
+ */
+export function interceptDriver(
+  driver: SqlDriver,
+  interceptCall: (description: string) => Promise<void> | void,
+): SqlDriver {
+  async function runCall<T>(description: string, call: () => Promise<T>): Promise<T> {
+    await interceptCall(description);
+    return call();
+  }
+  return {
+    async openDatabase(name) {
+      const database = await runCall(`open ${name}`, () => driver.openDatabase(name));
+      return {
+        execAsync: (sql) => runCall(sql, () => database.execAsync(sql)),
+        runAsync: (sql, parameters) => runCall(sql, () => database.runAsync(sql, parameters)),
+        getAllAsync: (sql, parameters) => runCall(sql, () => database.getAllAsync(sql, parameters)),
+        closeAsync: () => runCall(`close ${name}`, () => database.closeAsync()),
+      };
+    },
+    deleteDatabase: (name) => runCall(`delete ${name}`, () => driver.deleteDatabase(name)),
+  };
 }

@@ -1,8 +1,11 @@
 import { logError } from '../logError';
 import type { Databases, SqlDatabase, SqlDriver } from '../ports';
-import { migrateDatabase } from './migrateDatabase';
+import { deleteDatabaseFile } from './databaseFiles';
+import { migrateDatabase, readDatabaseVersion } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';
-import { isCorruptionError, rebuildDatabase } from './rebuildDatabase';
+import { finishRebuild, startRebuild } from './rebuildDatabase';
+import { deleteSalvageFile } from './salvageFile';
+import { isCorruptionError } from './sqlErrors';
 
 type Statement<T> = (database: SqlDatabase) => Promise<T>;
 
@@ -10,11 +13,17 @@ function getDatabaseName(uid: string | null): string {
   return uid === null ? 'device.db' : `account-${uid}.db`;
 }
 
-async function connectDatabase(driver: SqlDriver, name: string): Promise<SqlDatabase> {
+async function connectDatabase(
+  driver: SqlDriver,
+  name: string,
+  onRebuild: () => void,
+): Promise<SqlDatabase> {
   const database = await driver.openDatabase(name);
   try {
     await database.execAsync('PRAGMA journal_mode = WAL');
-    await migrateDatabase(database, MIGRATIONS);
+    const version = await readDatabaseVersion(database, MIGRATIONS);
+    if (version === 0 && (await finishRebuild(driver, name, database))) onRebuild();
+    if (version < MIGRATIONS.length) await migrateDatabase(database, MIGRATIONS);
     return database;
   } catch (error) {
     await database.closeAsync();
@@ -47,7 +56,7 @@ function createRecoveringDatabase(
 
   async function getConnection(): Promise<SqlDatabase> {
     if (isClosed) throw new Error(`Database ${name} is closed`);
-    return connection ?? setConnection(connectDatabase(driver, name));
+    return connection ?? setConnection(connectDatabase(driver, name, onRebuild));
   }
 
   /** Waits for the running statements, so that a rebuild salvages what they write. */
@@ -60,9 +69,8 @@ function createRecoveringDatabase(
 
   async function rebuildAndConnect(): Promise<SqlDatabase> {
     await closeConnection();
-    await rebuildDatabase(driver, name);
-    onRebuild();
-    return connectDatabase(driver, name);
+    await startRebuild(driver, name);
+    return connectDatabase(driver, name, onRebuild);
   }
 
   function executeOnce<T>(statement: Statement<T>): Promise<T> {
@@ -121,7 +129,9 @@ export function createDatabases(driver: SqlDriver): Databases {
       const database = await this.open(uid);
       try {
         await database.closeAsync();
-        await driver.deleteDatabase(getDatabaseName(uid));
+        // In the other order, a kill in between would let the next launch restore the salvage.
+        await deleteSalvageFile(driver, getDatabaseName(uid));
+        await deleteDatabaseFile(driver, getDatabaseName(uid));
       } finally {
         databasesByUid.delete(uid);
       }

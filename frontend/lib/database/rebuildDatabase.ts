@@ -1,88 +1,38 @@
-import type { SqlDatabase, SqlDriver, SqlValue } from '../ports';
-import { migrateDatabase, readDatabaseVersion } from './migrateDatabase';
+import type { SqlDatabase, SqlDriver } from '../ports';
+import { withDatabaseFile } from './databaseFiles';
+import { requireSupportedVersion, runInTransaction } from './migrateDatabase';
 import { MIGRATIONS } from './migrations';
 import { REBUILD_RECORD_KEY, type RebuildRecord } from './rebuildRecord';
+import { salvageDatabase, type Row, type Salvage } from './salvage';
+import { deleteSalvageFile, readSalvageFile, writeSalvageFile } from './salvageFile';
+import { isResourceError } from './sqlErrors';
 
-/** SQLite's messages for SQLITE_CORRUPT and SQLITE_NOTADB. expo-sqlite exposes no result code. */
-const CORRUPTION_MESSAGE = /disk image is malformed|malformed database schema|is not a database/;
-
-type Row = Record<string, SqlValue>;
-
-interface SalvagedTable {
-  name: string;
-  /** Null stands for a row, or a whole table, that cannot be read. */
-  rows: (Row | null)[];
-}
-
-interface Salvage {
-  version: number;
-  tables: SalvagedTable[];
-}
-
-export function isCorruptionError(error: unknown): boolean {
-  return CORRUPTION_MESSAGE.test(String(error));
-}
-
-/** Any other error rejects, so that a temporary I/O failure never costs a row. */
-function ignoreCorruption(error: unknown): null {
-  if (isCorruptionError(error)) return null;
-  throw error;
-}
-
-/** A corrupt page fails a whole scan, so the rows are then read singly, as an index lists them. */
-async function salvageRows(database: SqlDatabase, table: string): Promise<(Row | null)[]> {
-  const selectRows = (sql: string, parameters: SqlValue[] = []): Promise<Row[] | null> =>
-    database.getAllAsync<Row>(sql, parameters).catch(ignoreCorruption);
-
-  // table_info omits generated columns, which cannot be inserted.
-  const columns = await database.getAllAsync<{ name: string }>(`PRAGMA table_info(${table})`, []);
-  const selection = `SELECT ${columns.map(({ name }) => name).join()} FROM ${table}`;
-  const allRows = await selectRows(selection);
-  if (allRows) return allRows;
-
-  const rowIds = await selectRows(`SELECT rowid FROM ${table}`);
-  if (rowIds === null) return [null];
-  const rows: (Row | null)[] = [];
-  for (const { rowid = null } of rowIds) {
-    rows.push((await selectRows(`${selection} WHERE rowid = ?`, [rowid]))?.[0] ?? null);
-  }
-  return rows;
-}
-
-async function salvageTables(database: SqlDatabase): Promise<Salvage> {
-  // Without this pragma, SQLite reads nothing from a truncated file.
-  await database.execAsync('PRAGMA writable_schema = ON');
-  const version = await readDatabaseVersion(database, MIGRATIONS);
-  const tableNames = await database.getAllAsync<{ name: string }>(
-    "SELECT name FROM sqlite_schema WHERE type = 'table' AND name != 'query_cache'",
-    [],
-  );
-  const tables: SalvagedTable[] = [];
-  for (const { name } of tableNames) tables.push({ name, rows: await salvageRows(database, name) });
-  return { version, tables };
-}
+// The app can be killed at any step of a rebuild, so one file always holds the readable rows: the
+// salvage file while the database's version is 0, and the database at any other version.
 
 /** Returns false if the row is refused, as one with overwritten bytes can be. */
-function tryInsertRow(database: SqlDatabase, table: string, row: Row): Promise<boolean> {
+async function tryInsertRow(database: SqlDatabase, table: string, row: Row): Promise<boolean> {
   const columns = Object.keys(row);
   const sql = `INSERT OR REPLACE INTO ${table} (${columns.join()})
     VALUES (${columns.map(() => '?').join()})`;
-  return database.runAsync(sql, Object.values(row)).then(
-    () => true,
-    () => false,
-  );
+  try {
+    await database.runAsync(sql, Object.values(row));
+    return true;
+  } catch (error) {
+    if (isResourceError(error)) throw error;
+    return false;
+  }
 }
 
 /** Returns whether every row was restored. */
-async function restoreTables(database: SqlDatabase, tables: SalvagedTable[]): Promise<boolean> {
+async function restoreRows(database: SqlDatabase, { tables }: Salvage): Promise<boolean> {
+  if (tables === null) return false;
   let isComplete = true;
-  await database.execAsync('BEGIN');
   for (const { name, rows } of tables) {
     for (const row of rows) {
       if (row === null || !(await tryInsertRow(database, name, row))) isComplete = false;
     }
   }
-  await database.execAsync('COMMIT');
   return isComplete;
 }
 
@@ -94,25 +44,36 @@ async function storeRebuildRecord(database: SqlDatabase, record: RebuildRecord):
   );
 }
 
-/**
- * Replaces the corrupt file `name` with one that holds its readable rows, except the query cache,
- * and a `RebuildRecord`. The file must not be open.
- */
-export async function rebuildDatabase(driver: SqlDriver, name: string): Promise<void> {
-  const corruptDatabase = await driver.openDatabase(name);
-  const salvage = await salvageTables(corruptDatabase)
-    .catch(ignoreCorruption)
-    .finally(() => corruptDatabase.closeAsync());
-  await driver.deleteDatabase(name);
-
-  const database = await driver.openDatabase(name);
-  try {
-    // The rows have the format of the version that stored them.
-    await migrateDatabase(database, MIGRATIONS.slice(0, salvage?.version ?? 0));
-    const isComplete = salvage !== null && (await restoreTables(database, salvage.tables));
-    await migrateDatabase(database, MIGRATIONS);
+async function restoreSalvage(database: SqlDatabase, salvage: Salvage): Promise<void> {
+  requireSupportedVersion(salvage.version, MIGRATIONS);
+  // The rebuild record needs the tables of version 1.
+  const version = Math.max(salvage.version, 1);
+  await runInTransaction(database, async () => {
+    await database.execAsync(MIGRATIONS.slice(0, version).join(';'));
+    const isComplete = await restoreRows(database, salvage);
     await storeRebuildRecord(database, { hasLostData: !isComplete });
-  } finally {
-    await database.closeAsync();
-  }
+    await database.execAsync(`PRAGMA user_version = ${version}`);
+  });
+}
+
+/** Moves the readable rows of the corrupt file `name`, which must be closed, to its salvage file. */
+export async function startRebuild(driver: SqlDriver, name: string): Promise<void> {
+  const salvage = await withDatabaseFile(driver, name, salvageDatabase);
+  await writeSalvageFile(driver, name, salvage);
+  await driver.deleteDatabase(name);
+}
+
+/**
+ * Fills `database`, the file `name` at version 0, with the salvaged rows and a `RebuildRecord`.
+ * Resolves with false if no rebuild had started, as for a new account.
+ */
+export async function finishRebuild(
+  driver: SqlDriver,
+  name: string,
+  database: SqlDatabase,
+): Promise<boolean> {
+  const salvage = await readSalvageFile(driver, name);
+  if (salvage !== null) await restoreSalvage(database, salvage);
+  await deleteSalvageFile(driver, name);
+  return salvage !== null;
 }
