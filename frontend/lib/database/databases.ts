@@ -9,6 +9,11 @@ import { isCorruptionError } from './sqlErrors';
 
 type Statement<T> = (database: SqlDatabase) => Promise<T>;
 
+interface RecoveringDatabase extends SqlDatabase {
+  /** Deletes a salvage file that a kill left behind, once the database itself holds the rows. */
+  deleteStaleSalvage(): Promise<void>;
+}
+
 function getDatabaseName(uid: string | null): string {
   return uid === null ? 'device.db' : `account-${uid}.db`;
 }
@@ -40,7 +45,7 @@ function createRecoveringDatabase(
   driver: SqlDriver,
   name: string,
   onRebuild: () => void,
-): SqlDatabase {
+): RecoveringDatabase {
   let connection: Promise<SqlDatabase> | null = null;
   const runningStatements = new Set<Promise<unknown>>();
   let rebuildCount = 0;
@@ -101,6 +106,7 @@ function createRecoveringDatabase(
       executeWithRecovery((database) => database.runAsync(sql, parameters)),
     getAllAsync: (sql, parameters) =>
       executeWithRecovery((database) => database.getAllAsync(sql, parameters)),
+    deleteStaleSalvage: () => executeWithRecovery(() => deleteSalvageFile(driver, name)),
     closeAsync() {
       isClosed = true;
       return closeConnection();
@@ -109,24 +115,26 @@ function createRecoveringDatabase(
 }
 
 export function createDatabases(driver: SqlDriver): Databases {
-  const databasesByUid = new Map<string | null, SqlDatabase>();
+  const databasesByUid = new Map<string | null, RecoveringDatabase>();
   const rebuildListeners = new Set<() => void>();
 
   function notifyOfRebuild(): void {
     for (const listener of rebuildListeners) listener();
   }
 
+  function getDatabase(uid: string | null): RecoveringDatabase {
+    const database =
+      databasesByUid.get(uid) ??
+      createRecoveringDatabase(driver, getDatabaseName(uid), notifyOfRebuild);
+    databasesByUid.set(uid, database);
+    return database;
+  }
+
   return {
-    async open(uid) {
-      const database =
-        databasesByUid.get(uid) ??
-        createRecoveringDatabase(driver, getDatabaseName(uid), notifyOfRebuild);
-      databasesByUid.set(uid, database);
-      return database;
-    },
+    open: async (uid) => getDatabase(uid),
     async delete(uid) {
       // A statement that arrives meanwhile meets the closed database, instead of reopening the file.
-      const database = await this.open(uid);
+      const database = getDatabase(uid);
       try {
         await database.closeAsync();
         // In the other order, a kill in between would let the next launch restore the salvage.
@@ -135,6 +143,8 @@ export function createDatabases(driver: SqlDriver): Databases {
       } finally {
         databasesByUid.delete(uid);
       }
+      // A salvage of the device's database can hold this account's session.
+      await getDatabase(null).deleteStaleSalvage();
     },
     subscribeToRebuilds(listener) {
       rebuildListeners.add(listener);
