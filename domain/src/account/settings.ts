@@ -29,6 +29,24 @@ export const settingsSchema = z.object({
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
+/** Only what the user changed, down to a single notification toggle. */
+export const settingChangesSchema = settingsSchema
+  .extend({ notifications: notificationTogglesSchema.partial() })
+  .partial();
+export type SettingChanges = z.infer<typeof settingChangesSchema>;
+
+/** Applies `changes` to whole settings, or to earlier changes. */
+export function applySettingChanges<T extends SettingChanges>(
+  settings: T,
+  changes: SettingChanges,
+): T {
+  const notifications = changes.notifications && {
+    ...settings.notifications,
+    ...changes.notifications,
+  };
+  return { ...settings, ...changes, ...(notifications && { notifications }) };
+}
+
 export const DEFAULT_SETTINGS: Settings = {
   regionCode: null,
   textScale: 'standard',

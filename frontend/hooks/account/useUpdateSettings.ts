@@ -1,4 +1,4 @@
-import type { Settings } from '@onetwo/domain/account/settings';
+import { applySettingChanges, type SettingChanges } from '@onetwo/domain/account/settings';
 import { storeSettingChanges, uploadSettingChanges } from '../../services/account/settings';
 import { useSettingsStore } from '../../store/settingsStore';
 import { showErrorToast } from '../../store/toastStore';
@@ -6,12 +6,12 @@ import { useServices } from '../common/useServices';
 import { useUid } from './useSession';
 
 /** Returns a function that applies changes at once, offline and for a guest too. */
-export function useUpdateSettings(): (changes: Partial<Settings>) => void {
+export function useUpdateSettings(): (changes: SettingChanges) => void {
   const services = useServices();
   const uid = useUid();
 
   return (changes) => {
-    useSettingsStore.setState(changes);
+    useSettingsStore.setState((settings) => applySettingChanges(settings, changes));
     storeSettingChanges(services, uid, changes)
       .then(() => (uid === null ? undefined : uploadSettingChanges(services, uid)))
       .catch(showErrorToast);

@@ -1,8 +1,9 @@
+import { DEFAULT_SETTINGS } from '@onetwo/domain/account/settings';
 import { answerContactRequest } from '@onetwo/frontend/services/moderation/contactRequests';
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createPost } from '../../../seed/moderationDocuments';
 import { createMember, readCollection, readDocument, writeDocuments } from '../../support/admin';
-import { launchApp } from '../../support/app';
+import { launchApp, setOnline } from '../../support/app';
 import { createDevice } from '../../support/device';
 import { confirmDialog, pressButton, typeText } from '../../support/screenActions';
 
@@ -15,6 +16,27 @@ it("shows a guest the settings that need no account, in the guest's language", a
 
   expect(await screen.findByText('개인정보 처리방침')).toBeOnTheScreen();
   expect(screen.queryByText('회원 탈퇴')).toBeNull();
+});
+
+it("uploads only the switches that were pressed before the server's settings arrived", async () => {
+  const notifications = { ...DEFAULT_SETTINGS.notifications, follows: false };
+  await createMember('kim', { settings: { weeklyGoal: 6, notifications } });
+  const { services } = await launchApp({
+    login: 'kim',
+    url: '/settings/notifications',
+    isOnline: false,
+  });
+
+  fireEvent.press(await screen.findByRole('switch', { name: /^Messages/ }));
+  fireEvent.press(screen.getByRole('switch', { name: /^Gym/ }));
+  await setOnline(services, true);
+
+  await waitFor(async () =>
+    expect(await readDocument('users/kim/private/settings')).toMatchObject({
+      weeklyGoal: 6,
+      notifications: { ...notifications, messages: false, gym: false },
+    }),
+  );
 });
 
 it("shows a suspended member the operator's answer to their request", async () => {

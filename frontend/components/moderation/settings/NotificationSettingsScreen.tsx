@@ -38,9 +38,7 @@ export function NotificationSettingsScreen(): ReactElement {
                 title={t(`settings.notifications.${toggle}`)}
                 subtitle={t(`settings.notifications.${toggle}Hint`)}
                 value={notifications[toggle]}
-                onChange={(isEnabled) =>
-                  updateSettings({ notifications: { ...notifications, [toggle]: isEnabled } })
-                }
+                onChange={(isEnabled) => updateSettings({ notifications: { [toggle]: isEnabled } })}
               />
             ))}
           </ListGroup>
