@@ -9,6 +9,7 @@ import {
 import { useMutation, useQueryClient } from '@tanstack/react-query';
 import { useEffect, useRef, useState } from 'react';
 import { useForm, type UseFormReturn } from 'react-hook-form';
+import { i18n } from '../../lib/i18n';
 import { logError } from '../../lib/logError';
 import {
   deletePostDraft,
@@ -16,6 +17,7 @@ import {
   savePostDraft,
   type DraftOwner,
 } from '../../services/community/drafts';
+import { confirmAction } from '../../store/dialogStore';
 import { useServices } from '../common/useServices';
 import { useNotificationPermission } from '../notifications/useNotificationPermission';
 import { refreshPostLists } from './postCache';
@@ -39,6 +41,16 @@ interface PostForm {
   submitForm: (onPublished: (draft: ValidPostDraft) => void) => void;
   /** Deletes the stored draft and its photos, and shows `draft` instead. */
   resetForm: (draft: PostDraft) => void;
+}
+
+function confirmStoredPoll(): Promise<boolean> {
+  return confirmAction({
+    title: i18n.t('community.compose.pollConflict.title'),
+    message: i18n.t('community.compose.pollConflict.message'),
+    confirmLabel: i18n.t('community.compose.pollConflict.accept'),
+    cancelLabel: i18n.t('community.compose.pollConflict.keepDraft'),
+    icon: 'poll',
+  });
 }
 
 /** The compose form. Every change is stored on the device until the post is published. */
@@ -81,16 +93,23 @@ export function usePostForm(options: PostFormOptions): PostForm {
     return subscribe({ formState: { values: true }, callback: storeDraft });
   }, [subscribe, services, owner]);
 
+  /** Resolves with the post's id, or null if the author keeps the draft for the sake of its poll. */
+  async function publishDraft(draft: ValidPostDraft): Promise<string | null> {
+    const publication = await publishPostDraft(services, owner, draft, (photos, count) => {
+      // With their keys in the form, a retry skips the photos that arrived.
+      setValue('photos', photos);
+      setUploadedCount(count);
+    });
+    const keepsDraft = publication.hasPollConflict && !(await confirmStoredPoll());
+    return keepsDraft ? null : publication.postId;
+  }
+
   const publishing = useMutation({
-    mutationFn: (draft: ValidPostDraft) =>
-      publishPostDraft(services, owner, draft, (photos, count) => {
-        // With their keys in the form, a retry skips the photos that arrived.
-        setValue('photos', photos);
-        setUploadedCount(count);
-      }),
+    mutationFn: publishDraft,
     onMutate: () => setUploadedCount(0),
-    onSuccess: (_result, { photos }) => {
+    onSuccess: (postId, { photos }) => {
       void refreshPostLists(queryClient);
+      if (postId === null) return;
       void discardDraft(photos);
       void requestIfUndetermined();
     },
@@ -103,7 +122,11 @@ export function usePostForm(options: PostFormOptions): PostForm {
     void handleSubmit((draft) => {
       if (isSubmittingRef.current) return;
       isSubmittingRef.current = true;
-      publishing.mutate(draft, { onSuccess: (postId) => onPublished({ ...draft, postId }) });
+      publishing.mutate(draft, {
+        onSuccess: (postId) => {
+          if (postId !== null) onPublished({ ...draft, postId });
+        },
+      });
     }, onInvalid)();
   }
 
@@ -116,7 +139,7 @@ export function usePostForm(options: PostFormOptions): PostForm {
   return {
     control,
     draftStatus,
-    isPublishing: publishing.isPending || publishing.isSuccess,
+    isPublishing: publishing.isPending || (publishing.isSuccess && publishing.data !== null),
     uploadedCount,
     hasFailed: publishing.isError,
     setBody: (body) => setValue('body', body),

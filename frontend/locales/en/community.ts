@@ -93,6 +93,13 @@ export const community = {
     addPollOption: 'Add an option',
     pollEndDate: 'Last day',
     pollLocked: 'A poll can’t be changed after posting.',
+    pollConflict: {
+      title: 'This post is already up',
+      message:
+        'Your earlier attempt went through, and a poll can’t be added or changed after posting. Your other changes are saved. To change the poll, keep this draft, delete the post and post again.',
+      accept: 'Leave as posted',
+      keepDraft: 'Keep draft',
+    },
     uploading: 'Uploading photos {{done}} / {{total}}',
     offline: 'You can’t post while offline. Your draft is kept.',
     failed: 'The post wasn’t sent. Your draft is kept.',

@@ -91,6 +91,13 @@ export const community = {
     addPollOption: '항목 추가',
     pollEndDate: '마감일',
     pollLocked: '이미 올린 글의 투표는 바꿀 수 없어요.',
+    pollConflict: {
+      title: '이미 올라간 글이에요',
+      message:
+        '먼저 보낸 글이 이미 올라가서 투표는 추가하거나 바꿀 수 없어요. 나머지 고친 내용은 반영했어요. 투표를 바꾸려면 쓰던 글을 남겨 두고, 올라간 글을 삭제한 뒤 다시 올려 주세요.',
+      accept: '그대로 두기',
+      keepDraft: '쓰던 글 남기기',
+    },
     uploading: '사진 올리는 중 {{done}} / {{total}}',
     offline: '오프라인이라 지금은 글을 올릴 수 없어요. 쓰던 글은 임시 저장돼요.',
     failed: '글을 올리지 못했어요. 쓰던 글은 그대로 있어요.',

@@ -13,7 +13,7 @@ import { logError } from '../../lib/logError';
 import type { Services } from '../../lib/ports';
 import { deleteLocalPhoto, uploadDraftPhotos, uploadFile, uploadThumbnail } from '../media/photos';
 import { prepareThumbnail } from '../media/preparePhoto';
-import { createPost, updatePost } from './posts';
+import { createPost, updatePost, type Publication } from './posts';
 
 /** A member has one draft of a new post (`editedPost` null) and one for each edited post. */
 export interface DraftOwner {
@@ -75,16 +75,13 @@ async function getThumbnailKey(
   }
 }
 
-/**
- * Uploads the photos, then writes the post and resolves with its id. `onProgress` reports the photos
- * with their keys.
- */
+/** Uploads the photos, then writes the post. `onProgress` reports the photos with their keys. */
 export async function publishPostDraft(
   services: Services,
   { uid, editedPost }: DraftOwner,
   draft: ValidPostDraft,
   onProgress: (photos: DraftPhoto[], uploadedCount: number) => void,
-): Promise<string> {
+): Promise<Publication> {
   const { postId, board, title, body, regionCode, photos, poll } = draft;
   const photoKeys = await uploadDraftPhotos(services, photos, onProgress);
   const thumbnailKey = await getThumbnailKey(services, editedPost, photos[0]);
@@ -92,7 +89,7 @@ export async function publishPostDraft(
   const content = { board, title, body, regionCode, photoKeys, thumbnailKey, youtubeId };
   if (editedPost) {
     await updatePost(services, postId, content);
-    return postId;
+    return { postId, hasPollConflict: false };
   }
 
   const newPoll = poll && {

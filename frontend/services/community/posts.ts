@@ -26,6 +26,19 @@ type PostContent = Pick<
   'board' | 'title' | 'body' | 'photoKeys' | 'thumbnailKey' | 'regionCode'
 > & { youtubeId: string | null };
 
+export interface Publication {
+  postId: string;
+  /** Whether an earlier attempt stored the post with another poll, which cannot be changed. */
+  hasPollConflict: boolean;
+}
+
+function isSamePoll(first: Poll | null, second: Poll | null): boolean {
+  return (
+    first?.endsAt === second?.endsAt &&
+    JSON.stringify(first?.options) === JSON.stringify(second?.options)
+  );
+}
+
 function getVideoReference(firestore: Firestore, postId: string): DocumentReference {
   return doc(firestore, 'posts', postId, 'attachments', 'video');
 }
@@ -66,15 +79,15 @@ export function updatePost(
 }
 
 /**
- * Resolves with the post's id. Can be repeated with the same `postId`: the post then takes the latest
- * `content`. A draft outlives a lost acknowledgement and can be rewritten as another post, so content
+ * Can be repeated with the same `postId`: the post then takes the latest `content`, and keeps its
+ * first poll. A draft outlives a lost acknowledgement and can be rewritten as another post, so content
  * that shares neither the stored title nor the stored body gets an id of its own.
  */
 export async function createPost(
   clients: FirebaseClients,
   { postId, authorId, poll }: { postId: string; authorId: string; poll: Poll | null },
   content: PostContent,
-): Promise<string> {
+): Promise<Publication> {
   const { firestore } = clients;
   const { youtubeId, ...fields } = content;
   const post = {
@@ -99,7 +112,7 @@ export async function createPost(
     batch,
     refusalReason: 'community.errors.postRefused',
   });
-  if (isCreated) return postId;
+  if (isCreated) return { postId, hasPollConflict: false };
 
   const storedPost = await fetchDocument(reference, postSchema);
   if (storedPost?.title !== content.title && storedPost?.body !== content.body) {
@@ -107,7 +120,7 @@ export async function createPost(
     return createPost(clients, { postId: `${postId}-2`, authorId, poll }, content);
   }
   await updatePost(clients, postId, content);
-  return postId;
+  return { postId, hasPollConflict: !isSamePoll(storedPost.poll, poll) };
 }
 
 export function deletePost(clients: FirebaseClients, postId: string): Promise<void> {

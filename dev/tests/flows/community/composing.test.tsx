@@ -1,10 +1,11 @@
 import { AppError } from '@onetwo/domain/common/errors';
+import { readPostDraft } from '@onetwo/frontend/services/community/drafts';
 import { fireEvent, waitFor } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 import { createMember, readCollection, readDocument, writeDocuments } from '../../support/admin';
 import { launchApp } from '../../support/app';
 import { createPostDocument } from '../../support/community';
-import { findButton, pressButton, typeText } from '../../support/screenActions';
+import { confirmDialog, findButton, pressButton, typeText } from '../../support/screenActions';
 
 const VIDEO_ID = 'aB3_x-9Zq0K';
 
@@ -76,6 +77,43 @@ it('posts a poll and a video once, on a double tap', async () => {
   const post = await readPublishedPost(getPathname);
   expect(post).toMatchObject({ revision: 0, poll: { options: ['12 oz', '14 oz'] } });
   expect(await readDocument(`posts/${post.id}/attachments/video`)).toEqual({ youtubeId: VIDEO_ID });
+});
+
+describe('a poll that is edited after a lost acknowledgement', () => {
+  const DIALOG_TITLE = 'This post is already up';
+  const owner = { uid: 'owner', editedPost: null };
+
+  async function submitEditedPoll() {
+    const app = await launchApp({ login: 'owner', url: '/compose' });
+    await fillRequiredFields();
+    await pressButton('Add a poll');
+    await typeText('Option 1', '12 oz');
+    await typeText('Option 2', '16 oz');
+    const { postId } = (await readPostDraft(app.services, owner))!;
+    const poll = { options: ['12 oz', '14 oz'], endsAt: new Date(Date.now() + 60_000) };
+    await writeDocuments({
+      [`posts/${postId}`]: createPostDocument({ title: 'New gloves', poll }),
+    });
+    await pressButton('Post');
+    return app;
+  }
+
+  it('opens the post with its first poll and its edited text once the author agrees', async () => {
+    const { getPathname } = await submitEditedPoll();
+    await confirmDialog(DIALOG_TITLE, 'Leave as posted');
+    expect(await readPublishedPost(getPathname)).toMatchObject({
+      body: 'They arrived today.',
+      poll: { options: ['12 oz', '14 oz'] },
+    });
+  });
+
+  it('stays in the draft if the author wants to keep it', async () => {
+    const { services, getPathname } = await submitEditedPoll();
+    await confirmDialog(DIALOG_TITLE, 'Keep draft');
+    await waitFor(async () => expect(await findButton('Post')).toBeEnabled());
+    expect(getPathname()).toBe('/compose');
+    expect((await readPostDraft(services, owner))?.poll?.options[1]?.text).toBe('16 oz');
+  });
 });
 
 it('posts no video once its link is removed', async () => {
