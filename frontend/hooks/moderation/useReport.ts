@@ -5,6 +5,7 @@ import {
   type UseMutationResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { getErrorReason } from '../../lib/errors';
 import { blockMember } from '../../services/moderation/blocks';
 import { fetchOwnReportStatus, submitReport } from '../../services/moderation/reports';
 import { useServices } from '../common/useServices';
@@ -27,10 +28,22 @@ export function useSubmitReport(
   target: ReportTarget,
 ): UseMutationResult<void, Error, { form: ReportForm; blocksOwner: boolean }> {
   const services = useServices();
+
+  async function blockOwner(): Promise<void> {
+    if (target.ownerId !== null) await blockMember(services, uid, target.ownerId);
+  }
+
   return useMutation({
     mutationFn: async ({ form, blocksOwner }) => {
-      await submitReport(services, uid, target, form);
-      if (blocksOwner && target.ownerId !== null) await blockMember(services, uid, target.ownerId);
+      try {
+        await submitReport(services, uid, target, form);
+      } catch (error) {
+        // The report is filed in its earlier version, so the block that goes with it still applies.
+        const isFiled = getErrorReason(error) === 'common.errors.alreadyReceived';
+        if (isFiled && blocksOwner) await blockOwner();
+        throw error;
+      }
+      if (blocksOwner) await blockOwner();
     },
   });
 }

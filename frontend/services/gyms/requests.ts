@@ -7,6 +7,7 @@ import {
 } from '@onetwo/domain/gyms/requests';
 import { collection, doc, limit, orderBy, query, where, type Query } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
+import { amendDocument } from '../common/amendDocument';
 import { createDocumentOnce } from '../common/createDocumentOnce';
 import { countDocuments, fetchDocument, watchDocuments, type Subscribe } from '../common/documents';
 
@@ -22,10 +23,15 @@ export interface GymQueueCounts {
 export async function submitGymRequest(
   { firestore }: FirebaseClients,
   requestId: string,
-  request: GymRequestContent & Pick<GymRequest, 'userId'>,
+  { userId, ...content }: GymRequestContent & Pick<GymRequest, 'userId'>,
 ): Promise<void> {
   const reference = doc(firestore, 'gymRequests', requestId);
-  await createDocumentOnce(reference, { ...request, ...UNDECIDED_FIELDS });
+  const isCreated = await createDocumentOnce(reference, {
+    ...content,
+    userId,
+    ...UNDECIDED_FIELDS,
+  });
+  if (!isCreated) await amendDocument(reference, content);
 }
 
 export async function submitCoachApplication(
@@ -34,7 +40,9 @@ export async function submitCoachApplication(
   application: Pick<CoachApplication, 'userId' | 'gymId' | 'note' | 'proofPhotoKey'>,
 ): Promise<void> {
   const reference = doc(firestore, 'coachApplications', applicationId);
-  await createDocumentOnce(reference, { ...application, ...UNDECIDED_FIELDS });
+  const { note, proofPhotoKey } = application;
+  const isCreated = await createDocumentOnce(reference, { ...application, ...UNDECIDED_FIELDS });
+  if (!isCreated) await amendDocument(reference, { note, proofPhotoKey });
 }
 
 export function watchOwnGymRequests(

@@ -4,20 +4,12 @@ import {
   type ContactForm,
   type ContactRequest,
 } from '@onetwo/domain/moderation/contactRequest';
-import {
-  collection,
-  doc,
-  limit,
-  orderBy,
-  query,
-  serverTimestamp,
-  setDoc,
-  where,
-} from 'firebase/firestore';
+import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
+import { amendDocument } from '../common/amendDocument';
 import { callFunction } from '../common/callFunction';
+import { createDocumentOnce } from '../common/createDocumentOnce';
 import { fetchDocument, watchDocuments, type Subscribe } from '../common/documents';
-import { sendRequest } from '../common/request';
 
 const LIST_MAX_REQUEST_COUNT = 100;
 
@@ -59,22 +51,21 @@ export function fetchContactRequest(
   return fetchDocument(doc(firestore, 'contactRequests', requestId), contactRequestSchema);
 }
 
-export function submitContactRequest(
+export async function submitContactRequest(
   { firestore }: FirebaseClients,
   uid: string,
   requestId: string,
   form: ContactForm,
 ): Promise<void> {
-  return sendRequest(() =>
-    setDoc(doc(firestore, 'contactRequests', requestId), {
-      ...form,
-      requesterId: uid,
-      status: 'open',
-      answerText: null,
-      answeredAt: null,
-      createdAt: serverTimestamp(),
-    }),
-  );
+  const reference = doc(firestore, 'contactRequests', requestId);
+  const isCreated = await createDocumentOnce(reference, {
+    ...form,
+    requesterId: uid,
+    status: 'open',
+    answerText: null,
+    answeredAt: null,
+  });
+  if (!isCreated) await amendDocument(reference, form);
 }
 
 export function answerContactRequest(

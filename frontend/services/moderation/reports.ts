@@ -8,6 +8,7 @@ import {
 } from '@onetwo/domain/moderation/report';
 import { doc } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
+import { amendDocument } from '../common/amendDocument';
 import { createDocumentOnce } from '../common/createDocumentOnce';
 import { fetchDocument } from '../common/documents';
 import { createRateLimitedBatch } from '../common/rateLimitedBatch';
@@ -32,13 +33,16 @@ export async function submitReport(
 ): Promise<void> {
   const { firestore } = clients;
   const refusalReason = 'moderation.errors.targetChanged';
+  const reference = doc(firestore, 'reports', getReportId(uid, target));
   const isCreated = await createDocumentOnce(
-    doc(firestore, 'reports', getReportId(uid, target)),
+    reference,
     { ...target, ...form, reporterId: uid, status: 'open', overdue: false, resolvedAt: null },
     { batch: createRateLimitedBatch(firestore, uid, 'report'), refusalReason },
   );
+  if (isCreated) return;
   // The existing document may be a resolved report on a member, which this one failed to replace.
-  if (!isCreated && (await fetchOwnReportStatus(clients, uid, target)) === 'none') {
+  if ((await fetchOwnReportStatus(clients, uid, target)) === 'none') {
     throw new AppError(refusalReason);
   }
+  await amendDocument(reference, form);
 }

@@ -10,7 +10,7 @@ import {
 import { createMember, readCollection, readDocument, writeDocuments } from '../../support/admin';
 import { launchApp } from '../../support/app';
 import { createDevice } from '../../support/device';
-import { confirmDialog, pressButton, pressLastButton } from '../../support/screenActions';
+import { confirmDialog, pressButton, pressLastButton, typeText } from '../../support/screenActions';
 
 const POST = createTarget('post', 'reported', 'author');
 const REPORTED_TITLE = 'Cheap gloves, pay first';
@@ -62,6 +62,23 @@ it('treats the retry of a stored report as a success, and counts it once', async
   const services = await reportAs('first');
   await submitReport(services, 'first', POST, { reason: 'spam', note: '' });
   expect(await readCollection('reports')).toHaveLength(1);
+});
+
+it('keeps the note and blocks the author when the first version is already resolved', async () => {
+  await launchApp({ login: 'first', url: '/posts/reported' });
+  await pressLastButton('More');
+  await pressLastButton('Report');
+  fireEvent.press(await screen.findByRole('radio', { name: 'Spam or advertising' }));
+  await writeDocuments({
+    [getReportPath('first', POST)]: createReport('first', POST, { status: 'dismissed' }),
+  });
+  await typeText('Details', 'He asks for a deposit');
+  fireEvent.press(screen.getByRole('checkbox'));
+  await pressLastButton('Report');
+
+  await screen.findByText(/^An earlier version was already received/);
+  expect(screen.getByDisplayValue('He asks for a deposit')).toBeOnTheScreen();
+  expect(await readCollection('users/first/blocks')).toMatchObject([{ blockedId: 'author' }]);
 });
 
 it('explains that a post was edited before the report arrived', async () => {
