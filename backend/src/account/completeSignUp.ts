@@ -1,12 +1,14 @@
+import { isDeepStrictEqual } from 'node:util';
 import { getAgeStatus, isPossiblyMinor } from '@onetwo/domain/account/age';
 import { normalizeNickname } from '@onetwo/domain/account/nickname';
 import { DEFAULT_SETTINGS } from '@onetwo/domain/account/settings';
 import type { SignUpInput } from '@onetwo/domain/account/signUp';
 import { AppError } from '@onetwo/domain/common/errors';
 import { POLICY_EFFECTIVE_DATE } from '@onetwo/domain/moderation/policies/policy';
-import { FieldValue } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentSnapshot, type Transaction } from 'firebase-admin/firestore';
 import type { BackendContext } from '../common/context';
 import { createPendingMembership } from '../gyms/createPendingMembership';
+import { getApplicationReference } from '../gyms/references';
 import { requireGym } from '../gyms/requireGym';
 import { cancelSignUp } from './cancelSignUp';
 import { fetchAuthUser, findIdentity, getIdentityReference, type Identity } from './identities';
@@ -36,7 +38,34 @@ async function requireIdentity(context: BackendContext, uid: string): Promise<Id
   return identity;
 }
 
-/** Creates the member in one transaction. A repeated call changes nothing. */
+/** Returns whether the member `profile` signed up with what `input` holds. */
+async function isSameSignUp(
+  transaction: Transaction,
+  profile: DocumentSnapshot,
+  { nickname, birthYear, gymId, realName }: SignUpInput,
+): Promise<boolean> {
+  const account = await transaction.get(profile.ref.collection('private').doc('account'));
+  const memberships = profile.ref.firestore
+    .collectionGroup('memberships')
+    .where('userId', '==', profile.id);
+  const [membership] = (await transaction.get(memberships)).docs;
+  const application =
+    membership && (await transaction.get(getApplicationReference(membership.ref)));
+  const storedValues = {
+    nickname: profile.get('nickname'),
+    birthYear: account.get('birthYear'),
+    gymId: membership?.get('gymId') ?? null,
+    realName: application?.get('realName') ?? '',
+  };
+  return isDeepStrictEqual(storedValues, {
+    nickname,
+    birthYear,
+    gymId,
+    realName: gymId === null ? '' : realName,
+  });
+}
+
+/** Creates the member in one transaction. A repeat changes nothing, and is refused if it was edited. */
 export async function completeSignUp(
   context: BackendContext,
   input: SignUpInput,
@@ -50,7 +79,11 @@ export async function completeSignUp(
   const profileReference = context.firestore.doc(`users/${uid}`);
   const privateDocuments = profileReference.collection('private');
   await context.firestore.runTransaction(async (transaction) => {
-    if ((await transaction.get(profileReference)).exists) return;
+    const profile = await transaction.get(profileReference);
+    if (profile.exists) {
+      if (await isSameSignUp(transaction, profile, input)) return;
+      throw new AppError('account.errors.alreadySignedUp');
+    }
     await reserveNickname(context, transaction, uid, nickname);
     transaction.create(profileReference, {
       nickname,

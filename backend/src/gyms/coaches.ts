@@ -104,6 +104,7 @@ export async function rejectCoachApplication(
     reference: context.firestore.doc(`coachApplications/${requestId}`),
     schema: coachApplicationSchema,
     fields: { status: 'rejected', rejectionReason: reason, proofPhotoKey: null },
+    isRepeat: (_transaction, { rejectionReason }) => rejectionReason === reason,
   });
   await notifyApplicant(context, application, 'coachRejected');
 }

@@ -1,10 +1,19 @@
 import type { GymDetails, SaveGymInput } from '@onetwo/domain/gyms/gym';
-import { FieldValue, type DocumentData } from 'firebase-admin/firestore';
+import { FieldValue, type DocumentData, type DocumentSnapshot } from 'firebase-admin/firestore';
 import type { BackendContext } from '../common/context';
 import { getGymReference } from './references';
 
 function createDetailFields({ coordinates, ...details }: GymDetails): DocumentData {
   return { ...details, ...coordinates, updatedAt: FieldValue.serverTimestamp() };
+}
+
+export function hasGymDetails(
+  gym: DocumentSnapshot,
+  { coordinates, ...details }: GymDetails,
+): boolean {
+  return Object.entries({ ...details, ...coordinates }).every(
+    ([field, value]) => gym.get(field) === value,
+  );
 }
 
 export function createGymDocument(details: GymDetails): DocumentData {

@@ -24,23 +24,34 @@ export function getClassSlotId({ weekday, start, end, title }: Omit<ClassSlot, '
     .slice(0, 20);
 }
 
-/** Stores the class on each of its weekdays, instead of the slot `replacedSlotId`. */
+/**
+ * Stores the class on each of its weekdays, instead of the slot `replacedSlotId`. A slot records the
+ * `formId` that created it, so that an edited retry also replaces the slots of its earlier attempt.
+ */
 export async function saveClass(
   context: BackendContext,
-  { gymId, schedule: { weekdays, ...content }, replacedSlotId }: SaveClassInput,
+  { gymId, schedule: { weekdays, ...content }, replacedSlotId, formId }: SaveClassInput,
   caller: Profile,
 ): Promise<void> {
   await requireCoachedGym(context, gymId, caller.id);
   const slotCollection = getSlotCollection(context, gymId);
   const slots = weekdays.map((weekday) => ({ ...content, weekday }));
   await context.firestore.runTransaction(async (transaction) => {
-    const { docs } = await transaction.get(slotCollection.select());
-    const remainingIds = docs.map(({ id }) => id).filter((id) => id !== replacedSlotId);
+    const { docs } = await transaction.get(slotCollection.select('formId'));
+    const replacedSlots = docs.filter(
+      (slot) =>
+        slot.id === replacedSlotId || (formId !== undefined && slot.get('formId') === formId),
+    );
+    const remainingIds = docs.filter((slot) => !replacedSlots.includes(slot)).map(({ id }) => id);
     if (new Set([...remainingIds, ...slots.map(getClassSlotId)]).size > CLASS_SLOT_MAX_COUNT) {
       throw new AppError('gyms.errors.timetableFull');
     }
-    if (replacedSlotId !== null) transaction.delete(slotCollection.doc(replacedSlotId));
-    for (const slot of slots) transaction.set(slotCollection.doc(getClassSlotId(slot)), slot);
+    for (const { ref } of replacedSlots) transaction.delete(ref);
+    for (const slot of slots) {
+      const slotId = getClassSlotId(slot);
+      if (remainingIds.includes(slotId)) continue;
+      transaction.set(slotCollection.doc(slotId), { ...slot, formId: formId ?? null });
+    }
   });
 }
 

@@ -2,7 +2,13 @@ import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { AppError } from '@onetwo/domain/common/errors';
 import { hasEnteredResult } from '@onetwo/domain/tournaments/advancement';
-import { createBout, getEntrant, type Bout } from '@onetwo/domain/tournaments/bout';
+import {
+  CORNERS,
+  createBout,
+  getEntrant,
+  isSameRingDay,
+  type Bout,
+} from '@onetwo/domain/tournaments/bout';
 import {
   applyBoutDetails,
   applyBoutMove,
@@ -16,7 +22,8 @@ import { planImport } from '@onetwo/domain/tournaments/planImport';
 import type { BackendContext } from '../common/context';
 import { requireBout, updateBouts } from './boutStore';
 
-// Every handler accepts the repeat of a request whose acknowledgement was lost.
+// Every handler accepts the repeat of a request whose acknowledgement was lost. A creation that
+// was edited before its repeat replaces its first version.
 
 function applyEdit(bouts: Bout[], bout: Bout, details: BoutDetails, revision: number): Bout[] {
   const { division, weightClass, round } = bout;
@@ -32,9 +39,13 @@ export function addBout(
 ): Promise<void> {
   return updateBouts(context, tournamentId, (bouts) => {
     const storedBout = bouts.find(({ id }) => id === boutId);
-    if (storedBout) return applyEdit(bouts, storedBout, details, 0);
-    const { division, weightClass } = details;
     const order = getNextOrder(bouts, ringDay);
+    if (storedBout) {
+      const editedBouts = applyEdit(bouts, storedBout, details, 0);
+      if (isSameRingDay(storedBout, ringDay)) return editedBouts;
+      return applyBoutMove(editedBouts, requireBout(editedBouts, boutId), { ...ringDay, order });
+    }
+    const { division, weightClass } = details;
     const bout = createBout({ id: boutId, ...ringDay, order, division, weightClass });
     return applyBoutDetails([...bouts, bout], bout, details);
   });
@@ -70,17 +81,39 @@ export function deleteBout(
   });
 }
 
+/** Returns what the bracket form determines of each bout: neither its number nor a result. */
+function describeDraw(bouts: Bout[]): Map<string, unknown> {
+  return new Map(
+    bouts.map((bout) => {
+      const { id, division, weightClass, date, ring } = bout;
+      const corners = CORNERS.map(
+        (corner) => bout[`${corner}SourceBoutId`] ?? getEntrant(bout, corner),
+      );
+      return [id, { division, weightClass, date, ring, corners }];
+    }),
+  );
+}
+
 export function createBracket(
   context: BackendContext,
   { tournamentId, bracketId, fields }: OperatorInput<'createBracket'>,
 ): Promise<void> {
   return updateBouts(context, tournamentId, (bouts) => {
-    if (bouts.some(({ id }) => id.startsWith(`${bracketId}-`))) return bouts;
-    if (bouts.some((bout) => getCategoryKey(bout) === getCategoryKey(fields))) {
+    const storedBracket = bouts.filter(({ id }) => id.startsWith(`${bracketId}-`));
+    const otherBouts = bouts.filter((bout) => !storedBracket.includes(bout));
+    const bracket = generateBracket({
+      ...fields,
+      bracketId,
+      order: getNextOrder(otherBouts, fields),
+    });
+    if (isDeepStrictEqual(describeDraw(storedBracket), describeDraw(bracket))) return bouts;
+    if (storedBracket.some(({ revision }) => revision > 0)) {
+      throw new AppError('common.errors.alreadyReceived');
+    }
+    if (otherBouts.some((bout) => getCategoryKey(bout) === getCategoryKey(fields))) {
       throw new AppError('tournaments.errors.bracketExists');
     }
-    const order = getNextOrder(bouts, fields);
-    return [...bouts, ...generateBracket({ ...fields, bracketId, order })];
+    return [...otherBouts, ...bracket];
   });
 }
 

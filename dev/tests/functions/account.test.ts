@@ -13,6 +13,7 @@ import {
   runSchedule,
   writeDocuments,
 } from '../support/functions';
+import { buildGym } from '../support/gymsDocuments';
 
 const CURRENT_YEAR = Number(getSeoulDate(Date.now()).slice(0, 4));
 
@@ -174,7 +175,22 @@ describe('completeSignUp', () => {
   it('changes nothing when it is repeated', async () => {
     const uid = await signInNewUser();
     await signUp(uid);
-    expect(await signUp(uid, { nickname: 'Orthodox' })).toBeNull();
+    expect(await signUp(uid)).toBeNull();
+    expect(await readCollection('nicknames')).toEqual([{ id: 'southpaw', userId: uid }]);
+  });
+
+  it.each<[Partial<SignUpInput>, string | null]>([
+    [{}, null],
+    [{ nickname: 'Orthodox' }, 'account.errors.alreadySignedUp'],
+    [{ birthYear: 1971 }, 'account.errors.alreadySignedUp'],
+    [{ gymId: null }, 'account.errors.alreadySignedUp'],
+    [{ realName: '이원투' }, 'account.errors.alreadySignedUp'],
+  ])('answers a repeat with the edit %j with the refusal %s', async (changes, expectedReason) => {
+    await writeDocuments({ 'gyms/gym': buildGym() });
+    const uid = await signInNewUser();
+    const firstVersion = { gymId: 'gym', realName: '김원투' };
+    await signUp(uid, firstVersion);
+    expect(await signUp(uid, { ...firstVersion, ...changes })).toBe(expectedReason);
     expect(await readCollection('nicknames')).toEqual([{ id: 'southpaw', userId: uid }]);
   });
 });

@@ -198,6 +198,26 @@ describe('the timetable', () => {
     expect(await listSlots()).toEqual(['1 18:30', '3 19:00']);
   });
 
+  describe('a form that is submitted again', () => {
+    function submitForm(changes: object) {
+      const schedule = { ...SCHEDULE, ...changes };
+      return callAsCoach('saveClass', { schedule, replacedSlotId: null, formId: 'form' });
+    }
+
+    it('replaces the slots of its earlier version', async () => {
+      await submitForm({ weekdays: [1, 3] });
+      await submitForm({ weekdays: [1], start: '18:30' });
+      expect(await listSlots()).toEqual(['1 18:30']);
+    });
+
+    it('keeps an existing slot that its earlier version repeated', async () => {
+      await saveClass({});
+      await submitForm({ weekdays: [1, 3] });
+      await submitForm({ weekdays: [5] });
+      expect(await listSlots()).toEqual(['1 19:00', '5 19:00']);
+    });
+  });
+
   it('deletes a class', async () => {
     await saveClass({});
     const [slot] = await readCollection('gyms/gym/classSlots');

@@ -56,6 +56,17 @@ it.each([
   expect(await listNotificationTypes('applicant')).toEqual([type]);
 });
 
+it.each([
+  ['approveGymRequest', APPROVAL, { details: { ...GYM_DETAILS, address: '정자일로 1' } }],
+  ['rejectGymRequest', REJECTION, { reason: '중복이에요' }],
+  ['rejectCoachApplication', REJECTION, { reason: '사진이 흐려요' }],
+])('refuses a repeat of %s whose content was edited', async (name, input, changes) => {
+  await callAsOperator(name, input);
+  expect(await getRefusalReason(callAsOperator(name, { ...input, ...changes }))).toBe(
+    'common.errors.alreadyReceived',
+  );
+});
+
 describe('gym requests', () => {
   it("creates the gym with the operator's details", async () => {
     await callAsOperator('approveGymRequest', APPROVAL);

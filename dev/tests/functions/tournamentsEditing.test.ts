@@ -104,6 +104,43 @@ it.each<[OperatorAction, object]>([
   expect(await readBouts()).toEqual(changedBouts);
 });
 
+describe('a form that is edited after a lost acknowledgement', () => {
+  function createBracket(changes: object = {}) {
+    const fields = { ...ringDay, division: '', weightClass: '-70kg', entrants: buildEntrants(4) };
+    return callAction('createBracket', { bracketId: 'new', fields: { ...fields, ...changes } });
+  }
+
+  const readNewBouts = async () => (await readBouts()).filter(({ id }) => id.startsWith('new-'));
+
+  it('moves the added bout to the end of the chosen ring', async () => {
+    await callAction('addBout', { boutId: 'new', ...ringDay, details });
+    await callAction('addBout', { boutId: 'new', ...ringDay, ring: 'A', details });
+    expect(await readBout('new')).toMatchObject({ ring: 'A', order: 4 });
+  });
+
+  it('replaces the bracket', async () => {
+    await createBracket();
+    await createBracket({ weightClass: '-75kg', entrants: buildEntrants(2) });
+    expect(await readNewBouts()).toMatchObject([{ weightClass: '-75kg', order: 1 }]);
+  });
+
+  it('refuses to replace a bracket that has a result', async () => {
+    await createBracket();
+    await recordResult('new-2', RED_WINS);
+    expect(await getRefusalReason(createBracket({ entrants: buildEntrants(2) }))).toBe(
+      'common.errors.alreadyReceived',
+    );
+  });
+
+  it('keeps the result of a bracket whose edit was undone', async () => {
+    await createBracket();
+    await recordResult('new-2', RED_WINS);
+    const bouts = await readNewBouts();
+    await createBracket();
+    expect(await readNewBouts()).toEqual(bouts);
+  });
+});
+
 describe('a tournament', () => {
   const saveTournament = (changes: object, overrides = {}) =>
     callAction('saveTournament', {

@@ -42,6 +42,8 @@ export const saveClassInputSchema = gymIdInputSchema.extend({
   schedule: classScheduleSchema,
   /** The slot that is being edited, or null for a new class. */
   replacedSlotId: idSchema.nullable(),
+  /** The same for every submission of one form. Earlier releases send none. */
+  formId: idSchema.optional(),
 });
 export type SaveClassInput = z.infer<typeof saveClassInputSchema>;
 

@@ -60,6 +60,8 @@ export const account = {
   },
   errors: {
     ageConfirmationRequired: 'Confirm that you have had your 14th birthday.',
+    alreadySignedUp:
+      "You're already signed up with what you sent first. Your changes weren't applied.",
     invalidBirthYear: 'Enter your year of birth as four digits.',
     nicknameCharacters: 'Use only Hangul, Latin letters, digits and underscores.',
     nicknameLength: 'A nickname has 2 to 16 characters.',

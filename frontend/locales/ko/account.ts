@@ -54,6 +54,7 @@ export const account = {
   },
   errors: {
     ageConfirmationRequired: '만 14세 생일이 지났는지 확인해 주세요.',
+    alreadySignedUp: '처음 보낸 정보로 이미 가입됐어요. 고친 내용은 반영되지 않았어요.',
     invalidBirthYear: '태어난 해를 네 자리 숫자로 입력해 주세요.',
     nicknameCharacters: '한글, 영문, 숫자, 밑줄(_)만 쓸 수 있어요.',
     nicknameLength: '닉네임은 2~16자로 정해 주세요.',

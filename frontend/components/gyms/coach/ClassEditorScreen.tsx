@@ -11,6 +11,7 @@ import { Controller, useForm } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 import { useDiscardGuard } from '../../../hooks/common/useDiscardGuard';
 import { useEditedItem } from '../../../hooks/common/useEditedItem';
+import { useNewDocumentId } from '../../../hooks/common/useNewDocumentId';
 import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useClassSlots } from '../../../hooks/gyms/useGymContent';
 import { useGymMutation } from '../../../hooks/gyms/useGymMutation';
@@ -27,6 +28,7 @@ const NEW_CLASS = { title: '', start: '19:00', end: '20:00', weekdays: [] };
 
 function ClassForm({ gymId, slot }: { gymId: string; slot?: ClassSlot }): ReactElement {
   const { t } = useTranslation();
+  const formId = useNewDocumentId();
   const saveClass = useGymMutation('saveClass', t('gyms.timetable.saved'));
   const deleteSlot = useGymMutation('deleteClassSlot', t('gyms.timetable.deleted'));
   const { control, handleSubmit, formState } = useForm({
@@ -39,7 +41,7 @@ function ClassForm({ gymId, slot }: { gymId: string; slot?: ClassSlot }): ReactE
 
   const submitForm = handleSubmit((schedule) =>
     saveClass.mutate(
-      { gymId, schedule, replacedSlotId: slot?.id ?? null },
+      { gymId, schedule, replacedSlotId: slot?.id ?? null, formId },
       { onSuccess: () => leave() },
     ),
   );
