@@ -7,23 +7,25 @@ import { readAppSettings } from './lib/adapters/appSettings';
 import { createDeviceServices } from './lib/adapters/deviceServices';
 import { createProviderAuthorizer } from './lib/adapters/providerAuthorizer';
 import { createSecurePersistence } from './lib/adapters/secureStorage';
-import { createFirebaseClients } from './lib/firebase';
+import { createFirebaseClients, createLazyClients } from './lib/firebase';
 import { keepFirestoreConnected } from './lib/firestoreReconnection';
 import type { Services } from './lib/ports';
 import { createSignedUploadStore } from './services/media/signedUploadStore';
 
 const settings = readAppSettings();
 
-const firebaseApp = initializeApp({
-  apiKey: settings.EXPO_PUBLIC_FIREBASE_API_KEY,
-  projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
-  appId: settings.EXPO_PUBLIC_FIREBASE_APP_ID,
+const firebaseClients = createLazyClients(() => {
+  const app = initializeApp({
+    apiKey: settings.EXPO_PUBLIC_FIREBASE_API_KEY,
+    projectId: settings.EXPO_PUBLIC_FIREBASE_PROJECT_ID,
+    appId: settings.EXPO_PUBLIC_FIREBASE_APP_ID,
+  });
+  const clients = createFirebaseClients(app, createSecurePersistence());
+  keepFirestoreConnected(clients.firestore);
+  return clients;
 });
-const firebaseClients = createFirebaseClients(firebaseApp, createSecurePersistence());
-keepFirestoreConnected(firebaseClients.firestore);
 
-const services: Services = {
-  ...firebaseClients,
+const services: Services = Object.assign(firebaseClients, {
   ...createDeviceServices(),
   mediaStore: createSignedUploadStore(firebaseClients, settings.EXPO_PUBLIC_MEDIA_URL),
   providerAuthorizer: createProviderAuthorizer({
@@ -36,7 +38,7 @@ const services: Services = {
       apple: settings.EXPO_PUBLIC_APPLE_CLIENT_ID,
     },
   }),
-};
+});
 
 function Root(): ReactElement {
   return <App services={services} />;

@@ -20,19 +20,26 @@ interface EmulatorOptions {
   appName?: string;
 }
 
-export function createEmulatorServices({
+export function createEmulatorClients({
   host,
   ports,
   persistence,
   appName,
-}: EmulatorOptions): FirebaseClients & { mediaStore: MediaStore } {
+}: EmulatorOptions): FirebaseClients {
   const app = initializeApp({ projectId: PROJECT_ID, apiKey: 'emulator' }, appName);
   const clients = createFirebaseClients(app, persistence);
   connectAuthEmulator(clients.auth, `http://${host}:${ports.auth}`, { disableWarnings: true });
   connectFirestoreEmulator(clients.firestore, host, ports.firestore);
   connectFunctionsEmulator(clients.functions, host, ports.functions);
-  const getUid = (): string | undefined => clients.auth.currentUser?.uid;
-  return { ...clients, mediaStore: createFakeMediaStore(`http://${host}:${ports.media}`, getUid) };
+  return clients;
+}
+
+export function createEmulatorMediaStore(
+  clients: FirebaseClients,
+  host: string,
+  ports: Ports,
+): MediaStore {
+  return createFakeMediaStore(`http://${host}:${ports.media}`, () => clients.auth.currentUser?.uid);
 }
 
 /** The Auth emulator accepts JSON claims as a custom token. */

@@ -1,10 +1,11 @@
 import { sqlDriver } from '@onetwo/frontend/lib/adapters/sqlDriver';
 import { createDatabases } from '@onetwo/frontend/lib/database/databases';
+import { createLazyClients } from '@onetwo/frontend/lib/firebase';
 import type { Services } from '@onetwo/frontend/lib/ports';
 import { browserLocalPersistence } from 'firebase/auth';
 import { getPortsForAppPort, LOOPBACK_HOST } from '../../environment/ports';
 import { createFakeNotifier } from '../../fakes/notifier';
-import { createEmulatorServices } from '../emulatorServices';
+import { createEmulatorClients, createEmulatorMediaStore } from '../emulatorServices';
 import { testAccountAuthorizer } from '../TestAccountPicker';
 import { browserFileStore } from './fileStore';
 import { browserSharer, browserViewCapturer } from './sharing';
@@ -12,12 +13,13 @@ import { BrowserVideoEmbed } from './VideoEmbed';
 
 export function createBrowserServices(): Services {
   const { hostname, port } = window.location;
-  return {
-    ...createEmulatorServices({
-      host: hostname === 'localhost' ? LOOPBACK_HOST : hostname,
-      ports: getPortsForAppPort(Number(port)),
-      persistence: browserLocalPersistence,
-    }),
+  const host = hostname === 'localhost' ? LOOPBACK_HOST : hostname;
+  const ports = getPortsForAppPort(Number(port));
+  const clients = createLazyClients(() =>
+    createEmulatorClients({ host, ports, persistence: browserLocalPersistence }),
+  );
+  return Object.assign(clients, {
+    mediaStore: createEmulatorMediaStore(clients, host, ports),
     providerAuthorizer: testAccountAuthorizer,
     databases: createDatabases(sqlDriver),
     fileStore: browserFileStore,
@@ -25,5 +27,5 @@ export function createBrowserServices(): Services {
     viewCapturer: browserViewCapturer,
     sharer: browserSharer,
     VideoEmbed: BrowserVideoEmbed,
-  };
+  });
 }

@@ -4,7 +4,7 @@ import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { terminate } from 'firebase/firestore';
 import { View } from 'react-native';
-import { createEmulatorServices, signInAs } from '../../client/emulatorServices';
+import { createEmulatorClients, createEmulatorMediaStore, signInAs } from '../../client/emulatorServices';
 import { getPorts, LOOPBACK_HOST } from '../../environment/ports';
 import { createFakeNotifier } from '../../fakes/notifier';
 import { createMemorySqlDriver } from './sqlDriver';
@@ -75,9 +75,12 @@ export function createDevice() {
     sqlDriver,
     /** Starts the adapters without any screen, signed in as `uid` if it is given. */
     async startServices(uid?: string): Promise<Services> {
+      const ports = getPorts();
+      const clients = createEmulatorClients({ host: LOOPBACK_HOST, ports, persistence, appName });
       const services: Services = {
         ...adapters,
-        ...createEmulatorServices({ host: LOOPBACK_HOST, ports: getPorts(), persistence, appName }),
+        ...clients,
+        mediaStore: createEmulatorMediaStore(clients, LOOPBACK_HOST, ports),
         databases: createDatabases(sqlDriver),
         VideoEmbed: ({ youtubeId }) => <View testID={`video-${youtubeId}`} />,
       };

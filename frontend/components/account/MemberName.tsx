@@ -17,8 +17,8 @@ interface MemberNameProps {
 /** The nickname and the gym badge, as children of the caller's row. */
 export function MemberName({ userId, variant, showsGym = true }: MemberNameProps): ReactElement {
   const { t } = useTranslation();
-  const { data: profile, isLoading } = useProfile(userId);
-  if (isLoading) {
+  const { data: profile, isPending, isPaused } = useProfile(userId);
+  if (userId !== null && isPending && !isPaused) {
     // The blank text holds the line's height, so that the row does not move when the name arrives.
     return (
       <Row aria-busy>

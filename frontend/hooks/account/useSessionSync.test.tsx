@@ -15,10 +15,6 @@ jest.mock('firebase/firestore', () => ({
   onSnapshot: jest.fn(),
 }));
 jest.mock('../../services/moderation/clearAccountData', () => ({ clearAccountData: jest.fn() }));
-jest.mock('../../services/account/settings', () => ({
-  getDefaultSettings: () => ({}),
-  readSettings: async () => ({}),
-}));
 
 const PROFILE = {
   id: 'boxer',
@@ -40,12 +36,10 @@ function createSnapshot(data: object | undefined) {
   return { id: 'boxer', data: () => data, metadata: { fromCache: false } };
 }
 
-/** Launches with the stored session of `PROFILE`. */
+/** Starts with the restored session of `PROFILE`. */
 async function startSession() {
-  const database = {
-    getAllAsync: async () => [{ value: JSON.stringify(PROFILE) }],
-    runAsync: jest.fn(),
-  };
+  useSessionStore.setState({ profile: PROFILE });
+  const database = { runAsync: jest.fn() };
   const services = { databases: { open: async () => database } } as unknown as Services;
   const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
   renderHook(useSessionSync, {

@@ -1,8 +1,7 @@
 import type { Profile } from '@onetwo/domain/account/profile';
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { onAuthStateChanged, signOut } from 'firebase/auth';
-import { useEffect, useState } from 'react';
-import { createQueryPersister } from '../../lib/database/queryCache';
+import { useEffect } from 'react';
 import { logError } from '../../lib/logError';
 import type { Services } from '../../lib/ports';
 import {
@@ -10,24 +9,10 @@ import {
   storedSessionProfile,
   watchOwnProfile,
 } from '../../services/account/profiles';
-import { readSettings } from '../../services/account/settings';
 import { clearAccountData } from '../../services/moderation/clearAccountData';
 import { useSessionStore } from '../../store/sessionStore';
-import { useSettingsStore } from '../../store/settingsStore';
 import { useServices } from '../common/useServices';
 import { getProfileQueryKey } from './useProfile';
-
-async function restoreSession(services: Services, queryClient: QueryClient): Promise<void> {
-  const profile = await storedSessionProfile.read(services.databases, null);
-  useSessionStore.setState({ profile });
-  const uid = profile?.id ?? null;
-  const [settings] = await Promise.all([
-    readSettings(services, uid),
-    // With its data in memory, the first screen renders once, complete.
-    createQueryPersister(services.databases, uid).restoreQueries(queryClient),
-  ]);
-  useSettingsStore.setState(settings);
-}
 
 function setSessionProfile(
   { databases }: Services,
@@ -88,25 +73,9 @@ function watchSession(services: Services, queryClient: QueryClient): () => void 
   };
 }
 
-/**
- * Restores the last session from SQLite, then follows Firebase Authentication, which needs the
- * network to start. Returns whether the session has been restored.
- */
-export function useSessionSync(): boolean {
+/** Keeps the restored session equal to Firebase Authentication's, which needs the network. */
+export function useSessionSync(): void {
   const services = useServices();
   const queryClient = useQueryClient();
-  const [isRestored, setIsRestored] = useState(false);
-
-  useEffect(() => {
-    void restoreSession(services, queryClient)
-      .catch((error) => logError('Restoring the session failed', error))
-      .then(() => setIsRestored(true));
-  }, [services, queryClient]);
-
-  useEffect(
-    () => (isRestored ? watchSession(services, queryClient) : undefined),
-    [isRestored, services, queryClient],
-  );
-
-  return isRestored;
+  useEffect(() => watchSession(services, queryClient), [services, queryClient]);
 }

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import {
   hashKey,
   skipToken,
+  useIsRestoring,
   useQuery,
   useQueryClient,
   type QueryKey,
@@ -31,6 +32,7 @@ export function useLiveQuery<T>({
   const persister = useQueryPersister();
   const uid = useUid();
   const isFocused = useIsFocused();
+  const isRestoring = useIsRestoring();
   const [isCacheMiss, setIsCacheMiss] = useState(false);
 
   function fetchFromServer(subscribeToServer: Subscribe<T>): Promise<T> {
@@ -52,8 +54,8 @@ export function useLiveQuery<T>({
       : undefined,
   );
   // Decoding the listener's first snapshot would delay the cached data, so it waits for SQLite.
-  const isRestoring = isPersisted && query.isPending && !isCacheMiss;
-  const isListening = isFocused && subscribe !== null && !isRestoring;
+  const isReadingCache = isPersisted && query.isPending && !isCacheMiss;
+  const isListening = isFocused && subscribe !== null && !isRestoring && !isReadingCache;
   const queryHash = hashKey(queryKey);
   useEffect(() => (isListening ? startListener() : undefined), [isListening, queryHash, uid]);
 

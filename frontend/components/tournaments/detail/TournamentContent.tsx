@@ -3,7 +3,7 @@ import type { Bout, RingDay } from '@onetwo/domain/tournaments/bout';
 import { createBoutMatcher } from '@onetwo/domain/tournaments/boutSearch';
 import { getDefaultRingDay, isBoutPending } from '@onetwo/domain/tournaments/ringSchedule';
 import { isGymBout, listOwnBouts } from '@onetwo/domain/tournaments/viewer';
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -11,6 +11,7 @@ import {
   type NativeScrollEvent,
   type NativeSyntheticEvent,
 } from 'react-native';
+import { useIsFirstFrame } from '../../../hooks/common/useIsFirstFrame';
 import { useNow } from '../../../hooks/common/useNow';
 import { useTranslation } from '../../../hooks/common/useTranslation';
 import { useNotificationPermission } from '../../../hooks/notifications/useNotificationPermission';
@@ -53,7 +54,7 @@ export function TournamentContent({ tournament, bouts }: TournamentData): ReactE
   const [chosenRingDay, setChosenRingDay] = useState<RingDay | null>(null);
   const [selectedBoutId, setSelectedBoutId] = useState<string | null>(null);
   const [isScrolled, setIsScrolled] = useState(false);
-  const isFirstFrame = useDeferredValue(false, true);
+  const isFirstFrame = useIsFirstFrame();
 
   const today = getSeoulDate(now);
   const index = createBoutIndex(bouts);
