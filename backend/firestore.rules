@@ -537,39 +537,21 @@ service cloud.firestore {
         && data.createdAt == request.time;
     }
 
-    // An amendment is an edited retry of a creation whose first attempt was stored.
-    function isOperatorRequestAmendment(editableFields) {
-      return isUser(resource.data.userId) && isActiveMember()
-        && resource.data.status == 'pending'
-        && changesOnly(editableFields);
-    }
-
     match /gymRequests/{requestId} {
-      function hasValidGymDetails(data) {
-        return isRequiredText(data.name, 40)
-          && isRequiredText(data.neighbourhood, 40)
-          && isOptionalText(data.address, 100);
-      }
-
       allow read: if isUser(resource.data.userId) || isOperator();
       allow create: if isNewOperatorRequest(request.resource.data, ['name', 'neighbourhood', 'address'])
-        && hasValidGymDetails(request.resource.data);
-      allow update: if isOperatorRequestAmendment(['name', 'neighbourhood', 'address'])
-        && hasValidGymDetails(request.resource.data);
+        && isRequiredText(request.resource.data.name, 40)
+        && isRequiredText(request.resource.data.neighbourhood, 40)
+        && isOptionalText(request.resource.data.address, 100);
     }
 
     match /coachApplications/{applicationId} {
-      function hasValidProof(data) {
-        return isOptionalText(data.note, 200) && isOwnMediaKey(data.proofPhotoKey);
-      }
-
       allow read: if isUser(resource.data.userId) || isOperator();
       allow create: if isNewOperatorRequest(request.resource.data, ['gymId', 'note', 'proofPhotoKey'])
         && request.resource.data.gymId.matches('[A-Za-z0-9_-]{1,200}')
         && exists(/databases/$(database)/documents/gyms/$(request.resource.data.gymId))
-        && hasValidProof(request.resource.data);
-      allow update: if isOperatorRequestAmendment(['note', 'proofPhotoKey'])
-        && hasValidProof(request.resource.data);
+        && isOptionalText(request.resource.data.note, 200)
+        && isOwnMediaKey(request.resource.data.proofPhotoKey);
     }
 
     match /trainingEntries/{entryId}/feedback/{feedbackId} {
@@ -728,12 +710,6 @@ service cloud.firestore {
           || (report.targetType == 'user' && isReportableMember(report)));
       }
 
-      function hasValidReason(report) {
-        return report.reason in ['abuse', 'spam', 'sexual', 'childSafety', 'dangerous', 'privacy',
-            'impersonation', 'other']
-          && isOptionalText(report.note, 500);
-      }
-
       function isValidReport(report) {
         return isActiveMember() && updatesRateLimit('report')
           && hasExactFields(report, ['reporterId', 'targetType', 'targetId', 'parentId', 'ownerId',
@@ -742,7 +718,9 @@ service cloud.firestore {
           && report.ownerId != request.auth.uid
           && report.revision is int
           && reportId == getReportId(report)
-          && hasValidReason(report)
+          && report.reason in ['abuse', 'spam', 'sexual', 'childSafety', 'dangerous', 'privacy',
+            'impersonation', 'other']
+          && isOptionalText(report.note, 500)
           && report.status == 'open' && report.overdue == false
           && report.createdAt == request.time && report.resolvedAt == null
           && isReportableTarget(report);
@@ -755,11 +733,6 @@ service cloud.firestore {
       // A member has no revision, so a resolved report of a member can be filed again.
       allow update: if resource.data.targetType == 'user' && resource.data.status != 'open'
         && isValidReport(request.resource.data);
-      // An edited retry of a creation whose first attempt was stored.
-      allow update: if isUser(resource.data.reporterId) && isActiveMember()
-        && resource.data.status == 'open'
-        && changesOnly(['reason', 'note'])
-        && hasValidReason(request.resource.data);
     }
 
     match /reports/{reportId}/evidence/content {

@@ -22,8 +22,7 @@ export const common = {
   },
   membersOnly: { title: 'Sign in to continue', message: 'This is for members only.' },
   errors: {
-    alreadyReceived:
-      "An earlier version was already received and handled, so your changes weren't applied.",
+    alreadyReceived: "An earlier version was already received, so your changes weren't applied.",
     forbidden: "You don't have permission to do that.",
     invalidDate: 'Check the date.',
     invalidInput: 'Check what you entered.',

@@ -22,7 +22,7 @@ export const common = {
   },
   membersOnly: { title: '로그인이 필요해요', message: '회원만 쓸 수 있는 기능이에요.' },
   errors: {
-    alreadyReceived: '먼저 보낸 내용이 이미 접수되어 처리됐어요. 고친 내용은 반영되지 않았어요.',
+    alreadyReceived: '먼저 보낸 내용이 이미 접수됐어요. 고친 내용은 반영되지 않았어요.',
     forbidden: '권한이 없어요.',
     invalidDate: '날짜를 확인해 주세요.',
     invalidInput: '입력한 내용을 확인해 주세요.',

@@ -7,9 +7,9 @@ import {
 } from '@onetwo/domain/gyms/requests';
 import { collection, doc, limit, orderBy, query, where, type Query } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
-import { amendDocument } from '../common/amendDocument';
 import { createDocumentOnce } from '../common/createDocumentOnce';
 import { countDocuments, fetchDocument, watchDocuments, type Subscribe } from '../common/documents';
+import { requireStoredContent } from '../common/requireStoredContent';
 
 const OWN_REQUEST_MAX_COUNT = 20;
 const QUEUE_MAX_COUNT = 100;
@@ -31,7 +31,7 @@ export async function submitGymRequest(
     userId,
     ...UNDECIDED_FIELDS,
   });
-  if (!isCreated) await amendDocument(reference, content);
+  if (!isCreated) await requireStoredContent(reference, content);
 }
 
 export async function submitCoachApplication(
@@ -42,7 +42,7 @@ export async function submitCoachApplication(
   const reference = doc(firestore, 'coachApplications', applicationId);
   const { note, proofPhotoKey } = application;
   const isCreated = await createDocumentOnce(reference, { ...application, ...UNDECIDED_FIELDS });
-  if (!isCreated) await amendDocument(reference, { note, proofPhotoKey });
+  if (!isCreated) await requireStoredContent(reference, { note, proofPhotoKey });
 }
 
 export function watchOwnGymRequests(

@@ -6,10 +6,10 @@ import {
 } from '@onetwo/domain/moderation/contactRequest';
 import { collection, doc, limit, orderBy, query, where } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
-import { amendDocument } from '../common/amendDocument';
 import { callFunction } from '../common/callFunction';
 import { createDocumentOnce } from '../common/createDocumentOnce';
 import { fetchDocument, watchDocuments, type Subscribe } from '../common/documents';
+import { requireStoredContent } from '../common/requireStoredContent';
 
 const LIST_MAX_REQUEST_COUNT = 100;
 
@@ -65,7 +65,7 @@ export async function submitContactRequest(
     answerText: null,
     answeredAt: null,
   });
-  if (!isCreated) await amendDocument(reference, form);
+  if (!isCreated) await requireStoredContent(reference, form);
 }
 
 export function answerContactRequest(

@@ -8,10 +8,10 @@ import {
 } from '@onetwo/domain/moderation/report';
 import { doc } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
-import { amendDocument } from '../common/amendDocument';
 import { createDocumentOnce } from '../common/createDocumentOnce';
 import { fetchDocument } from '../common/documents';
 import { createRateLimitedBatch } from '../common/rateLimitedBatch';
+import { requireStoredContent } from '../common/requireStoredContent';
 
 /** Returns the status of the member's report on `target`, or `none` if they can file one. */
 export async function fetchOwnReportStatus(
@@ -44,5 +44,5 @@ export async function submitReport(
   if ((await fetchOwnReportStatus(clients, uid, target)) === 'none') {
     throw new AppError(refusalReason);
   }
-  await amendDocument(reference, form);
+  await requireStoredContent(reference, form);
 }
