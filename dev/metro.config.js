@@ -3,6 +3,7 @@ const appConfig = require('../frontend/metro.config');
 
 const config = getDefaultConfig(__dirname);
 config.transformer.getTransformOptions = appConfig.transformer.getTransformOptions;
+config.resolver.resolveRequest = appConfig.resolver.resolveRequest;
 // expo-sqlite runs on WebAssembly in the browser.
 config.resolver.assetExts.push('wasm');
 

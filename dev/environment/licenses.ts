@@ -8,8 +8,8 @@ const APP_WORKSPACES = ['frontend', 'domain'];
 interface LibraryLicense {
   name: string;
   license: string;
-  /** Null if the package ships no licence file. */
-  text: string | null;
+  /** Empty if the package ships no licence file. Hermes stores a repeated paragraph once. */
+  paragraphs: string[];
 }
 
 function readManifest(directory: string): { license: string; dependencies: object } {
@@ -28,7 +28,7 @@ function readLicense(workspace: string, name: string): LibraryLicense {
     ?.trim()
     .split(/\n\s*\n/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim());
-  return { name, license: readManifest(directory).license, text: paragraphs?.join('\n\n') ?? null };
+  return { name, license: readManifest(directory).license, paragraphs: paragraphs ?? [] };
 }
 
 /** Returns the licences of the app's direct dependencies, by name. */

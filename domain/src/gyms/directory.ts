@@ -21,6 +21,7 @@ export function mergeGyms(gyms: Gym[], changedGyms: Gym[]): Gym[] {
 
 /** Returns the gyms whose name or neighbourhood matches each word of `query`, in their order. */
 export function searchGyms(gyms: Gym[], query: string): Gym[] {
+  if (query.trim() === '') return gyms;
   const matchers = query.trim().split(/\s+/).map(createSearchMatcher);
   return gyms.filter((gym) =>
     matchers.every((isMatch) => isMatch(gym.name) || isMatch(gym.neighbourhood)),

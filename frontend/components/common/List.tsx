@@ -3,6 +3,7 @@ import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flas
 import { useImperativeHandle, useRef, useState, type ReactElement, type Ref } from 'react';
 import { RefreshControl, View, type ScrollViewProps, type ViewProps } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { useIsFirstFrame } from '../../hooks/common/useIsFirstFrame';
 import { FLOATING_BUTTON_CLEARANCE, GUTTER, spacing } from '../theme/tokens';
 import { PagingFooter, type Paging } from './PagingFooter';
 import { useRefreshControl } from './useRefreshControl';
@@ -11,6 +12,9 @@ import { useRefreshControl } from './useRefreshControl';
 const RESULTS_CLEARANCE = 200;
 /** How far past the screen rows are rendered, once the user has started to scroll. */
 const DRAW_DISTANCE = 250;
+/** FlashList's default, 2, takes three layout passes to fill the screen. */
+const FIRST_LAYOUT_OPTIONS = { initialDrawBatchSize: 8 };
+const NO_ROWS = { data: [], ListEmptyComponent: null, onEndReached: null };
 
 function renderSearchScrollView(props: ScrollViewProps): ReactElement {
   return <KeyboardAwareScrollView {...props} bottomOffset={RESULTS_CLEARANCE} />;
@@ -27,6 +31,8 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'onRefresh'> {
   hasFloatingButton?: boolean;
   /** The header holds a search field, which must scroll clear of the keyboard. */
   hasSearchHeader?: boolean;
+  /** The header fills most of the screen, so the rows follow it in a background render. */
+  hasTallHeader?: boolean;
 }
 
 export function List<Item>({
@@ -37,6 +43,7 @@ export function List<Item>({
   gap,
   hasFloatingButton = false,
   hasSearchHeader = false,
+  hasTallHeader = false,
   contentContainerStyle,
   onScroll,
   ...props
@@ -49,6 +56,7 @@ export function List<Item>({
   useScrollToTop(listRef);
   const refreshProps = useRefreshControl(onRefresh);
   const [hasScrolled, setHasScrolled] = useState(false);
+  const isHeaderOnly = useIsFirstFrame() && hasTallHeader;
   const gapHeight = typeof gap === 'string' ? spacing[gap] : gap;
   // Padding, because a separator would add a view to each row.
   const renderCell = ({ style, ...cellProps }: ViewProps): ReactElement => (
@@ -70,6 +78,7 @@ export function List<Item>({
       maintainVisibleContentPosition={{ disabled: true }}
       renderScrollComponent={hasSearchHeader ? renderSearchScrollView : undefined}
       refreshControl={refreshProps && <RefreshControl {...refreshProps} />}
+      overrideProps={FIRST_LAYOUT_OPTIONS}
       drawDistance={hasScrolled ? DRAW_DISTANCE : 0}
       onScroll={(event) => {
         setHasScrolled(true);
@@ -80,6 +89,7 @@ export function List<Item>({
       CellRendererComponent={gapHeight ? renderCell : undefined}
       ListFooterComponent={paging && <PagingFooter paging={paging} />}
       {...props}
+      {...(isHeaderOnly && NO_ROWS)}
       contentContainerStyle={[
         {
           paddingTop: gapHeight && !props.ListHeaderComponent ? spacing.md : 0,

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, withTiming } from 'react-native-reanimated';
+import Animated, { type CSSTransitionProperties } from 'react-native-reanimated';
 import { playHaptic } from '../../lib/haptics';
 import { createStyles } from '../theme/createStyles';
 import { radius, shadows, TRANSITION_DURATION_MS } from '../theme/tokens';
@@ -8,17 +8,22 @@ import { ListRow, type ListRowProps } from './ListRow';
 
 const THUMB_SIZE = 22;
 const THUMB_TRAVEL = 18;
+const THUMB_TRANSITION = {
+  transitionProperty: 'transform',
+  transitionDuration: TRANSITION_DURATION_MS,
+} satisfies CSSTransitionProperties;
 
 function SwitchIndicator({ isOn }: { isOn: boolean }): ReactElement {
   const styles = useStyles();
-  const positionStyle = useAnimatedStyle(() => ({
-    transform: [
-      { translateX: withTiming(isOn ? THUMB_TRAVEL : 0, { duration: TRANSITION_DURATION_MS }) },
-    ],
-  }));
   return (
     <View style={[styles.track, isOn && styles.activeTrack]}>
-      <Animated.View style={[styles.thumb, positionStyle]} />
+      <Animated.View
+        style={[
+          styles.thumb,
+          THUMB_TRANSITION,
+          { transform: [{ translateX: isOn ? THUMB_TRAVEL : 0 }] },
+        ]}
+      />
     </View>
   );
 }

@@ -1,5 +1,5 @@
 import type { Post } from '@onetwo/domain/community/post';
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { useFormat } from '../../hooks/common/useFormat';
 import { useTranslation } from '../../hooks/common/useTranslation';
 import { useRegionName } from '../../hooks/region/useRegionName';
@@ -13,7 +13,8 @@ import { PhotoPager } from './PhotoPager';
 import { PollCard } from './PollCard';
 import { PostVideo } from './PostVideo';
 
-export function PostArticle({ post }: { post: Post }): ReactElement {
+/** A post's text and author. `children` follow them. */
+export function PostText({ post, children }: PropsWithChildren<{ post: Post }>): ReactElement {
   const { t } = useTranslation();
   const { formatRelativeTime } = useFormat();
   const details = [
@@ -38,12 +39,20 @@ export function PostArticle({ post }: { post: Post }): ReactElement {
       </Text>
       <MemberRow userId={post.authorId} subtitle={details.filter(Boolean).join(' · ')} />
       <LinkedText variant="body" text={post.body} mentionedUserIds={post.mentions} />
+      {children}
+    </Column>
+  );
+}
+
+export function PostArticle({ post }: { post: Post }): ReactElement {
+  return (
+    <PostText post={post}>
       {post.photoKeys.length > 0 && <PhotoPager photoKeys={post.photoKeys} />}
       {post.hasVideo && <PostVideo post={post} />}
       {post.poll && <PollCard post={post} poll={post.poll} />}
       {post.status === 'visible' && (
         <LikeButton isProminent postId={post.id} commentId={null} serverCount={post.likeCount} />
       )}
-    </Column>
+    </PostText>
   );
 }

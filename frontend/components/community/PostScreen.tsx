@@ -2,8 +2,12 @@ import type { Comment } from '@onetwo/domain/community/comment';
 import { getFeedItemAuthorId } from '@onetwo/domain/community/feed';
 import type { Post } from '@onetwo/domain/community/post';
 import { filterBlocked } from '@onetwo/domain/moderation/block';
+import { useQueryClient } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useIsFirstFrame } from '../../hooks/common/useIsFirstFrame';
 import { useTranslation } from '../../hooks/common/useTranslation';
+import { getPostQueryKey } from '../../hooks/community/postCache';
 import { useComments } from '../../hooks/community/useComments';
 import { useContentActions } from '../../hooks/community/useContentActions';
 import { usePost } from '../../hooks/community/usePost';
@@ -13,7 +17,9 @@ import { IconButton } from '../common/IconButton';
 import { NotFoundState } from '../common/NotFoundState';
 import { QueryView } from '../common/QueryView';
 import { Screen } from '../common/Screen';
+import { GUTTER, spacing } from '../theme/tokens';
 import { CommentBar } from './CommentBar';
+import { PostText } from './PostArticle';
 import { PostSkeleton } from './PostSkeleton';
 import { PostThread } from './PostThread';
 
@@ -70,7 +76,7 @@ interface PostScreenProps {
   linkedCommentId: string | null;
 }
 
-export function PostScreen({ postId, linkedCommentId }: PostScreenProps): ReactElement {
+function LivePost({ postId, linkedCommentId }: PostScreenProps): ReactElement {
   const { t } = useTranslation();
   const query = usePost(postId);
   const blockedUserIds = useBlockedUserIds();
@@ -97,3 +103,24 @@ export function PostScreen({ postId, linkedCommentId }: PostScreenProps): ReactE
     </Screen>
   );
 }
+
+/** A post that is in memory, as after a tap on its row, shows its text before the rest mounts. */
+export function PostScreen(props: PostScreenProps): ReactElement {
+  const { t } = useTranslation();
+  const isFirstFrame = useIsFirstFrame();
+  const blockedUserIds = useBlockedUserIds();
+  const cachedPost = useQueryClient().getQueryData<Post | null>(getPostQueryKey(props.postId));
+  const [post] = filterBlocked(cachedPost ? [cachedPost] : [], blockedUserIds, getFeedItemAuthorId);
+  if (!isFirstFrame || !post) return <LivePost {...props} />;
+  return (
+    <Screen header={<BackHeader title={t(`community.boards.${post.board}`)} />}>
+      <View aria-busy style={styles.text}>
+        <PostText post={post} />
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  text: { paddingHorizontal: GUTTER, paddingVertical: spacing.sm },
+});

@@ -5,6 +5,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useFirstLaunch } from '../../hooks/account/useFirstLaunch';
 import { useSignInNavigation } from '../../hooks/account/useSignInNavigation';
+import { useGymDirectoryRestore } from '../../hooks/gyms/useGymDirectory';
 import { usePhotoRecovery } from '../../hooks/media/usePhotoRecovery';
 import { useBlockSync } from '../../hooks/moderation/useBlocks';
 import { usePushNotifications } from '../../hooks/notifications/usePushNotifications';
@@ -32,6 +33,7 @@ function BackgroundTasks(): null {
   useTimerRestore();
   useBlockSync();
   useTrainingSync();
+  useGymDirectoryRestore();
   useDatabaseRecovery();
   usePhotoRecovery();
   useRegistrationAlerts();

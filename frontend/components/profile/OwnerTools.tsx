@@ -5,6 +5,7 @@ import { useFormat } from '../../hooks/common/useFormat';
 import { useTranslation } from '../../hooks/common/useTranslation';
 import { useGym } from '../../hooks/gyms/useGym';
 import { useTournamentMode } from '../../hooks/profile/useTournamentMode';
+import { Deferred } from '../common/Deferred';
 import { ListGroup } from '../common/ListGroup';
 import { ListRow } from '../common/ListRow';
 import { Notice } from '../common/Notice';
@@ -62,7 +63,9 @@ export function OwnerTools({ profile }: { profile: Profile }): ReactElement {
           onChange={() => setIsSheetOpen(true)}
         />
       </ListGroup>
-      <TournamentModeSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      <Deferred>
+        <TournamentModeSheet isOpen={isSheetOpen} onClose={() => setIsSheetOpen(false)} />
+      </Deferred>
     </>
   );
 }

@@ -11,6 +11,7 @@ import {
 } from '../../hooks/profile/useProfileContent';
 import { requireMember } from '../../store/signInPromptStore';
 import { Button } from '../common/Button';
+import { Deferred } from '../common/Deferred';
 import { EmptyState } from '../common/EmptyState';
 import { List } from '../common/List';
 import { ListSkeleton } from '../common/ListSkeleton';
@@ -68,12 +69,14 @@ export function ProfileView({ profile }: { profile: Profile }): ReactElement {
         onChange={setSection}
       />
       {isOwner && section === 'album' && (
-        <AlbumControls
-          uid={profile.id}
-          hasItems={content.albumItems.length > 0}
-          isEditing={isEditingAlbum}
-          onEditingChange={setIsEditingAlbum}
-        />
+        <Deferred>
+          <AlbumControls
+            uid={profile.id}
+            hasItems={content.albumItems.length > 0}
+            isEditing={isEditingAlbum}
+            onEditingChange={setIsEditingAlbum}
+          />
+        </Deferred>
       )}
       {isOwner && section === 'results' && (
         <Button

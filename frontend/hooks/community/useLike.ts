@@ -8,6 +8,7 @@ import {
   type QueryKey,
 } from '@tanstack/react-query';
 import type { FirebaseClients } from '../../lib/ports';
+import { waitForNextFrame } from '../../lib/waitForNextFrame';
 import { fetchLikedIds, saveLike } from '../../services/community/likes';
 import { requireMember } from '../../store/signInPromptStore';
 import { useUid } from '../account/useSession';
@@ -130,7 +131,10 @@ export function useLike(
     mutationFn: (change: LikeChange) => sendLikeChange(services, queryClient, change),
     // One target's writes run in the order of the taps.
     scope: { id: `like:${targetId}` },
-    onMutate: (change) => updateLikeState(queryClient, change, { prediction: change.prediction }),
+    onMutate: async (change) => {
+      updateLikeState(queryClient, change, { prediction: change.prediction });
+      await waitForNextFrame();
+    },
     onError: (_error, change) => updateLikeState(queryClient, change, { prediction: undefined }),
   });
 

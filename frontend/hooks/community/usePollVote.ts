@@ -1,5 +1,6 @@
 import type { Poll, Post } from '@onetwo/domain/community/post';
 import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { waitForNextFrame } from '../../lib/waitForNextFrame';
 import { createPollVote, fetchPollVote } from '../../services/community/pollVotes';
 import { requireMember } from '../../store/signInPromptStore';
 import { useUid } from '../account/useSession';
@@ -29,6 +30,7 @@ export function usePollVote(post: Post, poll: Poll): PollVoting {
     queryFn: uid ? () => fetchPollVote(services, post.id, uid) : skipToken,
   });
   const mutation = useMutation({
+    onMutate: waitForNextFrame,
     mutationFn: ({ userId, optionIndex }: Vote) =>
       createPollVote(services, post.id, { userId, optionIndex }),
     onSuccess: (earlierIndex, { userId, optionIndex }) =>

@@ -1,5 +1,12 @@
 import type { Gym } from '@onetwo/domain/gyms/gym';
-import { useQuery, type QueryClient, type UseQueryResult } from '@tanstack/react-query';
+import {
+  hashKey,
+  useQuery,
+  useQueryClient,
+  type QueryClient,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { createQueryPersister } from '../../lib/database/queryCache';
 import { syncGymDirectory, type GymDirectory } from '../../services/gyms/directory';
 import { useServices } from '../common/useServices';
@@ -24,6 +31,23 @@ export function useGymDirectory({ isEnabled = true }: { isEnabled?: boolean } = 
     persister: createQueryPersister(services.databases, null).persisterFn,
     structuralSharing: false,
   });
+}
+
+/** Loads the device's copy of the directory before a screen needs it. It makes no request. */
+export function useGymDirectoryRestore(): void {
+  const { databases } = useServices();
+  const queryClient = useQueryClient();
+  useEffect(() => {
+    const persister = createQueryPersister(databases, null);
+    void persister.retrieveQuery(hashKey(GYM_DIRECTORY_QUERY_KEY), ({ state }) => {
+      // An update that returns undefined leaves the query as it is.
+      queryClient.setQueryData(
+        GYM_DIRECTORY_QUERY_KEY,
+        (directory) => (directory === undefined ? state.data : undefined),
+        { updatedAt: state.dataUpdatedAt },
+      );
+    });
+  }, [databases, queryClient]);
 }
 
 /** Looks in the directory if it is in memory, without loading it. */

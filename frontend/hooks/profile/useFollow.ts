@@ -1,6 +1,7 @@
 import { AppError } from '@onetwo/domain/common/errors';
 import { FOLLOWING_MAX_COUNT } from '@onetwo/domain/profile/follow';
 import { useMutation, useQueryClient } from '@tanstack/react-query';
+import { waitForNextFrame } from '../../lib/waitForNextFrame';
 import { followMember, unfollowMember } from '../../services/profile/follows';
 import { useQueryPersister } from '../common/useQueryPersister';
 import { useServices } from '../common/useServices';
@@ -27,6 +28,7 @@ export function useFollow(userId: string): FollowState {
   const mutation = useMutation({
     // Quick taps reach the server in order.
     scope: { id: `follow:${userId}` },
+    onMutate: waitForNextFrame,
     mutationFn: async ({ uid, followeeId, isFollowing }: FollowChange) => {
       if (!isFollowing) return unfollowMember(services, uid, followeeId);
       const otherFolloweeCount = followingIds.filter((id) => id !== followeeId).length;

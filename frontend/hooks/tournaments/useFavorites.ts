@@ -5,6 +5,7 @@ import {
   useQueryClient,
   type QueryKey,
 } from '@tanstack/react-query';
+import { waitForNextFrame } from '../../lib/waitForNextFrame';
 import { fetchFavoriteIds, saveFavorite } from '../../services/tournaments/favorites';
 import { useUid } from '../account/useSession';
 import { useQueryPersister } from '../common/useQueryPersister';
@@ -57,6 +58,7 @@ export function useSaveFavorite(
       const wasLoaded = queryClient.getQueryData(queryKey) !== undefined;
       await queryClient.cancelQueries({ queryKey });
       showChange(change);
+      await waitForNextFrame();
       return { wasLoaded };
     },
     onSuccess: (_data, change) => void onSaved(change),

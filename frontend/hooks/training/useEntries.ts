@@ -3,9 +3,12 @@ import type { TrainingEntry } from '@onetwo/domain/training/entry';
 import {
   useInfiniteQuery,
   useQuery,
+  type QueryKey,
+  type UseInfiniteQueryOptions,
   type UseInfiniteQueryResult,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import type { Services } from '../../lib/ports';
 import {
   ENTRY_PAGE_SIZE,
   fetchEntry,
@@ -31,33 +34,46 @@ function getCursor({ date, createdAt, id }: EntryCursor): EntryCursor {
 }
 
 /** The member's entries, newest first, a page at a time. */
-export function useEntryList(): UseInfiniteQueryResult<OwnEntry[]> {
-  const services = useServices();
-  const uid = useUid();
-  return useInfiniteQuery({
+export function getEntryListOptions(
+  services: Services,
+  uid: string | null,
+): UseInfiniteQueryOptions<OwnEntry[], Error, OwnEntry[], QueryKey, EntryCursor | null> {
+  return {
     ...LOCAL_QUERY_OPTIONS,
-    ...useFocusedQueryOptions(),
     queryKey: getLocalQueryKey(uid, ['list']),
     queryFn: ({ pageParam }) => (uid === null ? [] : listEntryPage(services, uid, pageParam)),
-    initialPageParam: null as EntryCursor | null,
+    initialPageParam: null,
     getNextPageParam: (page) => {
       const lastEntry = page[ENTRY_PAGE_SIZE - 1];
       return lastEntry && getCursor(lastEntry);
     },
     select: ({ pages }) => pages.flat(),
-  });
+  };
+}
+
+export function useEntryList(): UseInfiniteQueryResult<OwnEntry[]> {
+  const options = getEntryListOptions(useServices(), useUid());
+  return useInfiniteQuery({ ...options, ...useFocusedQueryOptions() });
 }
 
 export function useDayEntries(date: string): UseQueryResult<OwnEntry[]> {
-  return useLocalQuery(['day', date], (services, uid) => listDayEntries(services, uid, date), []);
+  return useLocalQuery({
+    key: ['day', date],
+    readData: (services, uid) => listDayEntries(services, uid, date),
+    guestData: [],
+  });
+}
+
+export function getOwnEntryKey(entryId: string): QueryKey {
+  return ['entry', entryId];
 }
 
 export function useOwnEntry(entryId: string): UseQueryResult<OwnEntry | null> {
-  return useLocalQuery(
-    ['entry', entryId],
-    (services, uid) => readEntry(services, uid, entryId),
-    null,
-  );
+  return useLocalQuery({
+    key: getOwnEntryKey(entryId),
+    readData: (services, uid) => readEntry(services, uid, entryId),
+    guestData: null,
+  });
 }
 
 /** An entry that is not on this device. It is never cached in SQLite: its owner may unshare it. */
@@ -78,13 +94,18 @@ export function usePreviousRounds(
   exercise: string,
 ): UseQueryResult<number | null> {
   const cursor = getCursor(entry);
-  return useLocalQuery(
-    ['previousRounds', cursor, exercise],
-    (services, uid) => findPreviousRounds(services, uid, cursor, exercise),
-    null,
-  );
+  return useLocalQuery({
+    key: ['previousRounds', cursor, exercise],
+    readData: (services, uid) => findPreviousRounds(services, uid, cursor, exercise),
+    guestData: null,
+  });
 }
 
 export function useUsedExercises(): string[] {
-  return useLocalQuery(['usedExercises'], listUsedExercises, []).data ?? [];
+  const query = useLocalQuery({
+    key: ['usedExercises'],
+    readData: listUsedExercises,
+    guestData: [],
+  });
+  return query.data ?? [];
 }

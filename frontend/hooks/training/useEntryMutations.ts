@@ -1,16 +1,28 @@
 import type { BadgeCode } from '@onetwo/domain/training/badges';
 import type { LocalEntry, Visibility } from '@onetwo/domain/training/entry';
-import type { UseMutationResult } from '@tanstack/react-query';
+import { useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 import { logError } from '../../lib/logError';
 import { deleteEntry, saveEntry, storeVisibilityChoice } from '../../services/training/editEntries';
+import type { OwnEntry } from '../../services/training/entries';
 import { requeueFailedChanges } from '../../services/training/syncTraining';
 import { useUid } from '../account/useSession';
 import { useServices } from '../common/useServices';
+import { getOwnEntryKey } from './useEntries';
 import { useLocalMutation } from './useLocalMutation';
+import { getLocalQueryKey } from './useLocalQuery';
 
 /** Resolves with the badges that the entry earned. */
 export function useSaveEntry(): UseMutationResult<BadgeCode[], Error, LocalEntry> {
-  return useLocalMutation(saveEntry);
+  const queryClient = useQueryClient();
+  return useLocalMutation(async (services, uid, entry) => {
+    const newBadges = await saveEntry(services, uid, entry);
+    // The share card then renders without waiting for SQLite.
+    queryClient.setQueryData<OwnEntry>(getLocalQueryKey(uid, getOwnEntryKey(entry.id)), {
+      ...entry,
+      syncStatus: 'pending',
+    });
+    return newBadges;
+  });
 }
 
 export function useDeleteEntry(): UseMutationResult<void, Error, string> {

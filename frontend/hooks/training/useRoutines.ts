@@ -10,7 +10,7 @@ import { useLocalMutation } from './useLocalMutation';
 import { useLocalQuery } from './useLocalQuery';
 
 export function useRoutines(): UseQueryResult<OwnRoutine[]> {
-  return useLocalQuery(['routines'], listRoutines, []);
+  return useLocalQuery({ key: ['routines'], readData: listRoutines, guestData: [] });
 }
 
 export function useSaveRoutine(): UseMutationResult<void, Error, Routine> {

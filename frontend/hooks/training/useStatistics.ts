@@ -1,5 +1,6 @@
+import { addCalendarDays } from '@onetwo/domain/common/days';
 import { listEarnedBadges, type BadgeCode } from '@onetwo/domain/training/badges';
-import type { DayTotals } from '@onetwo/domain/training/report';
+import { getGridStart, type DayTotals } from '@onetwo/domain/training/report';
 import {
   calculateDayStreak,
   calculateWeekStreak,
@@ -11,7 +12,7 @@ import { fetchBadgeCodes, readAwardedBadges } from '../../services/training/badg
 import { listDayTotals, listTrainedDates } from '../../services/training/statistics';
 import { useQueryPersister } from '../common/useQueryPersister';
 import { useServices } from '../common/useServices';
-import { useLocalQuery } from './useLocalQuery';
+import type { LocalQuery } from './useLocalQuery';
 
 interface Consistency {
   streaks: Record<StreakUnit, number>;
@@ -36,7 +37,7 @@ function calculateConsistency(
 }
 
 /** The member's streaks as of `referenceDate`, and their badges. */
-export function useConsistency(referenceDate: string): UseQueryResult<Consistency> {
+export function createConsistencyQuery(referenceDate: string): LocalQuery<Consistency> {
   async function readConsistency(services: Services, uid: string): Promise<Consistency> {
     const [dates, awardedCodes] = await Promise.all([
       listTrainedDates(services, uid),
@@ -44,19 +45,28 @@ export function useConsistency(referenceDate: string): UseQueryResult<Consistenc
     ]);
     return calculateConsistency(dates, awardedCodes, referenceDate);
   }
-  return useLocalQuery(
-    ['consistency', referenceDate],
-    readConsistency,
-    calculateConsistency([], [], referenceDate),
-  );
+  return {
+    key: ['consistency', referenceDate],
+    readData: readConsistency,
+    guestData: calculateConsistency([], [], referenceDate),
+  };
 }
 
-export function useDayTotals(firstDate: string, lastDate: string): UseQueryResult<DayTotals[]> {
-  return useLocalQuery(
-    ['dayTotals', firstDate, lastDate],
-    (services, uid) => listDayTotals(services, uid, firstDate, lastDate),
-    [],
-  );
+function createDayTotalsQuery(firstDate: string, lastDate: string): LocalQuery<DayTotals[]> {
+  return {
+    key: ['dayTotals', firstDate, lastDate],
+    readData: (services, uid) => listDayTotals(services, uid, firstDate, lastDate),
+    guestData: [],
+  };
+}
+
+export function createGridTotalsQuery(today: string): LocalQuery<DayTotals[]> {
+  return createDayTotalsQuery(getGridStart(today), today);
+}
+
+/** The days of a week, and of the week before it. */
+export function createWeekTotalsQuery(weekStart: string): LocalQuery<DayTotals[]> {
+  return createDayTotalsQuery(addCalendarDays(weekStart, -7), addCalendarDays(weekStart, 6));
 }
 
 /** Any member's badges, from the server. */

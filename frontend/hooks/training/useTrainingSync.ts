@@ -12,6 +12,7 @@ import { deleteUnusedPhotoFiles } from '../../services/training/photoFiles';
 import { syncTraining } from '../../services/training/syncTraining';
 import { useUid } from '../account/useSession';
 import { useServices } from '../common/useServices';
+import { prefetchLog } from './prefetchLog';
 import { invalidateLocalQueries, restartQueries } from './useLocalQuery';
 
 const SYNC_QUERY_KEY = ['trainingSync'];
@@ -38,11 +39,16 @@ function getSyncOptions(
 export function useTrainingSync(): void {
   const services = useServices();
   const uid = useUid();
-  useQuery({
-    ...getSyncOptions(services, useQueryClient(), uid),
+  const queryClient = useQueryClient();
+  const { dataUpdatedAt: syncedAt } = useQuery({
+    ...getSyncOptions(services, queryClient, uid),
     refetchOnReconnect: 'always',
     refetchInterval: ({ state }) => state.status === 'error' && RETRY_INTERVAL_MS,
   });
+
+  useEffect(() => {
+    if (uid !== null) prefetchLog(services, queryClient, uid);
+  }, [services, queryClient, uid, syncedAt]);
 
   useEffect(() => {
     if (uid === null) return;

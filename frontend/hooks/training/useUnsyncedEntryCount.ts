@@ -4,11 +4,12 @@ import { useLocalQuery } from './useLocalQuery';
 const NO_ENTRIES = { pending: 0, failed: 0 };
 
 export function useEntrySyncCounts(): typeof NO_ENTRIES {
-  const { data } = useLocalQuery(
-    ['syncCounts'],
-    async ({ databases }, uid) => countUnsyncedRecords(await databases.open(uid), 'entries'),
-    NO_ENTRIES,
-  );
+  const { data } = useLocalQuery({
+    key: ['syncCounts'],
+    readData: async ({ databases }, uid) =>
+      countUnsyncedRecords(await databases.open(uid), 'entries'),
+    guestData: NO_ENTRIES,
+  });
   return data ?? NO_ENTRIES;
 }
 

@@ -60,6 +60,6 @@ export async function deleteEntryDraft(
   uid: string | null,
   entryId: string,
 ): Promise<void> {
-  if (uid !== null) await deleteDraftRow(services, uid, entryId);
-  await deleteDraftRow(services, null, entryId);
+  const ownerUids = uid === null ? [null] : [uid, null];
+  await Promise.all(ownerUids.map((ownerUid) => deleteDraftRow(services, ownerUid, entryId)));
 }

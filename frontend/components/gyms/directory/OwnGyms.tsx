@@ -27,10 +27,7 @@ export function OwnGyms({ gyms, isHidden }: OwnGymsProps): ReactElement | null {
     ...(profile?.gymIds ?? []).map((gymId) => [gymId, 'verified'] as const),
     ...(profile?.coachedGymIds ?? []).map((gymId) => [gymId, 'coach'] as const),
   ]);
-  const ownGyms = gyms.flatMap((gym) => {
-    const role = rolesByGymId.get(gym.id);
-    return role ? [{ gym, role }] : [];
-  });
+  const ownGyms = gyms.filter(({ id }) => rolesByGymId.has(id));
   if (isHidden || ownGyms.length === 0) return null;
 
   return (
@@ -38,8 +35,12 @@ export function OwnGyms({ gyms, isHidden }: OwnGymsProps): ReactElement | null {
       <Text variant="label" color="textSecondary" role="heading">
         {t('gyms.directory.ownGyms')}
       </Text>
-      {ownGyms.map(({ gym, role }) => (
-        <GymCard key={gym.id} gym={gym} highlight={t(`gyms.roles.${role}`)} />
+      {ownGyms.map((gym) => (
+        <GymCard
+          key={gym.id}
+          gym={gym}
+          highlight={t(`gyms.roles.${rolesByGymId.get(gym.id) ?? 'pending'}`)}
+        />
       ))}
       <Text variant="label" color="textSecondary" role="heading" style={styles.nextHeading}>
         {t('gyms.directory.allGyms')}

@@ -51,7 +51,7 @@ export function LicensesScreen(): ReactElement {
         >
           <Column gap="lg">
             <Text variant="caption" color="textSecondary" selectable>
-              {selectedLibrary.text ?? selectedLibrary.license}
+              {selectedLibrary.paragraphs.join('\n\n') || selectedLibrary.license}
             </Text>
             <Button
               variant="secondary"

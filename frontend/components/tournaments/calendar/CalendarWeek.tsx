@@ -1,12 +1,12 @@
 import { getCalendarBars, isHeldBetween } from '@onetwo/domain/tournaments/calendarBars';
 import { getTournamentPhase, type Tournament } from '@onetwo/domain/tournaments/tournament';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { View, type TextStyle } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
 import { Text } from '../../common/Text';
 import { Touchable } from '../../common/Touchable';
 import { createStyles } from '../../theme/createStyles';
-import { MIN_TOUCH_SIZE, radius } from '../../theme/tokens';
+import { MIN_TOUCH_SIZE } from '../../theme/tokens';
 import { useTheme } from '../../theme/useTheme';
 import { PHASE_COLORS } from '../phaseColors';
 
@@ -47,17 +47,23 @@ export function CalendarWeek({
     );
     const isInMonth = date.startsWith(month);
     const monthColor = isInMonth ? 'text' : 'textSecondary';
-    const dayNumber = (
-      <View style={[styles.dayNumber, date === today && styles.today]}>
-        <Text
-          fontSize={13 * fontScale}
-          isBold={isInMonth}
-          color={date === today ? 'surface' : monthColor}
-        >
-          {Number(date.slice(-2))}
-        </Text>
-      </View>
+    const isToday = date === today;
+    const renderNumber = (style: TextStyle | false): ReactElement => (
+      <Text
+        key={date}
+        align="center"
+        fontSize={13 * fontScale}
+        isBold={isInMonth}
+        color={isToday ? 'surface' : monthColor}
+        style={[styles.dayNumber, style]}
+      >
+        {Number(date.slice(-2))}
+      </Text>
     );
+    // Most days need no view around their number.
+    if (dayTournaments.length === 0 && !isToday) return renderNumber(styles.day);
+
+    const dayNumber = renderNumber(isToday && styles.today);
     if (dayTournaments.length === 0)
       return (
         <View key={date} style={styles.day}>
@@ -122,14 +128,13 @@ export function CalendarWeek({
 const useStyles = createStyles(({ colors }) => ({
   week: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.border },
   day: { flex: 1, alignItems: 'center', paddingTop: 2 },
-  dayNumber: {
-    alignItems: 'center',
-    justifyContent: 'center',
+  dayNumber: { lineHeight: DAY_SIZE - 1 },
+  today: {
     width: DAY_SIZE,
-    height: DAY_SIZE - 1,
-    borderRadius: radius.pill,
+    overflow: 'hidden',
+    borderRadius: DAY_SIZE / 2,
+    backgroundColor: colors.text,
   },
-  today: { backgroundColor: colors.text },
   lane: { position: 'absolute', height: LANE_HEIGHT, padding: 1, pointerEvents: 'none' },
   bar: { flex: 1, justifyContent: 'center', paddingHorizontal: 2, borderRadius: 5 },
   cancelled: { textDecorationLine: 'line-through' },

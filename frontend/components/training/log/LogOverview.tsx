@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useTranslation } from '../../../hooks/common/useTranslation';
-import { useConsistency } from '../../../hooks/training/useStatistics';
+import { useLocalQuery } from '../../../hooks/training/useLocalQuery';
+import { createConsistencyQuery } from '../../../hooks/training/useStatistics';
 import { useToday } from '../../../hooks/training/useToday';
 import { useEntrySyncCounts } from '../../../hooks/training/useUnsyncedEntryCount';
 import { Card } from '../../common/Card';
+import { Deferred } from '../../common/Deferred';
 import { SectionHeader } from '../../common/SectionHeader';
 import { Column } from '../../common/Stack';
 import { Text } from '../../common/Text';
@@ -19,7 +21,7 @@ import { WeeklyReportCard } from './WeeklyReportCard';
 export function LogOverview(): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
-  const { data: consistency } = useConsistency(today);
+  const { data: consistency } = useLocalQuery(createConsistencyQuery(today));
   const { failed: failedCount } = useEntrySyncCounts();
 
   return (
@@ -34,13 +36,15 @@ export function LogOverview(): ReactElement {
         weekStreak={consistency?.streaks.week ?? 0}
       />
       <TrainingGridCard today={today} dayStreak={consistency?.streaks.day ?? 0} />
-      <Card style={styles.badges}>
-        <Text role="heading" variant="subheading">
-          {t('training.badges.title')}
-        </Text>
-        <BadgeRow earnedBadges={consistency?.earnedBadges ?? []} streaks={consistency?.streaks} />
-      </Card>
-      <SectionHeader title={t('training.list.title')} style={styles.listTitle} />
+      <Deferred>
+        <Card style={styles.badges}>
+          <Text role="heading" variant="subheading">
+            {t('training.badges.title')}
+          </Text>
+          <BadgeRow earnedBadges={consistency?.earnedBadges ?? []} streaks={consistency?.streaks} />
+        </Card>
+        <SectionHeader title={t('training.list.title')} style={styles.listTitle} />
+      </Deferred>
     </Column>
   );
 }

@@ -53,6 +53,7 @@ function MemberLog(): ReactElement {
           ListEmptyComponent={EmptyLog}
           paging={entryList}
           onRefresh={() => requestSync(queryClient)}
+          hasTallHeader
           hasGutter
           gap="md"
         />

@@ -8,6 +8,7 @@ import {
 import type { ReactElement } from 'react';
 import { Pressable, View } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
+import { useIsFirstFrame } from '../../../hooks/common/useIsFirstFrame';
 import { useTranslation } from '../../../hooks/common/useTranslation';
 import { Text } from '../../common/Text';
 import { createStyles } from '../../theme/createStyles';
@@ -38,6 +39,7 @@ export function TrainingGrid({ today, dayTotals, onSelectDate }: TrainingGridPro
   const { formatShortDate, formatShortMonth, formatWeekday } = useFormat();
   const { heatmap } = useTheme();
   const styles = useStyles();
+  const isFirstFrame = useIsFirstFrame();
   const minutesByDate = new Map(dayTotals.map(({ date, durationMin }) => [date, durationMin]));
   const weekStarts = Array.from({ length: GRID_WEEK_COUNT }, (_, index) =>
     addCalendarDays(getGridStart(today), 7 * index),
@@ -46,6 +48,9 @@ export function TrainingGrid({ today, dayTotals, onSelectDate }: TrainingGridPro
   function renderDay(date: string): ReactElement {
     const minutes = minutesByDate.get(date) ?? 0;
     const backgroundColor = heatmap[getIntensity(minutes)];
+    const cellStyle = [styles.cell, { backgroundColor }, date === today && styles.outlined];
+    // Labelling 84 buttons would take a third of the tab's first frame.
+    if (isFirstFrame) return <View key={date} testID="grid-day" style={cellStyle} />;
     return (
       <Pressable
         key={date}
@@ -54,11 +59,7 @@ export function TrainingGrid({ today, dayTotals, onSelectDate }: TrainingGridPro
         aria-label={t('training.report.day', { date: formatShortDate(date), minutes })}
         onPress={() => onSelectDate(date)}
         hitSlop={CELL_MARGIN}
-        style={({ pressed }) => [
-          styles.cell,
-          { backgroundColor },
-          (pressed || date === today) && styles.outlined,
-        ]}
+        style={({ pressed }) => [cellStyle, pressed && styles.outlined]}
       />
     );
   }

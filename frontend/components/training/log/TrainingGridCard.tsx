@@ -1,8 +1,8 @@
-import { getGridStart } from '@onetwo/domain/training/report';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTranslation } from '../../../hooks/common/useTranslation';
-import { useDayTotals } from '../../../hooks/training/useStatistics';
+import { useLocalQuery } from '../../../hooks/training/useLocalQuery';
+import { createGridTotalsQuery } from '../../../hooks/training/useStatistics';
 import { Card } from '../../common/Card';
 import { Pill } from '../../common/Pill';
 import { Row } from '../../common/Stack';
@@ -22,7 +22,7 @@ export function TrainingGridCard({
   const { t } = useTranslation();
   const { heatmap } = useTheme();
   const [openDate, setOpenDate] = useState<string | null>(null);
-  const { data: dayTotals } = useDayTotals(getGridStart(today), today);
+  const { data: dayTotals } = useLocalQuery(createGridTotalsQuery(today));
 
   return (
     <Card style={styles.card}>

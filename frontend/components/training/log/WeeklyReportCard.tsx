@@ -4,7 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFormat } from '../../../hooks/common/useFormat';
 import { useTranslation } from '../../../hooks/common/useTranslation';
-import { useDayTotals } from '../../../hooks/training/useStatistics';
+import { useLocalQuery } from '../../../hooks/training/useLocalQuery';
+import { createWeekTotalsQuery } from '../../../hooks/training/useStatistics';
 import { Card } from '../../common/Card';
 import { Divider } from '../../common/Divider';
 import { IconButton } from '../../common/IconButton';
@@ -78,7 +79,7 @@ export function WeeklyReportCard({
   const [weeksAgo, setWeeksAgo] = useState(0);
   const weekStart = addCalendarDays(getWeekStart(today), -7 * weeksAgo);
   const weekEnd = addCalendarDays(weekStart, 6);
-  const { data: dayTotals } = useDayTotals(addCalendarDays(weekStart, -7), weekEnd);
+  const { data: dayTotals } = useLocalQuery(createWeekTotalsQuery(weekStart));
   const recentWeekNames = [t('training.report.thisWeek'), t('training.report.lastWeek')];
 
   return (
