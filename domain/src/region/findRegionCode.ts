@@ -1,7 +1,7 @@
 import { decodeRing } from './ringEncoding';
 
-/** Boundaries are integers in ten-thousandths of a degree, about 10 metres. */
-export const UNITS_PER_DEGREE = 10_000;
+/** Boundaries are integers in units of about 25 metres, half of their simplification tolerance. */
+export const UNITS_PER_DEGREE = 4000;
 
 interface Boundary {
   code: string;
