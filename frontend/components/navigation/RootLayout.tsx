@@ -26,11 +26,11 @@ import { ThemeProvider } from '../theme/ThemeProvider';
 function NavigationTasks(): null {
   useFirstLaunch();
   useSignInNavigation();
+  useTimerRestore();
   return null;
 }
 
 function BackgroundTasks(): null {
-  useTimerRestore();
   useBlockSync();
   useTrainingSync();
   useGymDirectoryRestore();
