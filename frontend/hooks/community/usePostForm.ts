@@ -12,6 +12,7 @@ import { useForm, type UseFormReturn } from 'react-hook-form';
 import { i18n } from '../../lib/i18n';
 import { logError } from '../../lib/logError';
 import {
+  clearUploadedKeys,
   deletePostDraft,
   publishPostDraft,
   savePostDraft,
@@ -100,8 +101,10 @@ export function usePostForm(options: PostFormOptions): PostForm {
       setValue('photos', photos);
       setUploadedCount(count);
     });
-    const keepsDraft = publication.hasPollConflict && !(await confirmStoredPoll());
-    return keepsDraft ? null : publication.postId;
+    if (!publication.hasPollConflict || (await confirmStoredPoll())) return publication.postId;
+    // Deleting the stored post also deletes its photos.
+    setValue('photos', clearUploadedKeys(getValues('photos')));
+    return null;
   }
 
   const publishing = useMutation({

@@ -1,6 +1,5 @@
 import { getPeerId, type Conversation } from '@onetwo/domain/messages/conversation';
 import { filterBlocked } from '@onetwo/domain/moderation/block';
-import { useIsRestoring } from '@tanstack/react-query';
 import {
   watchConversations,
   watchUnreadConversations,
@@ -33,11 +32,9 @@ export function useConversations(
 export function useUnreadMessageCount(): number {
   const services = useServices();
   const uid = useUid();
-  // Building the query would load Firestore before the app's first frame.
-  const isRestoring = useIsRestoring();
   const { data } = useLiveQuery({
     queryKey: ['unreadConversations', uid],
-    subscribe: uid && !isRestoring ? watchUnreadConversations(services, uid) : null,
+    subscribe: uid ? watchUnreadConversations(services, uid) : null,
   });
   const conversations = useUnblockedConversations(uid, data);
   if (uid === null) return 0;

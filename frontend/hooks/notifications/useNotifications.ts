@@ -1,6 +1,6 @@
 import { filterBlocked } from '@onetwo/domain/moderation/block';
 import type { Notification } from '@onetwo/domain/notifications/notification';
-import { useIsRestoring, useMutation, type UseMutationResult } from '@tanstack/react-query';
+import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import { router, type Href } from 'expo-router';
 import { logError } from '../../lib/logError';
 import {
@@ -33,11 +33,9 @@ export function useNotifications(
 export function useUnreadNotificationCount(): number {
   const services = useServices();
   const uid = useUid();
-  // Building the query would load Firestore before the app's first frame.
-  const isRestoring = useIsRestoring();
   const { data } = useLiveQuery({
     queryKey: ['unreadNotifications', uid],
-    subscribe: uid && !isRestoring ? watchUnreadNotifications(services, uid) : null,
+    subscribe: uid ? watchUnreadNotifications(services, uid) : null,
   });
   return useUnblockedNotifications(data).length;
 }

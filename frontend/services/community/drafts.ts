@@ -25,15 +25,17 @@ function getStoredDraft({ editedPost }: DraftOwner): StoredValue<PostDraft> {
   return defineStoredValue(`postDraft:${editedPost?.id ?? 'new'}`, postDraftSchema);
 }
 
+/** The server deletes uploads that no post uses, so these photos will be uploaded again. */
+export function clearUploadedKeys(photos: DraftPhoto[]): DraftPhoto[] {
+  return photos.map((photo) => (photo.local ? { ...photo, key: null } : photo));
+}
+
 export async function readPostDraft(
   services: Services,
   owner: DraftOwner,
 ): Promise<PostDraft | null> {
   const draft = await getStoredDraft(owner).read(services.databases, owner.uid);
-  if (draft === null) return null;
-  // The server deletes uploads that no post uses, so a stored draft's photos are uploaded again.
-  const photos = draft.photos.map((photo) => (photo.local ? { ...photo, key: null } : photo));
-  return { ...draft, photos };
+  return draft && { ...draft, photos: clearUploadedKeys(draft.photos) };
 }
 
 export function savePostDraft(

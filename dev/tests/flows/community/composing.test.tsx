@@ -86,6 +86,7 @@ describe('a poll that is edited after a lost acknowledgement', () => {
   async function submitEditedPoll() {
     const app = await launchApp({ login: 'owner', url: '/compose' });
     await fillRequiredFields();
+    await addPhoto();
     await pressButton('Add a poll');
     await typeText('Option 1', '12 oz');
     await typeText('Option 2', '16 oz');
@@ -113,6 +114,19 @@ describe('a poll that is edited after a lost acknowledgement', () => {
     await waitFor(async () => expect(await findButton('Post')).toBeEnabled());
     expect(getPathname()).toBe('/compose');
     expect((await readPostDraft(services, owner))?.poll?.options[1]?.text).toBe('16 oz');
+  });
+
+  it("uploads a kept draft's photo again, because the post's deletion deletes it", async () => {
+    const { services } = await submitEditedPoll();
+    await confirmDialog(DIALOG_TITLE, 'Keep draft');
+    await waitFor(async () => expect(await findButton('Post')).toBeEnabled());
+    const upload = jest.spyOn(services.mediaStore, 'put');
+
+    await pressButton('Post');
+
+    await screen.findByText(DIALOG_TITLE);
+    // The photo and its thumbnail.
+    expect(upload).toHaveBeenCalledTimes(2);
   });
 });
 

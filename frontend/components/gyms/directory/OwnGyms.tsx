@@ -27,7 +27,10 @@ export function OwnGyms({ gyms, isHidden }: OwnGymsProps): ReactElement | null {
     ...(profile?.gymIds ?? []).map((gymId) => [gymId, 'verified'] as const),
     ...(profile?.coachedGymIds ?? []).map((gymId) => [gymId, 'coach'] as const),
   ]);
-  const ownGyms = gyms.filter(({ id }) => rolesByGymId.has(id));
+  const ownGyms = gyms.flatMap((gym) => {
+    const role = rolesByGymId.get(gym.id);
+    return role ? [{ gym, role }] : [];
+  });
   if (isHidden || ownGyms.length === 0) return null;
 
   return (
@@ -35,12 +38,8 @@ export function OwnGyms({ gyms, isHidden }: OwnGymsProps): ReactElement | null {
       <Text variant="label" color="textSecondary" role="heading">
         {t('gyms.directory.ownGyms')}
       </Text>
-      {ownGyms.map((gym) => (
-        <GymCard
-          key={gym.id}
-          gym={gym}
-          highlight={t(`gyms.roles.${rolesByGymId.get(gym.id) ?? 'pending'}`)}
-        />
+      {ownGyms.map(({ gym, role }) => (
+        <GymCard key={gym.id} gym={gym} highlight={t(`gyms.roles.${role}`)} />
       ))}
       <Text variant="label" color="textSecondary" role="heading" style={styles.nextHeading}>
         {t('gyms.directory.allGyms')}
