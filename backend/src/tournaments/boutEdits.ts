@@ -100,20 +100,14 @@ export function createBracket(
 ): Promise<void> {
   return updateBouts(context, tournamentId, (bouts) => {
     const storedBracket = bouts.filter(({ id }) => id.startsWith(`${bracketId}-`));
-    const otherBouts = bouts.filter((bout) => !storedBracket.includes(bout));
-    const bracket = generateBracket({
-      ...fields,
-      bracketId,
-      order: getNextOrder(otherBouts, fields),
-    });
+    const bracket = generateBracket({ ...fields, bracketId, order: getNextOrder(bouts, fields) });
     if (isDeepStrictEqual(describeDraw(storedBracket), describeDraw(bracket))) return bouts;
-    if (storedBracket.some(({ revision }) => revision > 0)) {
-      throw new AppError('common.errors.alreadyReceived');
-    }
-    if (otherBouts.some((bout) => getCategoryKey(bout) === getCategoryKey(fields))) {
+    // Members may have claimed the stored entrants, whose ids another draw would reassign.
+    if (storedBracket.length > 0) throw new AppError('common.errors.alreadyReceived');
+    if (bouts.some((bout) => getCategoryKey(bout) === getCategoryKey(fields))) {
       throw new AppError('tournaments.errors.bracketExists');
     }
-    return [...otherBouts, ...bracket];
+    return [...bouts, ...bracket];
   });
 }
 
