@@ -3,8 +3,10 @@ import { skipToken, useMutation, useQuery, useQueryClient } from '@tanstack/reac
 import { waitForNextFrame } from '../../lib/waitForNextFrame';
 import { createPollVote, fetchPollVote } from '../../services/community/pollVotes';
 import { requireMember } from '../../store/signInPromptStore';
+import { showToast } from '../../store/toastStore';
 import { useUid } from '../account/useSession';
 import { useServices } from '../common/useServices';
+import { useTranslation } from '../common/useTranslation';
 
 interface PollVoting {
   /** The member's choice, or null before a vote. */
@@ -22,6 +24,7 @@ interface Vote {
 
 /** A vote shows at once, and is withdrawn if the write fails. */
 export function usePollVote(post: Post, poll: Poll): PollVoting {
+  const { t } = useTranslation();
   const services = useServices();
   const queryClient = useQueryClient();
   const uid = useUid();
@@ -33,8 +36,11 @@ export function usePollVote(post: Post, poll: Poll): PollVoting {
     onMutate: waitForNextFrame,
     mutationFn: ({ userId, optionIndex }: Vote) =>
       createPollVote(services, post.id, { userId, optionIndex }),
-    onSuccess: (earlierIndex, { userId, optionIndex }) =>
-      queryClient.setQueryData(['pollVote', userId, post.id], earlierIndex ?? optionIndex),
+    onSuccess: (earlierIndex, { userId, optionIndex }) => {
+      const countedIndex = earlierIndex ?? optionIndex;
+      queryClient.setQueryData(['pollVote', userId, post.id], countedIndex);
+      if (countedIndex !== optionIndex) showToast('info', t('community.poll.alreadyVoted'));
+    },
   });
 
   const isNewVote = mutation.isPending || mutation.data === null;

@@ -51,6 +51,7 @@ export const community = {
     voterCount_one: '{{count}} vote',
     voterCount_other: '{{count}} votes',
     hint: 'You can vote once',
+    alreadyVoted: 'You had already voted, so your earlier choice counts.',
     result: '{{option}}, {{percentage}}%',
   },
   comments: {

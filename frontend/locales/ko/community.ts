@@ -48,6 +48,7 @@ export const community = {
     closed: '마감된 투표',
     voterCount_other: '{{count}}명 참여',
     hint: '한 번만 투표할 수 있어요',
+    alreadyVoted: '이미 투표해서 먼저 고른 항목으로 집계돼요.',
     result: '{{option}}, {{percentage}}%',
   },
   comments: {
