@@ -41,8 +41,8 @@ export async function launchApp({
 }: LaunchOptions = {}) {
   const services = await device.startServices();
   if (login) await prepareSession(services, login);
-  Object.assign(services, overrideServices?.(services));
   await setOnline(services, isOnline);
+  Object.assign(services, overrideServices?.(services));
 
   const view = renderRouter(ROUTES_DIRECTORY, {
     initialUrl: url,

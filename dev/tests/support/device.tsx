@@ -4,7 +4,11 @@ import { deleteApp } from 'firebase/app';
 import { getReactNativePersistence } from 'firebase/auth';
 import { terminate } from 'firebase/firestore';
 import { View } from 'react-native';
-import { createEmulatorClients, createEmulatorMediaStore, signInAs } from '../../client/emulatorServices';
+import {
+  createEmulatorClients,
+  createEmulatorMediaStore,
+  signInAs,
+} from '../../client/emulatorServices';
 import { getPorts, LOOPBACK_HOST } from '../../environment/ports';
 import { createFakeNotifier } from '../../fakes/notifier';
 import { createMemorySqlDriver } from './sqlDriver';

@@ -4,6 +4,8 @@ import type { ReactElement } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { useFirstLaunch } from '../../hooks/account/useFirstLaunch';
+import { useSessionSync } from '../../hooks/account/useSessionSync';
+import { useSettingsSync } from '../../hooks/account/useSettingsSync';
 import { useSignInNavigation } from '../../hooks/account/useSignInNavigation';
 import { useGymDirectoryRestore } from '../../hooks/gyms/useGymDirectory';
 import { usePhotoRecovery } from '../../hooks/media/usePhotoRecovery';
@@ -20,6 +22,7 @@ import { Deferred } from '../common/Deferred';
 import { ScreenLayer } from '../common/SheetLayers';
 import { ToastHost } from '../common/ToastHost';
 import { ThemeProvider } from '../theme/ThemeProvider';
+import { LaunchGate } from './LaunchGate';
 
 // These two are leaves, so that the state of their hooks never renders the navigator again.
 
@@ -31,6 +34,8 @@ function NavigationTasks(): null {
 }
 
 function BackgroundTasks(): null {
+  useSessionSync();
+  useSettingsSync();
   useBlockSync();
   useTrainingSync();
   useGymDirectoryRestore();
@@ -49,11 +54,13 @@ export function RootLayout(): ReactElement {
           <ConfirmDialogHost>
             <BottomSheetModalProvider>
               <ScreenLayer>
-                <Stack screenOptions={{ headerShown: false }}>
-                  <Stack.Screen name="(tabs)" />
-                  <Stack.Screen name="onboarding" options={{ animation: 'none' }} />
-                  <Stack.Screen name="timer" options={{ gestureEnabled: false }} />
-                </Stack>
+                <LaunchGate>
+                  <Stack screenOptions={{ headerShown: false }}>
+                    <Stack.Screen name="(tabs)" />
+                    <Stack.Screen name="onboarding" options={{ animation: 'none' }} />
+                    <Stack.Screen name="timer" options={{ gestureEnabled: false }} />
+                  </Stack>
+                </LaunchGate>
               </ScreenLayer>
               <NavigationTasks />
               <Deferred>

@@ -10,7 +10,7 @@ import {
 import { fetchGym } from '../../services/gyms/directory';
 import { useQueryPersister } from '../common/useQueryPersister';
 import { useServices } from '../common/useServices';
-import { findDirectoryGym } from './useGymDirectory';
+import { findDirectoryGym, GYM_DIRECTORY_QUERY_KEY } from './useGymDirectory';
 
 const GYM_STALE_TIME_MS = DAY_MS;
 
@@ -20,7 +20,7 @@ export function getGymQueryKey(gymId: string | null): QueryKey {
 
 /**
  * The cached lookup of one gym, for its name. It costs at most one read a day, and none if the
- * directory is in memory. `data` is null if the gym does not exist.
+ * directory was synchronized that day. `data` is null if the gym does not exist.
  */
 export function useGym(gymId: string | null): UseQueryResult<Gym | null> {
   const services = useServices();
@@ -29,6 +29,7 @@ export function useGym(gymId: string | null): UseQueryResult<Gym | null> {
     queryKey: getGymQueryKey(gymId),
     queryFn: gymId === null ? skipToken : () => fetchGym(services, gymId),
     initialData: () => findDirectoryGym(queryClient, gymId),
+    initialDataUpdatedAt: () => queryClient.getQueryState(GYM_DIRECTORY_QUERY_KEY)?.dataUpdatedAt,
     persister: useQueryPersister().persisterFn,
     staleTime: GYM_STALE_TIME_MS,
   });

@@ -38,6 +38,7 @@ export function useGymDirectoryRestore(): void {
   const { databases } = useServices();
   const queryClient = useQueryClient();
   useEffect(() => {
+    queryClient.setQueryDefaults(GYM_DIRECTORY_QUERY_KEY, { gcTime: Infinity });
     const persister = createQueryPersister(databases, null);
     void persister.retrieveQuery(hashKey(GYM_DIRECTORY_QUERY_KEY), ({ state }) => {
       // An update that returns undefined leaves the query as it is.

@@ -18,8 +18,8 @@ interface CreationOptions {
 }
 
 /**
- * Creates the document with a server `createdAt`. Resolves with false if it already exists: after a
- * lost acknowledgement a retry is an update, which the rules refuse.
+ * Creates the document with a server `createdAt`. Resolves with false if it already exists and the
+ * rules refuse to overwrite it, as in a retry after a lost acknowledgement.
  */
 export async function createDocumentOnce(
   reference: DocumentReference,

@@ -120,6 +120,11 @@ export function watchDocuments<T>(query: Query, schema: z.ZodType<T>): Subscribe
     );
 }
 
+/** Builds a listener only when it starts, so that the first frame does not load Firestore. */
+export function deferSubscribe<T>(createSubscribe: () => Subscribe<T>): Subscribe<T> {
+  return (onData, onError) => createSubscribe()(onData, onError);
+}
+
 /** The listener of an id that cannot name a document, such as one from a malformed link. */
 export const watchMissingDocument: Subscribe<null> = (onData) => {
   onData(null);

@@ -15,7 +15,7 @@ import {
   where,
 } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
-import { watchDocuments, type Subscribe } from '../common/documents';
+import { deferSubscribe, watchDocuments, type Subscribe } from '../common/documents';
 import { watchPage, type LivePage } from '../common/newestPages';
 
 const UNREAD_CONVERSATION_LIMIT = 20;
@@ -34,15 +34,17 @@ export function watchConversations(
 }
 
 export function watchUnreadConversations(
-  { firestore }: FirebaseClients,
+  clients: FirebaseClients,
   uid: string,
 ): Subscribe<Conversation[]> {
-  const conversations = query(
-    collection(firestore, 'conversations'),
-    where('unreadMemberIds', 'array-contains', uid),
-    limit(UNREAD_CONVERSATION_LIMIT),
-  );
-  return watchDocuments(conversations, conversationSchema);
+  return deferSubscribe(() => {
+    const conversations = query(
+      collection(clients.firestore, 'conversations'),
+      where('unreadMemberIds', 'array-contains', uid),
+      limit(UNREAD_CONVERSATION_LIMIT),
+    );
+    return watchDocuments(conversations, conversationSchema);
+  });
 }
 
 export function watchReadMarkers(

@@ -12,7 +12,12 @@ import {
   type Query,
 } from 'firebase/firestore';
 import type { FirebaseClients } from '../../lib/ports';
-import { fetchSnapshots, watchDocuments, type Subscribe } from '../common/documents';
+import {
+  deferSubscribe,
+  fetchSnapshots,
+  watchDocuments,
+  type Subscribe,
+} from '../common/documents';
 import { watchPage, type LivePage } from '../common/newestPages';
 import { sendRequest } from '../common/request';
 
@@ -41,8 +46,10 @@ export function watchUnreadNotifications(
   clients: FirebaseClients,
   uid: string,
 ): Subscribe<Notification[]> {
-  const notifications = query(queryUnread(clients, uid), limit(UNREAD_NOTIFICATION_LIMIT));
-  return watchDocuments(notifications, notificationSchema);
+  return deferSubscribe(() => {
+    const notifications = query(queryUnread(clients, uid), limit(UNREAD_NOTIFICATION_LIMIT));
+    return watchDocuments(notifications, notificationSchema);
+  });
 }
 
 /** Has no timeout: while offline, Firestore holds the write until it reconnects. */

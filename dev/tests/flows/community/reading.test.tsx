@@ -1,11 +1,14 @@
+import { DAY_MS } from '@onetwo/domain/common/durations';
 import * as postRowModule from '@onetwo/frontend/components/community/PostRow';
 import * as likeHooks from '@onetwo/frontend/hooks/community/useLike';
+import * as pollVotes from '@onetwo/frontend/services/community/pollVotes';
 import { useSignInPromptStore } from '@onetwo/frontend/store/signInPromptStore';
 import { fireEvent, waitFor } from '@testing-library/react-native';
 import { screen } from 'expo-router/testing-library';
 import { createMember, readCollection, readDocument, writeDocuments } from '../../support/admin';
 import { launchApp, setOnline } from '../../support/app';
 import { createCommentDocument, createPostDocument } from '../../support/community';
+import { buildGym } from '../../support/gymsDocuments';
 import { findButton, pressButton, typeText } from '../../support/screenActions';
 
 const TITLE = 'First day at the gym';
@@ -30,21 +33,48 @@ it('acceptance 1: a guest who browses first and taps like gets the sign-in sheet
   expect(await screen.findByText('Sign in to join in')).toBeOnTheScreen();
 });
 
-it('shows the cached feed and the banner at a launch without a network', async () => {
-  const { device, services, killApp } = await launchApp({ login: 'guest' });
+async function createDeviceWithCachedFeed(login: string) {
+  const { device, services, killApp } = await launchApp({ login });
   await screen.findByText(TITLE);
-  const database = await services.databases.open(null);
+  const database = await services.databases.open(login === 'guest' ? null : login);
   await waitFor(async () =>
     expect(
       await database.getAllAsync('SELECT key FROM query_cache WHERE value LIKE ?', [`%${TITLE}%`]),
     ).toHaveLength(1),
   );
   await killApp();
+  return device;
+}
+
+it('shows the cached feed and the banner at a launch without a network', async () => {
+  const device = await createDeviceWithCachedFeed('guest');
 
   await launchApp({ device, isOnline: false });
 
   expect(await screen.findByText(TITLE)).toBeOnTheScreen();
   expect(screen.getByText(/You're offline/)).toBeOnTheScreen();
+});
+
+it('renders the cached feed before it uses Firebase', async () => {
+  const device = await createDeviceWithCachedFeed('reader');
+  let wasFeedRendered: boolean | undefined;
+
+  await launchApp({
+    device,
+    overrideServices: (services) => {
+      for (const name of ['auth', 'firestore', 'functions'] as const) {
+        const client = services[name];
+        const getClient = () => {
+          wasFeedRendered ??= screen.queryByText(TITLE) !== null;
+          return client;
+        };
+        Object.defineProperty(services, name, { get: getClient });
+      }
+      return {};
+    },
+  });
+
+  await waitFor(() => expect(wasFeedRendered).toBe(true));
 });
 
 it('re-renders only the liked row', async () => {
@@ -92,6 +122,16 @@ it('fills the poll bars after a vote, and counts it once', async () => {
   expect(screen.getByText('1 vote')).toBeOnTheScreen();
 });
 
+it('says that an earlier vote counts, when it differs from the tapped option', async () => {
+  await launchApp({ login: 'reader', url: '/posts/post' });
+  jest.spyOn(pollVotes, 'createPollVote').mockResolvedValue(0);
+
+  await pressButton('14 oz');
+
+  await screen.findByText('You had already voted, so your earlier choice counts.');
+  expect(screen.getByLabelText(/^12 oz, /)).toBeSelected();
+});
+
 it('sends a reply with a completed mention once, on a double tap', async () => {
   await writeDocuments({
     'posts/post/comments/parent': createCommentDocument({ authorId: 'owner' }),
@@ -111,4 +151,24 @@ it('sends a reply with a completed mention once, on a double tap', async () => {
   expect(comments.filter(({ parentId }) => parentId === 'parent')).toMatchObject([
     { authorId: 'reader', body: '@고양이' },
   ]);
+});
+
+it("shows a gym's new name although the device has an old directory", async () => {
+  await createMember('owner', { nickname: '고양이', gymIds: ['gym'] });
+  await writeDocuments({ 'gyms/gym': buildGym({ name: 'Old name' }) });
+  const { device, services, killApp } = await launchApp({ login: 'guest', url: '/gyms' });
+  await screen.findByText('Old name');
+  const database = await services.databases.open(null);
+  const ageDirectory = `UPDATE query_cache SET value = json_set(value, '$.state.dataUpdatedAt', ?)
+    WHERE key LIKE '%gymDirectory%'`;
+  await waitFor(async () =>
+    expect((await database.runAsync(ageDirectory, [Date.now() - 2 * DAY_MS])).changes).toBe(1),
+  );
+  await database.runAsync("DELETE FROM query_cache WHERE key NOT LIKE '%gymDirectory%'", []);
+  await killApp();
+  await writeDocuments({ 'gyms/gym': { name: 'New name' } });
+
+  await launchApp({ device });
+
+  expect(await screen.findByText('New name')).toBeOnTheScreen();
 });
