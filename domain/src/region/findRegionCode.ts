@@ -1,7 +1,7 @@
 import { decodeRing } from './ringEncoding';
 
-/** Boundaries are integers in units of about 25 metres, half of their simplification tolerance. */
-export const UNITS_PER_DEGREE = 4000;
+/** Boundaries are integers in units of about 40 metres, under their simplification tolerance. */
+export const UNITS_PER_DEGREE = 2500;
 
 interface Boundary {
   code: string;
