@@ -2,13 +2,12 @@ import { useIsFocused } from '@react-navigation/native';
 import {
   hashKey,
   skipToken,
-  useIsRestoring,
   useQuery,
   useQueryClient,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useState } from 'react';
 import { fetchFirstValue, type Subscribe } from '../../services/common/documents';
 import { useUid } from '../account/useSession';
 import { listenToQuery } from './listenToQuery';
@@ -32,7 +31,6 @@ export function useLiveQuery<T>({
   const persister = useQueryPersister();
   const uid = useUid();
   const isFocused = useIsFocused();
-  const isRestoring = useIsRestoring();
   const [isCacheMiss, setIsCacheMiss] = useState(false);
 
   function fetchFromServer(subscribeToServer: Subscribe<T>): Promise<T> {
@@ -53,9 +51,11 @@ export function useLiveQuery<T>({
       ? listenToQuery(queryClient, queryKey, subscribe, isPersisted ? persister : null)
       : undefined,
   );
-  // Decoding the listener's first snapshot would delay the cached data, so it waits for SQLite.
+  // Decoding the listener's first snapshot would delay cached data, so it waits until that data has
+  // been read from SQLite and rendered, with its deferred parts.
   const isReadingCache = isPersisted && query.isPending && !isCacheMiss;
-  const isListening = isFocused && subscribe !== null && !isRestoring && !isReadingCache;
+  const isCacheRendered = useDeferredValue(!isReadingCache, false);
+  const isListening = isFocused && subscribe !== null && (isCacheMiss || isCacheRendered);
   const queryHash = hashKey(queryKey);
   useEffect(() => (isListening ? startListener() : undefined), [isListening, queryHash, uid]);
 
