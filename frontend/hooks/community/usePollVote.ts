@@ -36,9 +36,12 @@ export function usePollVote(post: Post, poll: Poll): PollVoting {
     onMutate: waitForNextFrame,
     mutationFn: ({ userId, optionIndex }: Vote) =>
       createPollVote(services, post.id, { userId, optionIndex }),
-    onSuccess: (earlierIndex, { userId, optionIndex }) => {
+    onSuccess: async (earlierIndex, { userId, optionIndex }) => {
       const countedIndex = earlierIndex ?? optionIndex;
-      queryClient.setQueryData(['pollVote', userId, post.id], countedIndex);
+      const queryKey = ['pollVote', userId, post.id];
+      // A lookup that began before the vote must not replace it.
+      await queryClient.cancelQueries({ queryKey });
+      queryClient.setQueryData(queryKey, countedIndex);
       if (countedIndex !== optionIndex) showToast('info', t('community.poll.alreadyVoted'));
     },
   });
